@@ -1,0 +1,1 @@
+export const SESSION_ENDED_CLOSE_CODE = 4401;

@@ -1,0 +1,10 @@
+const LATIN_DIACRITICS = /[\u0300-\u036f]/g;
+
+export const collapseWhitespace = (text) => text.replace(/\s+/g, ' ').trim();
+
+/** Returns a comparison key that ignores case, accents and spacing. */
+export const foldText = (text) =>
+    collapseWhitespace(text).normalize('NFKD').replace(LATIN_DIACRITICS, '').toLowerCase();
+
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+    `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
