@@ -1,0 +1,8 @@
+import { sql } from 'kysely';
+
+/** A SQL condition: `userId` and the user in `column` have a block between them, in either direction. */
+export const isBlockedWith = (userId, column) => sql`${sql.ref(column)} IN (
+    SELECT blocked_id FROM blocks WHERE blocker_id = ${userId}
+    UNION ALL
+    SELECT blocker_id FROM blocks WHERE blocked_id = ${userId}
+)`;

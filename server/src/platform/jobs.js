@@ -1,0 +1,38 @@
+import { Logger, parseCronItems, run, runMigrations, runOnce } from 'graphile-worker';
+import { sql } from 'kysely';
+
+const JOB_CONCURRENCY = 3;
+
+/** Adds a job in the caller's transaction. A pending job with the same `jobKey` is replaced. */
+export async function enqueueJob(context, name, payload, { runAt = null, jobKey = null } = {}) {
+    await sql`
+        SELECT 1 FROM graphile_worker.add_job(
+            ${name}, ${JSON.stringify(payload)}::json, run_at => ${runAt}, job_key => ${jobKey}
+        )`.execute(context.db);
+}
+
+/** `jobs` maps a name to `{ run(context, payload), cron }`; `cron` is an optional crontab pattern. */
+export function createJobRunner(context, pgPool, jobs) {
+    const entries = Object.entries(jobs);
+    const options = {
+        pgPool,
+        noHandleSignals: true,
+        logger: new Logger(() => (level, message) => context.log[level === 'error' ? 'error' : 'debug'](message)),
+        taskList: Object.fromEntries(entries.map(([name, job]) => [name, (payload) => job.run(context, payload)])),
+    };
+    const cronItems = entries.filter(([, job]) => job.cron).map(([task, job]) => ({ task, match: job.cron }));
+    let runner = null;
+
+    return {
+        migrate: () => runMigrations(options),
+        runPending: () => runOnce(options),
+        async start() {
+            runner = await run({
+                ...options,
+                concurrency: JOB_CONCURRENCY,
+                parsedCronItems: parseCronItems(cronItems),
+            });
+        },
+        stop: () => runner?.stop(),
+    };
+}

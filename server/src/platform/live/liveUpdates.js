@@ -1,0 +1,32 @@
+import { publishToBus } from './bus.js';
+
+// 150 ids take 5,850 of a notification's 8,000 bytes.
+const USER_IDS_PER_NOTIFICATION = 150;
+
+/** Sends a small `event` to every socket of `userIds` after commit. */
+export async function publishToUsers(context, userIds, event) {
+    for (let offset = 0; offset < userIds.length; offset += USER_IDS_PER_NOTIFICATION) {
+        const chunk = userIds.slice(offset, offset + USER_IDS_PER_NOTIFICATION);
+        await publishToBus(context, 'live.users', { userIds: chunk, event });
+    }
+}
+
+/** Makes the apps of `userIds` refetch every cached read at or below the API `paths`. */
+export const invalidateForUsers = (context, userIds, paths) =>
+    publishToUsers(context, userIds, { type: 'resource.changed', paths });
+
+/** Makes the apps that watch `path`, such as "/events/<id>", refetch every cached read at or below it. */
+export const invalidateForWatchers = (context, path) => publishToBus(context, 'live.watchers', { path });
+
+export const liveBusTopics = {
+    'live.users': (context, { userIds, event }) => {
+        const json = JSON.stringify(event);
+        for (const userId of userIds) {
+            context.connections.getByUserId(userId).forEach((connection) => connection.sendSerialized(json));
+        }
+    },
+    'live.watchers': (context, { path }) => {
+        const json = JSON.stringify({ type: 'resource.changed', paths: [path] });
+        context.connections.getByWatchedPath(path).forEach((connection) => connection.sendSerialized(json));
+    },
+};
