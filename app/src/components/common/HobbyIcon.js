@@ -1,0 +1,11 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { describeHobby } from '@sevenish/core/hobbies/catalog';
+import { useTheme } from '../../contexts/ThemeContext';
+
+/** A hobby's decorative glyph, in its family's hue unless `color` is given. */
+export const HobbyIcon = ({ hobbyName, size = 16, color, style }) => {
+    const { colors } = useTheme();
+    const { icon, category } = describeHobby(hobbyName);
+    const iconColor = colors[color] ?? color ?? colors.hues[category];
+    return <MaterialCommunityIcons aria-hidden name={icon} size={size} color={iconColor} style={style} />;
+};

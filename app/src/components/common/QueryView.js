@@ -1,0 +1,28 @@
+import { EmptyState } from './EmptyState';
+import { Spinner } from './Spinner';
+
+const ACCESS_LOST_STATUSES = new Set([403, 404]);
+
+/** Shows a query's loading and error states, and calls `children(data)` once there is data, cached or fresh. */
+export const QueryView = ({ query, children }) => {
+    const { data, error } = query;
+    // Cached data must not outlive the member's access to it.
+    if (ACCESS_LOST_STATUSES.has(error?.status)) {
+        return <EmptyState icon="lock-closed-outline" title="Not available" message={error.message} />;
+    }
+    if (data !== undefined) {
+        return children(data);
+    }
+    if (!error) {
+        return <Spinner />;
+    }
+    const isOffline = error.code === 'offline';
+    return (
+        <EmptyState
+            icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+            title={isOffline ? error.message : "That didn't load"}
+            message={isOffline ? 'Check your connection, then try again.' : error.message}
+            action={{ label: 'Try again', icon: 'refresh', onPress: () => query.refetch() }}
+        />
+    );
+};

@@ -1,0 +1,20 @@
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
+
+export const SearchField = ({ label, value, onChange, ...props }) => (
+    <TextField
+        aria-label={label}
+        placeholder={label}
+        icon="search-outline"
+        value={value}
+        onChange={onChange}
+        autoCorrect={false}
+        enterKeyHint="search"
+        trailing={
+            value ? (
+                <IconButton icon="close-circle" label="Clear search" color="quiet" onPress={() => onChange('')} />
+            ) : null
+        }
+        {...props}
+    />
+);

@@ -1,0 +1,86 @@
+const SHARED_COLORS = {
+    actionGradient: ['#C2185B', '#AD1457'],
+    onGradient: '#FFFFFF',
+    onGradientTint: '#FFFFFF33',
+    scrim: '#00000080',
+    viewer: '#000000',
+    inactiveTrack: '#8E8E93',
+};
+
+export const LIGHT_COLORS = {
+    ...SHARED_COLORS,
+    brand: '#E91E63',
+    brandText: '#C2185B',
+    onBrand: '#FFFFFF',
+    headerGradient: ['#E91E63', '#C2185B', '#AD1457'],
+    page: '#F8F9FA',
+    card: '#FFFFFF',
+    field: '#F5F5F5',
+    bubble: '#F0F2F5',
+    text: '#333333',
+    quiet: '#666666',
+    outline: '#E0E0E0',
+    good: '#2A722E',
+    bad: '#C62828',
+    caution: '#BF360C',
+    shadow: '0 2px 8px rgba(0, 0, 0, 0.1)',
+    // Each hobby family's colour for text and icons. It keeps 4.5:1 on its own tint.
+    hues: {
+        racket: '#2A6E2D',
+        team: '#145CB0',
+        fitness: '#B0320B',
+        outdoors: '#4A6410',
+        water: '#00687A',
+        games: '#5E35B1',
+        music: '#8E24AA',
+        arts: '#AD1457',
+        food: '#8F4D00',
+        culture: '#3949AB',
+        tech: '#00695C',
+        other: '#6D4C41',
+    },
+};
+
+export const DARK_COLORS = {
+    ...SHARED_COLORS,
+    brand: '#FF4081',
+    // One step lighter than the brand, to keep 4.5:1 on a brand tint.
+    brandText: '#FF6B9D',
+    onBrand: '#121212',
+    headerGradient: ['#1E1E1E', '#1E1E1E'],
+    page: '#121212',
+    card: '#1E1E1E',
+    field: '#333333',
+    bubble: '#2C2C2E',
+    text: '#FFFFFF',
+    quiet: '#AAAAAA',
+    outline: '#333333',
+    good: '#69F0AE',
+    bad: '#FF6E6E',
+    caution: '#FFD740',
+    shadow: '0 2px 8px rgba(0, 0, 0, 0.4)',
+    hues: {
+        racket: '#81C784',
+        team: '#64B5F6',
+        fitness: '#FF8A65',
+        outdoors: '#C5D86D',
+        water: '#4DD0E1',
+        games: '#B39DDB',
+        music: '#CE93D8',
+        arts: '#F48FB1',
+        food: '#FFB74D',
+        culture: '#9FA8DA',
+        tech: '#80CBC4',
+        other: '#BCAAA4',
+    },
+};
+
+/** Backgrounds for white content (covers, pins, initials), the same in both themes. */
+export const SOLID_HUES = LIGHT_COLORS.hues;
+
+export const GUTTER = 16;
+export const MIN_TOUCH_SIZE = 44;
+export const MAX_APP_WIDTH = 560;
+
+/** Returns a six-digit hex `color` at 10% opacity. */
+export const getTint = (color) => `${color}1A`;

@@ -1,0 +1,34 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { usePlatform } from '../contexts/PlatformContext';
+import { useTheme } from '../contexts/ThemeContext';
+import { HomeTabs } from './HomeTabs';
+import { createLinking } from './linking';
+
+const Stack = createNativeStackNavigator();
+
+const DOCUMENT_TITLE = { formatter: () => 'Sevenish' };
+
+/** A navigation stack of `routes`, above the five tabs with `hasHome`. `companions` are mounted beside it. */
+export const AppStack = ({ routes, companions = [], hasHome = false }) => {
+    const { apiUrl } = usePlatform();
+    const { colors, isDark } = useTheme();
+    const linking = useMemo(() => createLinking(apiUrl, routes, hasHome), [apiUrl, routes, hasHome]);
+    return (
+        <NavigationContainer linking={linking} theme={isDark ? DarkTheme : DefaultTheme} documentTitle={DOCUMENT_TITLE}>
+            <BottomSheetModalProvider>
+                <Stack.Navigator screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
+                    {hasHome ? <Stack.Screen name="Home" component={HomeTabs} /> : null}
+                    {routes.map(({ name, component }) => (
+                        <Stack.Screen key={name} name={name} component={component} />
+                    ))}
+                </Stack.Navigator>
+                {companions.map((Companion, index) => (
+                    <Companion key={index} />
+                ))}
+            </BottomSheetModalProvider>
+        </NavigationContainer>
+    );
+};

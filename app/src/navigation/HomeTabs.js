@@ -1,0 +1,15 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TAB_ROUTES } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const renderTabBar = (props) => <TabBar {...props} />;
+
+export const HomeTabs = () => (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        {TAB_ROUTES.map(({ name, component }) => (
+            <Tab.Screen key={name} name={name} component={component} />
+        ))}
+    </Tab.Navigator>
+);

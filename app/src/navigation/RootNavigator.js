@@ -1,0 +1,9 @@
+import { useSession } from '../contexts/SessionContext';
+import { AppStack } from './AppStack';
+import { SIGNED_OUT_ROUTES } from './routes';
+import { SignedInNavigator } from './SignedInNavigator';
+
+export const RootNavigator = () => {
+    const { token } = useSession();
+    return token ? <SignedInNavigator key={token} /> : <AppStack routes={SIGNED_OUT_ROUTES} />;
+};

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { createThemedStyles } from '../contexts/ThemeContext';
+import { TAB_ROUTES } from './routes';
+import { TabBarButton } from './TabBarButton';
+
+export const TabBar = ({ state, navigation, insets }) => {
+    const styles = useStyles();
+    return (
+        <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+            {TAB_ROUTES.map(({ name, icon, Badge }, index) => (
+                <TabBarButton
+                    key={name}
+                    label={name}
+                    icon={icon}
+                    Badge={Badge}
+                    isSelected={state.index === index}
+                    onPress={() => navigation.navigate(name)}
+                />
+            ))}
+        </View>
+    );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+    bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.outline, backgroundColor: colors.card },
+}));

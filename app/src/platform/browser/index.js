@@ -1,0 +1,21 @@
+import { TextInput } from 'react-native';
+import { watchConnectivity } from './connectivity';
+import { DateInput } from './DateInput';
+import { createUploadForm, shareFile, shareText } from './sharing';
+import { SheetDialog } from './SheetDialog';
+import { openSocket } from './socket';
+import { tokenStore } from './tokenStore';
+
+export const browserPlatform = {
+    deviceName: 'Web browser',
+    tokenStore,
+    openSocket,
+    watchConnectivity,
+    createUploadForm,
+    shareFile,
+    shareText,
+    DateInput,
+    SheetDialog,
+    // BottomSheetTextInput throws on blur in browsers.
+    SheetTextInput: TextInput,
+};

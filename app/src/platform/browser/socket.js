@@ -1,0 +1,6 @@
+import { createSocketTicket } from '../../services/accountService';
+
+export async function openSocket({ url }) {
+    const { ticket } = await createSocketTicket();
+    return new WebSocket(`${url}?ticket=${ticket}`);
+}

@@ -1,0 +1,21 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Platform } from 'react-native';
+import { watchConnectivity } from './connectivity';
+import { DateInput } from './DateInput';
+import { createUploadForm, shareFile, shareText } from './sharing';
+import { SheetDialog } from './SheetDialog';
+import { openSocket } from './socket';
+import { tokenStore } from './tokenStore';
+
+export const phonePlatform = {
+    deviceName: Platform.select({ ios: 'iPhone', android: 'Android phone' }),
+    tokenStore,
+    openSocket,
+    watchConnectivity,
+    createUploadForm,
+    shareFile,
+    shareText,
+    DateInput,
+    SheetDialog,
+    SheetTextInput: BottomSheetTextInput,
+};

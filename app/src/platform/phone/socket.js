@@ -1,0 +1,2 @@
+export const openSocket = async ({ url, token }) =>
+    new WebSocket(url, [], { headers: { Authorization: `Bearer ${token}` } });

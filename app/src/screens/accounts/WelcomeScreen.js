@@ -1,0 +1,58 @@
+import { codeRequestSchema } from '@sevenish/core/accounts/schemas';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WelcomeHero } from '../../components/accounts/WelcomeHero';
+import { Button } from '../../components/common/Button';
+import { Column } from '../../components/common/Column';
+import { FormField } from '../../components/common/FormField';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { TextField } from '../../components/common/TextField';
+import { usePlatform } from '../../contexts/PlatformContext';
+import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { requestSignInCode } from '../../services/accountService';
+
+export const WelcomeScreen = ({ navigation }) => {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const { SignInFooter } = usePlatform();
+    const form = useSchemaForm(codeRequestSchema, { email: '' });
+    const codeRequest = useApiMutation(requestSignInCode, {
+        onSuccess: (result, email) => navigation.navigate('SignInCode', { email }),
+        onError: ({ message }) => form.setError('email', { message }),
+    });
+    const submitEmail = form.handleSubmit(({ email }) => codeRequest.mutate(email));
+
+    return (
+        <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+            <ScrollContent isFlush>
+                <WelcomeHero />
+                <Column gap={16} style={styles.form}>
+                    <FormField
+                        as={TextField}
+                        control={form.control}
+                        name="email"
+                        label="E-mail"
+                        icon="mail-outline"
+                        placeholder="name@example.com"
+                        hint="New or returning, we'll send you a six-digit code."
+                        inputMode="email"
+                        autoComplete="email"
+                        autoCapitalize="none"
+                        autoCorrect={false}
+                        enterKeyHint="send"
+                        onSubmitEditing={submitEmail}
+                    />
+                    <Button label="Send me a code" isBusy={codeRequest.isPending} onPress={submitEmail} />
+                    {SignInFooter ? <SignInFooter /> : null}
+                </Column>
+            </ScrollContent>
+        </View>
+    );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+    screen: { flex: 1, backgroundColor: colors.card },
+    form: { padding: 24, paddingTop: 16 },
+}));

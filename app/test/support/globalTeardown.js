@@ -1,0 +1,6 @@
+const { once } = require('node:events');
+
+module.exports = async function stopSceneServer() {
+    globalThis.sceneServerProcess.disconnect();
+    await once(globalThis.sceneServerProcess, 'exit');
+};

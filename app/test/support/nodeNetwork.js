@@ -1,0 +1,9 @@
+import path from 'node:path';
+
+// React Native's networking is native code, so the Node builds of axios and ws reach the real server instead.
+const mockRequireNodeBuild = (packageName, entryPath) =>
+    jest.requireActual(path.join(path.dirname(require.resolve(`${packageName}/package.json`)), entryPath));
+
+jest.mock('axios', () => mockRequireNodeBuild('axios', 'dist/node/axios.cjs'));
+
+global.WebSocket = mockRequireNodeBuild('ws', 'index.js');

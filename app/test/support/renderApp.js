@@ -1,0 +1,19 @@
+import './nodeNetwork';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createApp } from '../../App';
+import { phonePlatform } from '../../src/platform/phone';
+
+export const { apiUrl, scenes } = JSON.parse(process.env.SCENE_SERVER);
+
+/** Launches the phone app from a deep link to `path`, signed in with `token` unless it is null. */
+export async function renderApp({ token, path }) {
+    await AsyncStorage.clear();
+    Linking.getInitialURL.mockResolvedValue(`sevenish://app${path}`);
+    const crashReporter = { reportError: jest.fn() };
+    const tokenStore = { ...phonePlatform.tokenStore, load: async () => token };
+    const App = createApp({ ...phonePlatform, apiUrl, crashReporter, tokenStore });
+    render(<App />);
+    return { crashReporter };
+}
