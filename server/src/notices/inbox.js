@@ -1,0 +1,43 @@
+import { idSchema, instantSchema } from '@sevenish/core/common/schemas';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { invalidateForUsers } from '../platform/live/liveUpdates.js';
+import { presentNotices } from './presentNotices.js';
+
+const positionSchema = z.object({ createdAt: instantSchema, id: idSchema });
+
+const selectInbox = (context, userId) =>
+    context.db.selectFrom('notices').where((eb) => eb.and({ userId, isListed: true }));
+
+export async function listNotices(context, userId, { status, cursor, limit }) {
+    const position = decodeCursor(cursor, positionSchema);
+    const rows = await selectInbox(context, userId)
+        .selectAll()
+        .$if(status === 'unread', (query) => query.where('readAt', 'is', null))
+        .$if(position !== null, (query) => query.where(sql`(created_at, id) < (${position.createdAt}, ${position.id})`))
+        .orderBy('createdAt', 'desc')
+        .orderBy('id', 'desc')
+        .limit(limit + 1)
+        .execute();
+    const page = createPage(rows, limit, ({ createdAt, id }) => ({ createdAt, id }));
+    return { ...page, items: await presentNotices(context, page.items) };
+}
+
+export const countUnreadNotices = (context, userId) =>
+    selectInbox(context, userId)
+        .where('readAt', 'is', null)
+        .select((eb) => eb.fn.countAll().as('count'))
+        .executeTakeFirstOrThrow();
+
+/** Marks the user's notice `noticeId` as read, or all of their listed notices without it. */
+export async function markNoticesRead(context, { userId, noticeId }) {
+    await context.db
+        .updateTable('notices')
+        .set({ readAt: context.clock.getNow(), digestDueAt: null })
+        .where((eb) => eb.and({ userId, isListed: true, readAt: null }))
+        .$if(noticeId !== undefined, (query) => query.where('id', '=', noticeId))
+        .execute();
+    await invalidateForUsers(context, [userId], ['/notices']);
+    return countUnreadNotices(context, userId);
+}
