@@ -37,6 +37,7 @@ export async function startLocalServer({ variables, parts, onMail, extendServer 
         url,
         clock,
         mailbox,
+        paymentProcessor: standIns.paymentProcessor,
         async close() {
             await server.close();
             await mailbox.close();

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { personSchema } from '../accounts/schemas.js';
+import { idSchema, timestampSchema } from '../common/schemas.js';
+import { fileSchema } from '../files/schemas.js';
+
+const visibleTo = z.enum(['all', 'staff']);
+
+export const documentInputSchema = z.object({ fileId: idSchema, visibleTo });
+
+export const documentChangeSchema = z.object({ visibleTo });
+
+export const documentSchema = fileSchema.extend({
+    groupId: idSchema,
+    uploaderId: idSchema.nullable(),
+    uploader: personSchema,
+    visibleTo,
+    createdAt: timestampSchema,
+});
