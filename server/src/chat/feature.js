@@ -1,1 +1,5 @@
-export const chatFeature = {};
+const ignoreNotification = () => {};
+
+export const chatFeature = {
+    busTopics: { 'chat.changes': ignoreNotification, 'chat.thread': ignoreNotification },
+};
