@@ -1,10 +1,28 @@
 import { z } from 'zod';
 import { pointSchema } from '../common/schemas.js';
 
-export const townSchema = z.object({
+export const MAX_TOWN_QUERY_LENGTH = 100;
+export const MAX_LABEL_RADIUS_KM = 20_000;
+
+export const pointQuerySchema = z.object({
+    lat: z.coerce.number().min(-90).max(90),
+    lng: z.coerce.number().min(-180).max(180),
+});
+
+export const townSearchQuerySchema = z.object({ query: z.string().max(MAX_TOWN_QUERY_LENGTH) });
+
+export const townLabelQuerySchema = pointQuerySchema.extend({
+    radiusKm: z.coerce.number().positive().max(MAX_LABEL_RADIUS_KM),
+});
+
+export const townLabelSchema = z.object({
     id: z.number(),
     name: z.string(),
-    country: z.string(),
     population: z.number(),
     point: pointSchema,
 });
+
+/** `regionLabel` distinguishes towns of the same name: "England, United Kingdom". */
+export const townSchema = townLabelSchema.extend({ country: z.string(), regionLabel: z.string() });
+
+export const pointTimeZoneSchema = z.object({ timeZone: z.string() });

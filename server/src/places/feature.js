@@ -1,1 +1,3 @@
-export const placesFeature = {};
+import { registerPlaceRoutes } from './placeRoutes.js';
+
+export const placesFeature = { routes: [registerPlaceRoutes] };

@@ -1,0 +1,92 @@
+import { layOutLabels } from '@sevenish/core/map/labelLayout';
+import { clampZoom, MAX_ZOOM } from '@sevenish/core/map/viewport';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useLabelTowns } from '../../hooks/map/useLabelTowns';
+import { useMapCamera } from '../../hooks/map/useMapCamera';
+import { usePinClusters } from '../../hooks/map/usePinClusters';
+import { getControlBounds, MapControls } from './MapControls';
+import { buildLayers } from './mapLayers';
+import { getLegendBounds, MapLegend } from './MapLegend';
+import { buildClusterMarker, buildPinMarker } from './mapMarkers';
+
+const NO_PINS = [];
+const DEFAULT_VIEW_RADIUS_KM = 2;
+// Zooming slightly past the level at which a cluster splits leaves room between its pins.
+const EXPANSION_ZOOM_MARGIN = 0.8;
+
+/**
+ * The body of MapView once its `size` is known. `provider` comes from the platform: `Canvas` draws circles and
+ * markers, `hasBasemap` is true if it also draws streets, and `attribution` is null if it shows its own.
+ */
+export const MapContent = ({
+    provider: { Canvas, hasBasemap, tileUrl, attribution },
+    size,
+    label = 'Map',
+    center,
+    radiusKm,
+    viewRadiusKm = radiusKm ?? DEFAULT_VIEW_RADIUS_KM,
+    pins = NO_PINS,
+    selectedPinId,
+    isInteractive = true,
+    onPress,
+    onPinsPress,
+    onCameraChange,
+    onRecenter,
+}) => {
+    const { colors } = useTheme();
+    const { viewport, targetCamera, moveCamera, resetCamera, recordCamera } = useMapCamera({
+        area: { center, radiusKm: viewRadiusKm },
+        focusPoint: pins.find((pin) => pin.id === selectedPinId)?.point,
+        size,
+    });
+    const towns = useLabelTowns(viewport, { isEnabled: !hasBasemap });
+    const clusters = usePinClusters(pins, viewport);
+
+    const buildMarker = (cluster) => {
+        const selectPins = onPinsPress ? () => onPinsPress(cluster.pins) : undefined;
+        if (cluster.pins.length === 1) {
+            const [pin] = cluster.pins;
+            return buildPinMarker(pin, { isSelected: pin.id === selectedPinId, onPress: selectPins });
+        }
+        const expandCluster = () =>
+            moveCamera({ center: cluster.point, zoom: clampZoom(cluster.expansionZoom + EXPANSION_ZOOM_MARGIN) });
+        const canExpand = isInteractive && cluster.expansionZoom <= MAX_ZOOM;
+        return buildClusterMarker(cluster, { onPress: canExpand ? expandCluster : selectPins });
+    };
+
+    const handleCameraChange = (camera) => {
+        recordCamera(camera);
+        onCameraChange?.(camera);
+    };
+
+    const handleRecenter = () => {
+        resetCamera();
+        onRecenter?.();
+    };
+
+    const handleZoom = (step) => moveCamera({ center: viewport.center, zoom: clampZoom(viewport.zoom + step) });
+
+    const markers = clusters.map(buildMarker);
+    const lonePins = clusters.filter((cluster) => cluster.pins.length === 1).map((cluster) => cluster.pins[0]);
+    const layers = buildLayers({ viewport, center, radiusKm, towns, lonePins, hasBasemap }, colors);
+    const reservedBounds = [getLegendBounds(size), ...(isInteractive ? [getControlBounds(size)] : [])];
+    const labels = layOutLabels(viewport, { labels: layers.labels, markers, reservedBounds });
+
+    return (
+        <>
+            <Canvas
+                label={label}
+                tileUrl={tileUrl}
+                viewport={viewport}
+                targetCamera={targetCamera}
+                circles={layers.circles}
+                markers={[...labels, ...markers]}
+                isInteractive={isInteractive}
+                onPress={onPress}
+                onCameraChange={handleCameraChange}
+            />
+            {attribution === null ? null : <MapLegend viewport={viewport} attribution={attribution} />}
+            {isInteractive ? <MapControls onZoom={handleZoom} onRecenter={handleRecenter} /> : null}
+        </>
+    );
+};

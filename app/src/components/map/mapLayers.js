@@ -1,0 +1,81 @@
+import { getRoundLengthKm } from '@sevenish/core/map/scale';
+import { getKmPerPixel, isPointInViewport } from '@sevenish/core/map/viewport';
+import { formatLength } from '@sevenish/core/places/describePoint';
+import { getDestinationPoint } from '@sevenish/core/places/distance';
+import { estimateTownRadiusKm } from '@sevenish/core/places/townExtent';
+import { buildLabelMarker } from './mapMarkers';
+
+// A layer is `{ circles, labels }`. A circle is `{ key, center, radiusKm, fillColor, strokeColor, strokeWidth }`.
+
+const EMPTY_LAYER = { circles: [], labels: [] };
+const RING_COUNT = 8;
+const MAX_RING_SPACING = 110;
+const MIN_TOWN_RADIUS = 2.5;
+const OUTSKIRTS_SCALE = 1.45;
+const MIN_CITY_POPULATION = 80_000;
+const MAX_TOWN_LABEL_COUNT = 20;
+const CAPTION_OFFSET = 16;
+
+const buildCircle = (circle) => ({ fillColor: 'transparent', strokeColor: 'transparent', strokeWidth: 0, ...circle });
+
+const buildDistanceLabel = (center, radiusKm, variant) =>
+    buildLabelMarker({ id: radiusKm, point: getDestinationPoint(center, radiusKm), text: formatLength(radiusKm), variant });
+
+const buildRadiusLayer = ({ center, radiusKm }, colors) => ({
+    circles: [{ key: 'radius', center, radiusKm, fillColor: colors.map.radius, strokeColor: colors.brand, strokeWidth: 2 }],
+    labels: [buildDistanceLabel(center, radiusKm, 'radius')],
+});
+
+function buildRingLayer(center, viewport, colors) {
+    const spacingKm = getRoundLengthKm({ center, zoom: viewport.zoom }, MAX_RING_SPACING);
+    const radiiKm = Array.from({ length: RING_COUNT }, (_, index) => (index + 1) * spacingKm);
+    return {
+        circles: radiiKm.map((radiusKm) =>
+            buildCircle({ key: `ring:${radiusKm}`, center, radiusKm, strokeColor: colors.map.ring, strokeWidth: 1 }),
+        ),
+        labels: radiiKm.map((radiusKm) => buildDistanceLabel(center, radiusKm, 'ring')),
+    };
+}
+
+function buildTownLabel({ id, point, name, population }) {
+    // Pins gather in a city's centre, so its name may move further to avoid them.
+    return population >= MIN_CITY_POPULATION
+        ? buildLabelMarker({ id, point, text: name, variant: 'city', offsetsY: [0, 18, 36, -36, 54, -60, 72] })
+        : buildLabelMarker({ id, point, text: name, variant: 'town', offsetsY: [0, 14, -14] });
+}
+
+/** Draws each of `towns` as a disc sized by its population, and names the largest. */
+function buildTownLayer(towns, viewport, colors) {
+    const minRadiusKm = MIN_TOWN_RADIUS * getKmPerPixel(viewport);
+    const buildDiscs = (scale, fillColor) =>
+        towns.map((town) =>
+            buildCircle({
+                key: `town:${town.id}:${scale}`,
+                center: town.point,
+                radiusKm: scale * Math.max(minRadiusKm, estimateTownRadiusKm(town)),
+                fillColor,
+            }),
+        );
+    return {
+        circles: [...buildDiscs(OUTSKIRTS_SCALE, colors.map.outskirts), ...buildDiscs(1, colors.map.town)],
+        labels: towns
+            .filter((town) => isPointInViewport(viewport, town.point, 0))
+            .slice(0, MAX_TOWN_LABEL_COUNT)
+            .map(buildTownLabel),
+    };
+}
+
+const buildCaptionLabel = ({ id, point, caption }) =>
+    buildLabelMarker({ id, point, text: caption, variant: 'caption', offsetsY: [CAPTION_OFFSET] });
+
+/** Returns the map's `circles` from bottom to top, and its `labels` in descending priority. */
+export function buildLayers({ viewport, center, radiusKm, towns, lonePins, hasBasemap }, colors) {
+    const townLayer = hasBasemap ? EMPTY_LAYER : buildTownLayer(towns, viewport, colors);
+    const ringLayer = hasBasemap ? EMPTY_LAYER : buildRingLayer(center, viewport, colors);
+    const radiusLayer = radiusKm ? buildRadiusLayer({ center, radiusKm }, colors) : EMPTY_LAYER;
+    const captions = lonePins.filter((pin) => pin.caption).map(buildCaptionLabel);
+    return {
+        circles: [...townLayer.circles, ...ringLayer.circles, ...radiusLayer.circles],
+        labels: [...radiusLayer.labels, ...captions, ...townLayer.labels, ...ringLayer.labels],
+    };
+}

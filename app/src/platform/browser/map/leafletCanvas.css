@@ -1,0 +1,20 @@
+.map-canvas.leaflet-container {
+    position: absolute;
+    inset: 0;
+    z-index: 0;
+    background: transparent;
+}
+
+/* The map's frame clips an ordinary outline, and Leaflet's panes would cover an inset one. */
+.map-canvas:focus-visible::after {
+    content: '';
+    position: absolute;
+    inset: 2px;
+    z-index: 1000;
+    outline: auto;
+    pointer-events: none;
+}
+
+.map-tiles-dark {
+    filter: invert(1) hue-rotate(180deg) brightness(0.9) saturate(0.6);
+}

@@ -1,0 +1,72 @@
+import { KM_PER_DEGREE, toRadians, wrapLongitude } from '../places/distance.js';
+
+// Web Mercator geometry. A camera is `{ center, zoom }`; a viewport adds `width` and `height` in pixels.
+
+export const MIN_ZOOM = 2;
+export const MAX_ZOOM = 18;
+export const TILE_SIZE = 256;
+
+const MAX_LATITUDE = 85;
+const FIT_PADDING = 20;
+
+const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+
+const clampLatitude = (lat) => clamp(lat, -MAX_LATITUDE, MAX_LATITUDE);
+
+export const clampZoom = (zoom) => clamp(zoom, MIN_ZOOM, MAX_ZOOM);
+
+const getPixelsPerDegree = (zoom) => (TILE_SIZE * 2 ** zoom) / 360;
+
+const toMercatorDegrees = (lat) => Math.asinh(Math.tan(toRadians(clampLatitude(lat)))) / toRadians(1);
+
+const fromMercatorDegrees = (degrees) => Math.atan(Math.sinh(toRadians(degrees))) / toRadians(1);
+
+export const getKmPerPixel = ({ center, zoom }) =>
+    (KM_PER_DEGREE * Math.cos(toRadians(clampLatitude(center.lat)))) / getPixelsPerDegree(zoom);
+
+/** Returns the pixel position of `point`, measured from the viewport's top left corner. */
+export function projectPoint({ center, zoom, width, height }, point) {
+    const scale = getPixelsPerDegree(zoom);
+    return {
+        x: width / 2 + wrapLongitude(point.lng - center.lng) * scale,
+        y: height / 2 - (toMercatorDegrees(point.lat) - toMercatorDegrees(center.lat)) * scale,
+    };
+}
+
+export function unprojectPosition({ center, zoom, width, height }, { x, y }) {
+    const scale = getPixelsPerDegree(zoom);
+    return {
+        lat: fromMercatorDegrees(toMercatorDegrees(center.lat) - (y - height / 2) / scale),
+        lng: wrapLongitude(center.lng + (x - width / 2) / scale),
+    };
+}
+
+/** A positive `margin` extends the viewport by that many pixels on every side; a negative one shrinks it. */
+export function isPointInViewport(viewport, point, margin) {
+    const { x, y } = projectPoint(viewport, point);
+    return x >= -margin && x <= viewport.width + margin && y >= -margin && y <= viewport.height + margin;
+}
+
+/** Returns the camera that fits a circle into a map of the given size. */
+export function fitCamera({ center, radiusKm }, { width, height }) {
+    const radiusPixels = Math.max(1, Math.min(width, height) / 2 - FIT_PADDING);
+    return { center, zoom: clampZoom(Math.log2((getKmPerPixel({ center, zoom: 0 }) * radiusPixels) / radiusKm)) };
+}
+
+/** Converts a viewport to the region format of react-native-maps. */
+export const toRegion = (viewport) => ({
+    latitude: viewport.center.lat,
+    longitude: viewport.center.lng,
+    latitudeDelta: Math.min(2 * MAX_LATITUDE, (viewport.height * getKmPerPixel(viewport)) / KM_PER_DEGREE),
+    longitudeDelta: viewport.width / getPixelsPerDegree(viewport.zoom),
+});
+
+/** Converts a region of react-native-maps to the camera of a map `width` pixels wide. */
+export function toCamera({ latitude, longitude, longitudeDelta }, width) {
+    // The delta is east minus west, which is negative across the 180th meridian.
+    const spanDegrees = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
+    return {
+        center: { lat: latitude, lng: wrapLongitude(longitude) },
+        zoom: clampZoom(Math.log2(width / spanDegrees / getPixelsPerDegree(0))),
+    };
+}
