@@ -1,0 +1,48 @@
+import { commonRefusals } from '@sevenish/core/common/refusals';
+import { hasPermission } from '@sevenish/core/groups/permissions';
+import { groupRefusals } from '@sevenish/core/groups/refusals';
+import { sql } from 'kysely';
+
+/** Selects open groups with their hobby and the relation of `userId`. `role` is null unless the user is active. */
+export const selectGroups = (context, userId) =>
+    context.db
+        .selectFrom('groups')
+        .innerJoin('hobbies', 'hobbies.id', 'groups.hobbyId')
+        .leftJoin('memberships as own', (join) =>
+            join.onRef('own.groupId', '=', 'groups.id').on('own.userId', '=', userId),
+        )
+        .selectAll('groups')
+        .select([
+            'hobbies.name as hobbyName',
+            'hobbies.category as hobbyCategory',
+            'own.status as membershipStatus',
+            'own.bannedAt',
+            sql`CASE WHEN own.status = 'active' THEN own.role END`.as('role'),
+        ])
+        .where('groups.closedAt', 'is', null);
+
+/**
+ * Loads an open group through the relation of `userId`. With a `permission`, an outsider gets 404
+ * and a member whose role lacks it gets 403.
+ */
+export async function loadGroup(context, userId, groupId, permission = null) {
+    const group = await selectGroups(context, userId).where('groups.id', '=', groupId).executeTakeFirst();
+    if (!group || (permission && !group.role)) {
+        throw groupRefusals.notFound();
+    }
+    if (permission && !hasPermission(group.role, permission)) {
+        throw commonRefusals.forbidden();
+    }
+    return group;
+}
+
+/** Like loadGroup, and holds the row lock that serialises every change to the group and its memberships. */
+export async function lockGroup(tx, userId, groupId, permission = null) {
+    // A separate statement, so that the caller's membership is read after any wait for the lock.
+    await tx.db.selectFrom('groups').select('id').where('id', '=', groupId).forNoKeyUpdate().execute();
+    return loadGroup(tx, userId, groupId, permission);
+}
+
+export async function canWatchGroup(context, userId, groupId) {
+    return Boolean(await selectGroups(context, userId).where('groups.id', '=', groupId).executeTakeFirst());
+}

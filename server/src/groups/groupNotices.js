@@ -1,0 +1,50 @@
+import { getRoleLabel } from '@sevenish/core/groups/labels';
+import { sendNotice, withdrawNotices } from '../notices/sendNotice.js';
+import { listMemberIds } from './memberships.js';
+
+const getGroupPath = ({ groupId }) => `/groups/${groupId}`;
+
+const defineNoticeKind = (icon, getText, getPath = getGroupPath) => ({ category: 'groups', icon, getText, getPath });
+
+export const groupNoticeKinds = {
+    'group.requested': {
+        category: 'groups',
+        icon: 'person-add',
+        isDigested: true,
+        getText: ({ actorName, data }) => `${actorName} asked to join ${data.groupName}`,
+        getPath: ({ groupId }) => `/groups/${groupId}/members?tab=requested`,
+    },
+    'group.joined': defineNoticeKind('people', ({ actorName, data }) => `${actorName} joined ${data.groupName}`),
+    'group.approved': defineNoticeKind('checkmark-circle', ({ data }) => `You're in! Welcome to ${data.groupName}`),
+    'group.declined': defineNoticeKind(
+        'close-circle',
+        ({ data }) => `Your request to join ${data.groupName} wasn't accepted`,
+    ),
+    'group.removed': defineNoticeKind('person-remove', ({ data }) => `You were removed from ${data.groupName}`),
+    'group.roleChanged': defineNoticeKind(
+        'ribbon',
+        ({ data }) => `Your role in ${data.groupName} is now ${getRoleLabel(data.groupType, data.role).toLowerCase()}`,
+    ),
+    'group.closed': defineNoticeKind(
+        'lock-closed',
+        ({ data }) => `${data.groupName} has closed`,
+        () => '/groups',
+    ),
+};
+
+export const sendGroupNotice = (tx, group, { data, ...notice }) =>
+    sendNotice(tx, { ...notice, data: { groupId: group.id, groupName: group.name, ...data } });
+
+const getRequestCollapseKey = (group, userId) => `group.requested:${group.id}:${userId}`;
+
+export async function sendRequestNotice(tx, group, userId) {
+    await sendGroupNotice(tx, group, {
+        userIds: await listMemberIds(tx, group.id, 'manageMembers'),
+        kind: 'group.requested',
+        actorId: userId,
+        collapseKey: getRequestCollapseKey(group, userId),
+    });
+}
+
+export const withdrawRequestNotice = (tx, group, userId) =>
+    withdrawNotices(tx, { collapseKey: getRequestCollapseKey(group, userId) });

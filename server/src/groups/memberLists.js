@@ -1,0 +1,47 @@
+import { idSchema } from '@sevenish/core/common/schemas';
+import { canListMembers, ROLES } from '@sevenish/core/groups/permissions';
+import { groupRefusals } from '@sevenish/core/groups/refusals';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
+import { containsText } from '../platform/database/expressions.js';
+import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { loadGroup } from './groupAccess.js';
+import { isMemberVisibleTo } from './memberVisibility.js';
+
+const positionSchema = z.tuple([z.int32(), z.string().regex(/^[^\0]*$/), idSchema]);
+
+const ROLE_RANK = sql`array_position(${ROLES}::text[], memberships.role)`;
+const SORT_NAME = sql`lower(users.display_name)`;
+const SORT_KEY = sql`(${ROLE_RANK}, ${SORT_NAME}, users.id)`;
+
+const CONDITIONS_BY_STATUS = {
+    active: sql`memberships.status = 'active'`,
+    requested: sql`memberships.status = 'requested'`,
+    banned: sql`memberships.banned_at IS NOT NULL`,
+};
+
+/** Lists the people whom `viewerId` may see, by role and then by name. Only organisers list requests and bans. */
+export async function listMembers(context, viewerId, groupId, { status, query, cursor, limit }) {
+    const group = await loadGroup(context, viewerId, groupId, status === 'active' ? null : 'manageMembers');
+    if (!canListMembers(group)) {
+        throw groupRefusals.notFound();
+    }
+    const position = decodeCursor(cursor, positionSchema);
+    const rows = await context.db
+        .selectFrom('groups')
+        .innerJoin('memberships', 'memberships.groupId', 'groups.id')
+        .innerJoin('users', 'users.id', 'memberships.userId')
+        .selectAll('memberships')
+        .select([...PERSON_COLUMNS, ROLE_RANK.as('roleRank'), SORT_NAME.as('sortName')])
+        .where('groups.id', '=', groupId)
+        .where(CONDITIONS_BY_STATUS[status])
+        .where(isMemberVisibleTo(context, viewerId))
+        .$if(query !== '', (builder) => builder.where(containsText('users.displayName', query)))
+        .$if(position !== null, (builder) => builder.where(SORT_KEY, '>', sql`(${sql.join(position)})`))
+        .orderBy(SORT_KEY)
+        .limit(limit + 1)
+        .execute();
+    const members = rows.map((row) => ({ ...row, person: presentPerson(row) }));
+    return createPage(members, limit, (member) => [member.roleRank, member.sortName, member.id]);
+}
