@@ -24,6 +24,17 @@ export const LIGHT_COLORS = {
     bad: '#C62828',
     caution: '#BF360C',
     shadow: '0 2px 8px rgba(0, 0, 0, 0.1)',
+    map: {
+        ground: '#DDEBD9',
+        outskirts: '#EAF1E2',
+        town: '#F9F6EE',
+        grid: '#3C5A460D',
+        ring: '#4F6F5A4D',
+        ringLabel: '#FFFFFFCC',
+        label: '#4A5C50',
+        legend: '#FFFFFFCC',
+        radius: '#E91E6308',
+    },
     // Each hobby family's colour for text and icons. It keeps 4.5:1 on its own tint.
     hues: {
         racket: '#2A6E2D',
@@ -59,6 +70,17 @@ export const DARK_COLORS = {
     bad: '#FF6E6E',
     caution: '#FFD740',
     shadow: '0 2px 8px rgba(0, 0, 0, 0.4)',
+    map: {
+        ground: '#15201E',
+        outskirts: '#1D2828',
+        town: '#293135',
+        grid: '#FFFFFF08',
+        ring: '#B5CCC438',
+        ringLabel: '#121212B3',
+        label: '#B5C4BF',
+        legend: '#121212B3',
+        radius: '#FF40810A',
+    },
     hues: {
         racket: '#81C784',
         team: '#64B5F6',

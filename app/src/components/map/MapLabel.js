@@ -17,7 +17,12 @@ export const MapLabel = ({ text, variant }) => {
     const styles = useStyles();
     return (
         <View aria-hidden style={[styles.box, getLabelBox(text, variant)]}>
-            <AppText variant="caption" numberOfLines={1} allowFontScaling={false} style={[styles.text, styles[variant]]}>
+            <AppText
+                variant="caption"
+                numberOfLines={1}
+                allowFontScaling={false}
+                style={[styles.text, styles[variant]]}
+            >
                 {text}
             </AppText>
         </View>

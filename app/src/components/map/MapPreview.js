@@ -11,7 +11,13 @@ export const MapPreview = ({ point, hobbyName, height = 160, style }) => {
     const pins = useMemo(() => [{ id: 'preview', point, hobbyName }], [point, hobbyName]);
     return (
         <View aria-hidden style={[styles.frame, { height }, style]}>
-            <MapView center={point} viewRadiusKm={VIEW_RADIUS_KM} pins={pins} isInteractive={false} style={styles.map} />
+            <MapView
+                center={point}
+                viewRadiusKm={VIEW_RADIUS_KM}
+                pins={pins}
+                isInteractive={false}
+                style={styles.map}
+            />
         </View>
     );
 };

@@ -53,6 +53,12 @@ export const PointField = ({ label, value, onChange, error, hint, hobbyName, cen
 };
 
 const useStyles = createThemedStyles((colors) => ({
-    box: { overflow: 'hidden', borderWidth: 1, borderRadius: 8, borderColor: colors.outline, backgroundColor: colors.card },
+    box: {
+        overflow: 'hidden',
+        borderWidth: 1,
+        borderRadius: 8,
+        borderColor: colors.outline,
+        backgroundColor: colors.card,
+    },
     invalid: { borderColor: colors.bad },
 }));

@@ -15,7 +15,9 @@ const getTranslatedCenter = (viewport, { translationX, translationY }) =>
 function renderCircle(viewport, { key, center, radiusKm, fillColor, strokeColor, strokeWidth }) {
     const { x, y } = projectPoint(viewport, center);
     const radius = radiusKm / getKmPerPixel({ center, zoom: viewport.zoom });
-    return <Circle key={key} cx={x} cy={y} r={radius} fill={fillColor} stroke={strokeColor} strokeWidth={strokeWidth} />;
+    return (
+        <Circle key={key} cx={x} cy={y} r={radius} fill={fillColor} stroke={strokeColor} strokeWidth={strokeWidth} />
+    );
 }
 
 function renderMarker(viewport, { key, point, width, height, anchorY, zIndex, content, label, onPress }) {

@@ -19,10 +19,17 @@ const CAPTION_OFFSET = 16;
 const buildCircle = (circle) => ({ fillColor: 'transparent', strokeColor: 'transparent', strokeWidth: 0, ...circle });
 
 const buildDistanceLabel = (center, radiusKm, variant) =>
-    buildLabelMarker({ id: radiusKm, point: getDestinationPoint(center, radiusKm), text: formatLength(radiusKm), variant });
+    buildLabelMarker({
+        id: radiusKm,
+        point: getDestinationPoint(center, radiusKm),
+        text: formatLength(radiusKm),
+        variant,
+    });
 
 const buildRadiusLayer = ({ center, radiusKm }, colors) => ({
-    circles: [{ key: 'radius', center, radiusKm, fillColor: colors.map.radius, strokeColor: colors.brand, strokeWidth: 2 }],
+    circles: [
+        { key: 'radius', center, radiusKm, fillColor: colors.map.radius, strokeColor: colors.brand, strokeWidth: 2 },
+    ],
     labels: [buildDistanceLabel(center, radiusKm, 'radius')],
 });
 

@@ -29,7 +29,10 @@ function toCluster(index, feature) {
 /** Returns `{ point, pins, expansionZoom }` for each cluster in or near `viewport`. A lone pin is a cluster of one. */
 export function usePinClusters(pins, viewport) {
     const index = useMemo(
-        () => new Supercluster({ radius: CLUSTER_RADIUS, extent: TILE_SIZE, maxZoom: MAX_ZOOM }).load(pins.map(toFeature)),
+        () =>
+            new Supercluster({ radius: CLUSTER_RADIUS, extent: TILE_SIZE, maxZoom: MAX_ZOOM }).load(
+                pins.map(toFeature),
+            ),
         [pins],
     );
     return index

@@ -7,7 +7,9 @@ import { LeafletMarker } from './LeafletMarker';
 export const LeafletContent = ({ map, tileUrl, viewport, targetCamera, circles, markers, onPress, onCameraChange }) => {
     const { colors, isDark } = useTheme();
     const handleClick = useEffectEvent((event) => onPress?.(toPoint(event.latlng)));
-    const handleMoveEnd = useEffectEvent(() => onCameraChange({ center: toPoint(map.getCenter()), zoom: map.getZoom() }));
+    const handleMoveEnd = useEffectEvent(() =>
+        onCameraChange({ center: toPoint(map.getCenter()), zoom: map.getZoom() }),
+    );
 
     useEffect(() => {
         const listeners = { click: (event) => handleClick(event), moveend: () => handleMoveEnd() };
