@@ -12,6 +12,10 @@ export function getAge(birthDate, now) {
 
 export const isMinor = (birthDate, now) => getAge(birthDate, now) < ADULT_AGE;
 
+/** Whether two users are both under 18 or both adults. */
+export const isSameAgeGroup = (user, otherUser, now) =>
+    isMinor(user.birthDate, now) === isMinor(otherUser.birthDate, now);
+
 /** Returns the latest birth date of someone who is at least `age`, for SQL comparisons. */
 export function getLatestBirthDate(age, now) {
     const date = new Date(now);

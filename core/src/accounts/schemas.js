@@ -25,9 +25,20 @@ export const codeVerificationSchema = z.object({
     deviceName: createLineSchema({ label: 'The device name', max: 80 }).optional(),
 });
 
+export const emailChangeSchema = z.object({ email: emailSchema, code: codeSchema });
+
+export const sessionSchema = z.object({
+    id: idSchema,
+    deviceName: z.string().nullable(),
+    createdAt: timestampSchema,
+    isCurrent: z.boolean(),
+});
+
+export const privacyInputSchema = z.object({ discoverable: z.boolean().optional(), showAge: z.boolean().optional() });
+
 export const freeTimesSchema = z.array(z.enum(FREE_TIMES)).max(FREE_TIMES.length);
 
-export const profileInputSchema = z.object({
+export const profileInputSchema = privacyInputSchema.extend({
     displayName: createLineSchema({ label: 'Your name', min: 2, max: MAX_DISPLAY_NAME_LENGTH }),
     birthDate: z.iso.date('Choose your birth date.').refine((date) => date >= '1900', 'Check the year.'),
     hobbies: z
@@ -39,8 +50,6 @@ export const profileInputSchema = z.object({
     acceptedTerms: z.literal(true, 'Accept the terms to continue.'),
     bio: createTextSchema({ label: 'Your bio', max: MAX_BIO_LENGTH }).optional(),
     freeTimes: freeTimesSchema.optional(),
-    discoverable: z.boolean().optional(),
-    showAge: z.boolean().optional(),
 });
 
 /** The signed-in member's own record. Profile fields are null until setup is complete. */

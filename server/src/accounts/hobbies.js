@@ -28,16 +28,19 @@ export async function findOrCreateHobbies(context, names) {
     return keys.map((key) => rowsByKey.get(key));
 }
 
-export function listUserHobbies(context, userId) {
+/** Returns rows of `hobbies`, each with a `userId` and that user's `level`, in the order each user chose. */
+export function listHobbiesOfUsers(context, userIds) {
     return context.db
         .selectFrom('userHobbies')
         .innerJoin('hobbies', 'hobbies.id', 'userHobbies.hobbyId')
         .selectAll('hobbies')
-        .select('userHobbies.level')
-        .where('userHobbies.userId', '=', userId)
+        .select(['userHobbies.userId', 'userHobbies.level'])
+        .where(isAnyOf('userHobbies.userId', userIds))
         .orderBy('userHobbies.sortIndex')
         .execute();
 }
+
+export const listUserHobbies = (context, userId) => listHobbiesOfUsers(context, [userId]);
 
 export async function replaceUserHobbies(tx, userId, hobbies) {
     const names = hobbies.map((hobby) => hobby.name);

@@ -1,14 +1,26 @@
 import { getAge, isMinor, MIN_AGE } from '@sevenish/core/accounts/age';
 import { decodeFreeTimes, encodeFreeTimes } from '@sevenish/core/accounts/freeTimes';
 import { accountRefusals } from '@sevenish/core/accounts/refusals';
+import { DAY_MS } from '@sevenish/core/common/durations';
 import { getFileUrl } from '@sevenish/core/files/fileUrl';
 import { snapToHomeCell } from '@sevenish/core/places/homeCell';
+import { sql } from 'kysely';
 import { findNearestTown } from '../places/towns.js';
 import { runInTransaction } from '../platform/database/transactions.js';
+import { invalidateForUsers } from '../platform/live/liveUpdates.js';
+import { consumeQuota } from '../platform/quotas.js';
 import { runHooks } from '../platform/registry.js';
 import { assertAcceptableText } from '../platform/wordFilter.js';
 import { listUserHobbies, replaceUserHobbies } from './hobbies.js';
 import { getHomePoint } from './users.js';
+
+// Each move gives a new set of distances to other members, so the cap also limits triangulation.
+export const HOME_MOVE_QUOTA = {
+    name: 'homeMoves',
+    limit: 10,
+    windowMs: DAY_MS,
+    message: "You've moved your home area a lot today. Try again tomorrow.",
+};
 
 export async function presentOwnUser(context, user) {
     const hasProfile = user.termsAcceptedAt !== null;
@@ -51,6 +63,21 @@ function buildProfileColumns(user, profile, now) {
     };
 }
 
+async function updateUser(tx, userId, columns) {
+    const user = await tx.db
+        .updateTable('users')
+        .set(columns)
+        .where('id', '=', userId)
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    await runHooks(tx, 'user.changed', { userId });
+    await invalidateForUsers(tx, [userId], ['/me']);
+    return presentOwnUser(tx, user);
+}
+
+const isHomeMove = (user, { homeLat, homeLng }) =>
+    user.homeLat !== null && (user.homeLat !== homeLat || user.homeLng !== homeLng);
+
 export function saveProfile(context, userId, profile) {
     const hobbyNames = profile.hobbies.map((hobby) => hobby.name);
     assertAcceptableText(profile.displayName, profile.bio, profile.cityLabel, ...hobbyNames);
@@ -65,14 +92,20 @@ export function saveProfile(context, userId, profile) {
             .executeTakeFirstOrThrow();
         assertBirthDateAllowed(previousUser, profile.birthDate, now);
 
-        const user = await tx.db
-            .updateTable('users')
-            .set(buildProfileColumns(previousUser, profile, now))
-            .where('id', '=', userId)
-            .returningAll()
-            .executeTakeFirstOrThrow();
+        const columns = buildProfileColumns(previousUser, profile, now);
+        if (isHomeMove(previousUser, columns)) {
+            await consumeQuota(tx, HOME_MOVE_QUOTA, userId);
+        }
         await replaceUserHobbies(tx, userId, profile.hobbies);
-        await runHooks(tx, 'user.changed', { userId });
-        return presentOwnUser(tx, user);
+        return updateUser(tx, userId, columns);
     });
 }
+
+/** A setting that is undefined keeps its stored value. */
+export const savePrivacySettings = (context, userId, { discoverable, showAge }) =>
+    runInTransaction(context, (tx) =>
+        updateUser(tx, userId, {
+            discoverable: discoverable ?? sql.ref('discoverable'),
+            showAge: showAge ?? sql.ref('showAge'),
+        }),
+    );

@@ -1,5 +1,5 @@
-import { ownUserSchema, profileInputSchema } from '@sevenish/core/accounts/schemas';
-import { presentOwnUser, saveProfile } from './profile.js';
+import { ownUserSchema, privacyInputSchema, profileInputSchema } from '@sevenish/core/accounts/schemas';
+import { presentOwnUser, savePrivacySettings, saveProfile } from './profile.js';
 
 const config = { access: 'session' };
 const response = { 200: ownUserSchema };
@@ -13,5 +13,11 @@ export function registerProfileRoutes(app) {
         '/me/profile',
         { config, schema: { summary: 'Set up or edit the profile', body: profileInputSchema, response } },
         ({ context, user, body }) => saveProfile(context, user.id, body),
+    );
+
+    app.patch(
+        '/me/privacy',
+        { schema: { summary: 'Change discoverability or the display of age', body: privacyInputSchema, response } },
+        ({ context, user, body }) => savePrivacySettings(context, user.id, body),
     );
 }

@@ -34,6 +34,16 @@ export async function createSession(context, userId, deviceName = null) {
     return token;
 }
 
+export function listSessions(context, userId, currentSessionId) {
+    return context.db
+        .selectFrom('sessions')
+        .select((eb) => ['id', 'deviceName', 'createdAt', eb('id', '=', currentSessionId).as('isCurrent')])
+        .where('userId', '=', userId)
+        .orderBy('isCurrent', 'desc')
+        .orderBy('createdAt', 'desc')
+        .execute();
+}
+
 /** Ends the user's session `sessionId`, or all their sessions without it, and closes their sockets. */
 export async function endSessions(context, { userId, sessionId }) {
     await context.db
