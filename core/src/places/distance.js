@@ -4,7 +4,7 @@ export const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 
 export const toRadians = (degrees) => (degrees * Math.PI) / 180;
 
-const toDegrees = (radians) => (radians * 180) / Math.PI;
+export const toDegrees = (radians) => (radians * 180) / Math.PI;
 
 export const wrapLongitude = (lng) => ((((lng + 180) % 360) + 360) % 360) - 180;
 

@@ -1,0 +1,62 @@
+import { idSchema } from '@sevenish/core/common/schemas';
+import { peopleRefusals } from '@sevenish/core/people/refusals';
+import { findUser, PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
+import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { runInTransaction } from '../platform/database/transactions.js';
+import { invalidateForUsers } from '../platform/live/liveUpdates.js';
+import { runHooks } from '../platform/registry.js';
+import { selectOpenBondsWith } from './bonds/bondQueries.js';
+import { lockMemberPair, markBondEnded } from './bonds/bondTransitions.js';
+
+// A block changes what lists of every feature show to the blocker.
+const invalidateAllReads = (context, userId) => invalidateForUsers(context, [userId], ['/']);
+
+export function blockMember(context, blockerId, blockedId) {
+    if (blockerId === blockedId) {
+        throw peopleRefusals.ownAccount();
+    }
+    return runInTransaction(context, async (tx) => {
+        await lockMemberPair(tx, [blockerId, blockedId]);
+        if (!(await findUser(tx, blockedId))) {
+            throw peopleRefusals.memberNotFound();
+        }
+        await tx.db
+            .insertInto('blocks')
+            .values({ blockerId, blockedId, createdAt: tx.clock.getNow() })
+            .onConflict((conflict) => conflict.doNothing())
+            .execute();
+        const openBond = await selectOpenBondsWith(tx, blockerId, [blockedId]).executeTakeFirst();
+        if (openBond) {
+            await markBondEnded(tx, openBond, 'cancelled');
+        }
+        await runHooks(tx, 'block.created', { blockerId, blockedId });
+        await invalidateAllReads(tx, blockerId);
+    });
+}
+
+export function unblockMember(context, blockerId, blockedId) {
+    return runInTransaction(context, async (tx) => {
+        await tx.db
+            .deleteFrom('blocks')
+            .where((eb) => eb.and({ blockerId, blockedId }))
+            .execute();
+        await runHooks(tx, 'block.removed', { blockerId, blockedId });
+        await invalidateAllReads(tx, blockerId);
+    });
+}
+
+export async function listBlockedPeople(context, blockerId, { cursor, limit }) {
+    const lastUserId = decodeCursor(cursor, idSchema);
+    const rows = await context.db
+        .selectFrom('blocks')
+        .innerJoin('users', 'users.id', 'blocks.blockedId')
+        .select([...PERSON_COLUMNS, 'blocks.createdAt'])
+        .where('blocks.blockerId', '=', blockerId)
+        .where('users.isActive', '=', true)
+        .$if(lastUserId !== null, (query) => query.where('blocks.blockedId', '>', lastUserId))
+        .orderBy('blocks.blockedId')
+        .limit(limit + 1)
+        .execute();
+    const people = rows.map((row) => ({ ...presentPerson(row), blockedAt: row.createdAt }));
+    return createPage(people, limit, (person) => person.id);
+}

@@ -1,0 +1,1 @@
+export { createBond } from '@sevenish/dev/client/bonds';
