@@ -8,12 +8,12 @@ import { phonePlatform } from '../../src/platform/phone';
 export const { apiUrl, scenes } = JSON.parse(process.env.SCENE_SERVER);
 
 /** Launches the phone app from a deep link to `path`, signed in with `token` unless it is null. */
-export async function renderApp({ token, path }) {
+export async function renderApp({ token, path }, platformOverrides) {
     await AsyncStorage.clear();
     Linking.getInitialURL.mockResolvedValue(`sevenish://app${path}`);
     const crashReporter = { reportError: jest.fn() };
     const tokenStore = { ...phonePlatform.tokenStore, load: async () => token };
-    const App = createApp({ ...phonePlatform, apiUrl, crashReporter, tokenStore });
+    const App = createApp({ ...phonePlatform, apiUrl, crashReporter, tokenStore, ...platformOverrides });
     render(<App />);
     return { crashReporter };
 }

@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import { watchConnectivity } from './connectivity';
 import { DateInput } from './DateInput';
+import { localNotifications } from './localNotifications';
 import { createUploadForm, shareFile, shareText } from './sharing';
 import { SheetDialog } from './SheetDialog';
 import { openSocket } from './socket';
@@ -11,6 +12,7 @@ export const browserPlatform = {
     tokenStore,
     openSocket,
     watchConnectivity,
+    localNotifications,
     createUploadForm,
     shareFile,
     shareText,

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Platform } from 'react-native';
 import { watchConnectivity } from './connectivity';
 import { DateInput } from './DateInput';
+import { localNotifications } from './localNotifications';
 import { createUploadForm, shareFile, shareText } from './sharing';
 import { SheetDialog } from './SheetDialog';
 import { openSocket } from './socket';
@@ -12,6 +13,7 @@ export const phonePlatform = {
     tokenStore,
     openSocket,
     watchConnectivity,
+    localNotifications,
     createUploadForm,
     shareFile,
     shareText,
