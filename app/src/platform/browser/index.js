@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 import { watchConnectivity } from './connectivity';
 import { DateInput } from './DateInput';
 import { localNotifications } from './localNotifications';
+import { MapProvider } from './map/MapProvider';
 import { createUploadForm, shareFile, shareText } from './sharing';
 import { SheetDialog } from './SheetDialog';
 import { openSocket } from './socket';
@@ -17,6 +18,8 @@ export const browserPlatform = {
     shareFile,
     shareText,
     DateInput,
+    MapProvider,
+    hasMapLibrary: true,
     SheetDialog,
     // BottomSheetTextInput throws on blur in browsers.
     SheetTextInput: TextInput,

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { watchConnectivity } from './connectivity';
 import { DateInput } from './DateInput';
 import { localNotifications } from './localNotifications';
+import { hasMapLibrary, MapProvider } from './map/MapProvider';
 import { createUploadForm, shareFile, shareText } from './sharing';
 import { SheetDialog } from './SheetDialog';
 import { openSocket } from './socket';
@@ -18,6 +19,8 @@ export const phonePlatform = {
     shareFile,
     shareText,
     DateInput,
+    MapProvider,
+    hasMapLibrary,
     SheetDialog,
     SheetTextInput: BottomSheetTextInput,
 };
