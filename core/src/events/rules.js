@@ -1,0 +1,25 @@
+import { DAY_MS } from '../common/durations.js';
+import { isOnlyForMinors } from '../groups/ageRange.js';
+import { getFreePlaceCount } from './status.js';
+
+const MAX_DURATION_DAYS = 92;
+
+/** Returns the message for an end that does not fit the start, or null. */
+export function getEndError(startsAt, endsAt) {
+    const durationMs = new Date(endsAt) - new Date(startsAt);
+    if (durationMs <= 0) {
+        return 'The end must be after the start.';
+    }
+    return durationMs > MAX_DURATION_DAYS * DAY_MS ? `An event can last at most ${MAX_DURATION_DAYS} days.` : null;
+}
+
+/** Whether the hosts of `event` (with its `status`) may offer its free places to nearby adults. */
+export const canOfferPlaces = (event) =>
+    event.status === 'scheduled' &&
+    event.visibility === 'public' &&
+    !isOnlyForMinors(event) &&
+    event.waitingCount === 0 &&
+    getFreePlaceCount(event) > 0;
+
+export const canRepeatEvent = (event) =>
+    event.status === 'finished' && event.seriesId === null && event.format !== 'tournament';

@@ -1,0 +1,114 @@
+import { DAY_MS } from '@sevenish/core/common/durations';
+import { commonRefusals } from '@sevenish/core/common/refusals';
+import { eventRefusals } from '@sevenish/core/events/refusals';
+import { canCreateEvents } from '@sevenish/core/groups/permissions';
+import { toWallClock } from '@sevenish/core/time/wallClock';
+import { lockGroup } from '../groups/groupAccess.js';
+import { consumeQuota } from '../platform/quotas.js';
+import { runHooks } from '../platform/registry.js';
+import { lockEvent } from './access.js';
+import { invalidateEvent, listUnansweredIds } from './audience.js';
+import { sendEventNotice } from './eventNotices.js';
+import { assertCanHostAgeRange, buildSettings } from './eventSettings.js';
+import { ensureOwnThread, postEventCard } from './eventThread.js';
+import { setCoHosts } from './hosts.js';
+import { inviteUsers } from './invitees.js';
+import { getNextNoticeAt } from './noticeSchedule.js';
+import { setRsvp } from './rsvps.js';
+import { createSeries, extendSeries } from './series.js';
+import { resolveTeams, saveTeams } from './teams.js';
+
+const CREATION_QUOTA = {
+    name: 'eventCreation',
+    limit: 500,
+    windowMs: DAY_MS,
+    message: "You've created a lot of events today. Try again tomorrow.",
+};
+
+async function lockHostGroup(tx, user, groupId) {
+    const group = await lockGroup(tx, user.id, groupId, 'participate');
+    if (!canCreateEvents(group)) {
+        throw eventRefusals.organisersOnly();
+    }
+    return group;
+}
+
+async function buildSeriesColumns(tx, { frequency, untilDate }, times, template) {
+    if (!frequency) {
+        return {};
+    }
+    if (untilDate && untilDate < toWallClock(times.startsAt, template.timeZone).date) {
+        throw commonRefusals.invalidInput("The last date can't be before the first.");
+    }
+    return { seriesId: await createSeries(tx, { frequency, untilDate, ...times, template }), seriesIndex: 0 };
+}
+
+async function insertEvent(tx, user, input, privateThreadId) {
+    const now = tx.clock.getNow();
+    const times = { startsAt: new Date(input.startsAt), endsAt: new Date(input.endsAt) };
+    if (times.startsAt <= now) {
+        throw eventRefusals.startInPast();
+    }
+    const group = input.groupId ? await lockHostGroup(tx, user, input.groupId) : null;
+    const settings = await buildSettings(tx, user, input, group);
+    assertCanHostAgeRange(tx, user, settings, group?.type);
+    const teams = resolveTeams(input);
+
+    const { id: eventId } = await tx.db
+        .insertInto('events')
+        .values({
+            ...settings,
+            ...times,
+            ...(await buildSeriesColumns(tx, input, times, { ...settings, teams })),
+            groupId: group?.id,
+            creatorId: user.id,
+            threadId: privateThreadId ?? group?.threadId,
+            nextNoticeAt: getNextNoticeAt(times, now),
+            createdAt: now,
+        })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+    await tx.db.insertInto('eventHosts').values({ eventId, userId: user.id }).execute();
+    await saveTeams(tx, eventId, teams);
+    return lockEvent(tx, eventId);
+}
+
+/** Notifies the invitees and group members who have not answered, except `exceptIds`. */
+export async function announceEvent(tx, event, exceptIds) {
+    const unansweredIds = await listUnansweredIds(tx, event);
+    const userIds = unansweredIds.filter((userId) => !exceptIds.includes(userId));
+    await sendEventNotice(tx, event, { kind: 'event.announced', userIds });
+    await invalidateEvent(tx, event, [...userIds, ...exceptIds]);
+}
+
+/**
+ * Creates an event that `user` hosts from an eventInputSchema value, and returns its row. With `skipCard`,
+ * no card is posted. With `privateThreadId`, the event uses that thread and gets none of its own.
+ */
+export async function createEvent(tx, user, input, { skipCard = false, privateThreadId } = {}) {
+    const { coHostIds = [], inviteeIds = [] } = input;
+    await consumeQuota(tx, CREATION_QUOTA, user.id);
+    const insertedEvent = await insertEvent(tx, user, input, privateThreadId);
+    const eventId = insertedEvent.id;
+    await setCoHosts(tx, [insertedEvent], { actorId: user.id, coHostIds, isRecurring: true });
+    if (insertedEvent.visibility !== 'group' && !privateThreadId) {
+        await ensureOwnThread(tx, [insertedEvent]);
+    }
+    if (inviteeIds.length > 0) {
+        await inviteUsers(tx, user, eventId, inviteeIds);
+    }
+    await runHooks(tx, 'event.created', { eventId, format: insertedEvent.format });
+    if (input.isHostGoing) {
+        await setRsvp(tx, { eventId, user, answer: 'going' });
+    }
+
+    const event = await lockEvent(tx, eventId);
+    if (event.seriesId) {
+        await extendSeries(tx, event.seriesId);
+    }
+    if (!skipCard) {
+        await postEventCard(tx, event);
+    }
+    await announceEvent(tx, event, [user.id, ...coHostIds, ...inviteeIds]);
+    return event;
+}

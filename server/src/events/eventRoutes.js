@@ -1,0 +1,60 @@
+import {
+    cancellationSchema,
+    eventChangesSchema,
+    eventInputSchema,
+    inviteesInputSchema,
+    rsvpInputSchema,
+} from '@sevenish/core/events/inputSchemas';
+import { eventSchema } from '@sevenish/core/events/schemas';
+import { runInTransaction } from '../platform/database/transactions.js';
+import { assertEventOpen, loadHostedEvent } from './access.js';
+import { cancelEvent } from './cancelEvent.js';
+import { createEvent } from './createEvent.js';
+import { inviteUsers } from './invitees.js';
+import { loadPresentedEvent } from './presentEvents.js';
+import { buildEventRouteOptions, createWriteHandler } from './routeHandlers.js';
+import { setRsvp } from './rsvps.js';
+import { updateEvent } from './updateEvent.js';
+
+export function registerEventRoutes(app) {
+    app.post(
+        '/events',
+        { schema: { summary: 'Create an event or a series', body: eventInputSchema, response: { 200: eventSchema } } },
+        async ({ context, user, body }) => {
+            const event = await runInTransaction(context, (tx) => createEvent(tx, user, body));
+            return loadPresentedEvent(context, user, event.id);
+        },
+    );
+
+    app.get('/events/:id', buildEventRouteOptions('Get an event'), ({ context, user, params }) =>
+        loadPresentedEvent(context, user, params.id),
+    );
+
+    app.patch(
+        '/events/:id',
+        buildEventRouteOptions('Edit an event, or it and all later dates', { body: eventChangesSchema }),
+        createWriteHandler((tx, { user, params, body }) => updateEvent(tx, user, params.id, body)),
+    );
+
+    app.post(
+        '/events/:id/cancel',
+        buildEventRouteOptions('Cancel an event, or it and all later dates', { body: cancellationSchema }),
+        createWriteHandler(async (tx, { user, params, body }) => {
+            const event = await loadHostedEvent(tx, user, params.id);
+            assertEventOpen(tx, event);
+            await cancelEvent(tx, event, { ...body, actorId: user.id });
+        }),
+    );
+
+    app.post(
+        '/events/:id/rsvp',
+        buildEventRouteOptions('Answer an event or join its waitlist', { body: rsvpInputSchema }),
+        createWriteHandler((tx, { user, params, body }) => setRsvp(tx, { ...body, eventId: params.id, user })),
+    );
+
+    app.post(
+        '/events/:id/invitees',
+        buildEventRouteOptions('Invite bonds and group members to an event', { body: inviteesInputSchema }),
+        createWriteHandler((tx, { user, params, body }) => inviteUsers(tx, user, params.id, body.userIds)),
+    );
+}

@@ -1,0 +1,42 @@
+import { formatCalendarDate } from '@sevenish/core/time/format';
+import { toWallClock } from '@sevenish/core/time/wallClock';
+
+// Texts that notices and quiet lines share. Mail and cached lines are read later, so dates are never relative.
+
+/** The fields of `event` that its notices and quiet lines store. */
+export const getEventData = ({ id, title, startsAt, timeZone, venueLabel }) => ({
+    eventId: id,
+    title,
+    startsAt,
+    timeZone,
+    venueLabel,
+});
+
+function formatInstant(instant, timeZone) {
+    const { date, time } = toWallClock(instant, timeZone);
+    return `${formatCalendarDate(date)}, ${time}`;
+}
+
+export const formatEventStart = ({ startsAt, timeZone }) => formatInstant(startsAt, timeZone);
+
+export const describeEvent = (event) => `${event.title} (${formatEventStart(event)})`;
+
+/** `move` holds only what changed: the new `startsAt`, `endsAt` or `venueLabel`. */
+export function describeMove({ move, hasLaterDates, ...previousEvent }) {
+    const changes = [
+        move.startsAt && `now starts ${formatInstant(move.startsAt, move.timeZone)}`,
+        move.endsAt && `now ends ${formatInstant(move.endsAt, move.timeZone)}`,
+        move.venueLabel && `is now at ${move.venueLabel}`,
+        move.hasNewPoint && !move.venueLabel && 'has a new spot on the map',
+    ];
+    const text = `${describeEvent(previousEvent)} ${changes.filter(Boolean).join(' and ')}`;
+    return hasLaterDates ? `${text}. Later dates have changed too` : text;
+}
+
+export function describeCancellation({ reason, hasLaterDates, ...event }) {
+    const text = `${describeEvent(event)} ${hasLaterDates ? 'and all later dates are' : 'is'} cancelled`;
+    return reason ? `${text}: ${reason}` : text;
+}
+
+export const describeResult = ({ title, teams }) =>
+    `${title}: ${teams.map(({ name, score }) => `${name} ${score}`).join(', ')}`;

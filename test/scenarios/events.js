@@ -1,0 +1,40 @@
+import { DAY_MS, HOUR_MS } from '@sevenish/core/common/durations';
+import { CITY_CENTER } from './members.js';
+
+/** Returns the ISO instant of the whole hour that is `dayCount` days and `hourCount` hours from now. */
+export function getFutureTime(dayCount, hourCount = 0) {
+    const nextHourMs = Math.ceil(Date.now() / HOUR_MS) * HOUR_MS;
+    return new Date(nextHourMs + dayCount * DAY_MS + hourCount * HOUR_MS).toISOString();
+}
+
+export const addHours = (instant, hourCount) => new Date(Date.parse(instant) + hourCount * HOUR_MS).toISOString();
+
+/** Returns a valid body for POST /events: two hours long, and public unless it has a `groupId`. `hobby` is a name. */
+export const buildEventInput = ({ hobby = 'Tennis', startsAt = getFutureTime(3), ...overrides } = {}) => ({
+    title: 'Evening doubles',
+    hobby: { name: hobby },
+    format: 'gathering',
+    visibility: overrides.groupId ? 'group' : 'public',
+    startsAt,
+    endsAt: addHours(startsAt, 2),
+    point: CITY_CENTER,
+    venueLabel: 'Harbour courts',
+    capacity: 10,
+    ...overrides,
+});
+
+/** Returns the new event as its host sees it. The host has not answered unless `isHostGoing` is set. */
+export const createEvent = (host, overrides) => host.post('/events', buildEventInput(overrides));
+
+export const getEvent = (member, event) => member.get(`/events/${event.id}`);
+
+/** `answer` is going, maybe, no or waiting. Returns the event as `member` sees it. */
+export const answerEvent = (member, event, answer = 'going', guestNames = undefined) =>
+    member.post(`/events/${event.id}/rsvp`, { answer, guestNames });
+
+/** Answers for each of `members`, in order. */
+export async function answerEventForAll(members, event, answer) {
+    for (const member of members) {
+        await answerEvent(member, event, answer);
+    }
+}
