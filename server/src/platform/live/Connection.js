@@ -1,9 +1,16 @@
+import { FloodGuard } from './FloodGuard.js';
+
 const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
 const TEXT_FRAME = { binary: false };
 
-/** One authenticated WebSocket. `tcpSocket` is its transport, exposed for corking batched writes. */
+const uncorkSocket = (tcpSocket) => tcpSocket.uncork();
+
+/** One authenticated WebSocket. `tcpSocket` is its transport. */
 export class Connection {
     watchedPaths = new Set();
+    floodGuard = new FloodGuard();
+
+    #lastTask = Promise.resolve();
 
     constructor({ webSocket, tcpSocket, userId, sessionId }) {
         this.webSocket = webSocket;
@@ -12,16 +19,31 @@ export class Connection {
         this.sessionId = sessionId;
     }
 
+    get isOpen() {
+        return this.webSocket.readyState === this.webSocket.OPEN;
+    }
+
     sendEvent(event) {
         this.sendSerialized(JSON.stringify(event));
     }
 
     /** Sends JSON (a string or Buffer). A client that has stopped reading is dropped. */
     sendSerialized(json) {
-        if (this.webSocket.bufferedAmount > MAX_BUFFERED_BYTES) {
-            this.webSocket.terminate();
-            return;
+        if (!this.tcpSocket.writableCorked) {
+            if (this.webSocket.bufferedAmount > MAX_BUFFERED_BYTES) {
+                this.webSocket.terminate();
+                return;
+            }
+            // Corking lets all the frames of one tick, such as a batch of messages, leave in one system call.
+            this.tcpSocket.cork();
+            process.nextTick(uncorkSocket, this.tcpSocket);
         }
         this.webSocket.send(json, TEXT_FRAME);
+    }
+
+    /** Runs `task` after this connection's earlier tasks, and returns its result. */
+    runInOrder(task) {
+        this.#lastTask = this.#lastTask.then(task, task);
+        return this.#lastTask;
     }
 }

@@ -18,13 +18,19 @@ export async function startBusListener({ databaseUrl, log, onMessage, onReconnec
     let client = null;
     let reconnectTimer = null;
     let isStopped = false;
+    const runningHandlers = new Set();
 
-    async function handleNotification(notification) {
+    async function runHandler(notification) {
         try {
             await onMessage(JSON.parse(notification.payload));
         } catch (error) {
             log.error({ err: error }, 'Bus message handler failed');
         }
+    }
+
+    function handleNotification(notification) {
+        const handler = runHandler(notification).then(() => runningHandlers.delete(handler));
+        runningHandlers.add(handler);
     }
 
     async function connect() {
@@ -60,6 +66,7 @@ export async function startBusListener({ databaseUrl, log, onMessage, onReconnec
             isStopped = true;
             clearTimeout(reconnectTimer);
             await client.end();
+            await Promise.all(runningHandlers);
         },
     };
 }
