@@ -30,16 +30,34 @@ export class SocketClient {
         return this.events.filter((event) => event.type === type);
     }
 
+    /** Resolves to the first event from now on that satisfies `predicate`. */
+    waitForNextMatch(predicate) {
+        return new Promise((resolve, reject) => {
+            const timer = setTimeout(() => {
+                this.webSocket.off('message', checkLatestEvent);
+                const latestEvents = JSON.stringify(this.events.slice(-3));
+                reject(new Error(`No matching event within ${EVENT_TIMEOUT_MS} ms. Latest events: ${latestEvents}`));
+            }, EVENT_TIMEOUT_MS);
+            const checkLatestEvent = () => {
+                if (predicate(this.events.at(-1))) {
+                    clearTimeout(timer);
+                    this.webSocket.off('message', checkLatestEvent);
+                    resolve(this.events.at(-1));
+                }
+            };
+            this.webSocket.on('message', checkLatestEvent);
+        });
+    }
+
     /** Resolves to the first event, already received or still to come, that satisfies `predicate`. */
     async waitForMatch(predicate) {
-        const signal = AbortSignal.timeout(EVENT_TIMEOUT_MS);
-        while (!this.events.some(predicate)) {
-            await once(this.webSocket, 'message', { signal }).catch(() => {
-                const latestEvents = JSON.stringify(this.events.slice(-3));
-                throw new Error(`No matching event within ${EVENT_TIMEOUT_MS} ms. Latest events: ${latestEvents}`);
-            });
-        }
-        return this.events.find(predicate);
+        return this.events.find(predicate) ?? this.waitForNextMatch(predicate);
+    }
+
+    /** Resolves once the server has handled this socket's earlier events, except messages, which it pipelines. */
+    async waitForRoundTrip() {
+        this.send({ type: 'ping' });
+        await this.waitForNextMatch((event) => event.type === 'pong');
     }
 
     waitForEvent(type, predicate = () => true) {

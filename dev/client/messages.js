@@ -6,9 +6,8 @@ import { Refusal } from '@sevenish/core/common/Refusal';
  * `fields` may hold `clientId`, `fileId`, `replyToId` and `meetup`.
  */
 export async function sendMessage(socket, threadId, body, { clientId = randomUUID(), ...fields } = {}) {
-    const earlierReplies = socket.events.filter((event) => event.clientId === clientId);
     socket.send({ type: 'message.send', threadId, clientId, body, ...fields });
-    const reply = await socket.waitForMatch((event) => event.clientId === clientId && !earlierReplies.includes(event));
+    const reply = await socket.waitForNextMatch((event) => event.clientId === clientId);
     if (reply.type === 'error') {
         throw new Refusal(reply.status, reply.code, reply.message);
     }
@@ -23,4 +22,10 @@ export async function sendMessageAs(member, threadId, body, fields) {
     } finally {
         await socket.close();
     }
+}
+
+/** Marks a thread as read up to `seq` or, without it, up to its last message. */
+export function markThreadRead(socket, threadId, seq) {
+    socket.send({ type: 'thread.read', threadId, seq });
+    return socket.waitForRoundTrip();
 }

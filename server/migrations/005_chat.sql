@@ -97,8 +97,9 @@ CREATE INDEX message_revisions_message ON message_revisions (message_id);
 CREATE INDEX message_revisions_file ON message_revisions (file_id) WHERE file_id IS NOT NULL;
 
 -- Appends `drafts`, a JSON array of messages for any number of threads, and announces them on the bus.
--- Returns the counters of each written thread as they were before. It never waits: a thread is skipped whole
--- if another transaction has locked it, its audience_version differs from the drafts', or a draft is a repeat.
+-- Returns the counters of each written thread as they were before. It never waits: a thread that another
+-- transaction has locked is skipped. Drafts with an audience_version were checked against a cache and not under
+-- the lock, so their thread is also skipped if its version differs or one of them may be a repeat.
 CREATE FUNCTION append_messages(drafts json, sent_time timestamptz, origin_id uuid)
 RETURNS TABLE (thread_id uuid, after_seq integer, after_change_number integer, needs_notice_job boolean)
 LANGUAGE plpgsql
@@ -126,10 +127,10 @@ BEGIN
         SELECT thread.*, run.size, run.is_quiet
         FROM run, LATERAL (
             SELECT id, last_seq, change_number, noticed_seq FROM threads
-            WHERE id = run.thread_id AND threads.audience_version = run.audience_version
+            WHERE id = run.thread_id AND (run.audience_version IS NULL OR threads.audience_version = run.audience_version)
             FOR NO KEY UPDATE SKIP LOCKED
         ) AS thread
-        WHERE run.has_repeat IS NULL
+        WHERE run.audience_version IS NULL OR run.has_repeat IS NULL
     ), raised AS (
         UPDATE threads SET
             last_seq = locked.last_seq + locked.size,

@@ -57,7 +57,12 @@ export async function createServer({
         db: createQueryBuilder(pool),
         connections: new ConnectionIndex(),
         log: app.log,
+        services: {},
     };
+    // A feature declares `services: { name: (context) => instance }` for state that lives as long as the process.
+    for (const [name, createService] of Object.entries(registry.getEntries('services'))) {
+        context.services[name] = createService(context);
+    }
     const jobRunner = createJobRunner(context, pool, registry.getEntries('jobs'));
 
     await migrateDatabase(pool, app.log);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { enqueueMessageNotices } from './messageNotices.js';
 import { lockThread } from './threadAccess.js';
 
 const toDraftColumns = (draft) => ({
@@ -31,8 +32,11 @@ export async function appendMessages(context, drafts, { sentAt, originId = null 
 
 /** Appends one message in the caller's transaction, without checking any rights. Returns `{ id, seq }`. */
 export async function appendMessage(tx, { clientId, body = '', ...fields }) {
-    const { audienceVersion } = await lockThread(tx, fields.threadId);
-    const draft = { ...fields, id: randomUUID(), clientId: clientId ?? randomUUID(), body, audienceVersion };
-    const [{ afterSeq }] = await appendMessages(tx, [draft], { sentAt: tx.clock.getNow() });
+    await lockThread(tx, fields.threadId);
+    const draft = { ...fields, id: randomUUID(), clientId: clientId ?? randomUUID(), body };
+    const [{ afterSeq, needsNoticeJob }] = await appendMessages(tx, [draft], { sentAt: tx.clock.getNow() });
+    if (needsNoticeJob) {
+        await enqueueMessageNotices(tx, draft.threadId);
+    }
     return { id: draft.id, seq: afterSeq + 1 };
 }

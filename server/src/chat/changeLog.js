@@ -18,3 +18,9 @@ export async function recordMessageChanges(tx, threadId, messageIds) {
         .execute();
     await publishToBus(tx, 'chat.changes', { threadId, afterSeq: lastSeq, afterChangeNumber });
 }
+
+/** Records a change to a message's text, which also changes every reply that quotes it. */
+export async function recordTextChange(tx, threadId, messageId) {
+    const replies = await tx.db.selectFrom('messages').select('id').where('replyToId', '=', messageId).execute();
+    await recordMessageChanges(tx, threadId, [messageId, ...replies.map((reply) => reply.id)]);
+}

@@ -1,5 +1,26 @@
-const ignoreNotification = () => {};
+import { attachmentPurpose } from './attachments.js';
+import { registerHistoryRoutes } from './historyRoutes.js';
+import { chatHooks } from './hooks.js';
+import { chatBusTopics, createThreadChannels } from './live/channels.js';
+import { MessageWriter } from './live/MessageWriter.js';
+import { chatSocketEvents } from './live/socketEvents.js';
+import { enqueueMissedMessageNotices, sendMessageNotices } from './messageNotices.js';
+import { registerMessageRoutes } from './messageRoutes.js';
+import { chatNoticeKinds } from './noticeKinds.js';
+import { deleteExpiredRevisions } from './revisions.js';
+import { registerThreadRoutes } from './threadRoutes.js';
 
 export const chatFeature = {
-    busTopics: { 'chat.changes': ignoreNotification, 'chat.thread': ignoreNotification },
+    routes: [registerThreadRoutes, registerHistoryRoutes, registerMessageRoutes],
+    services: { threadChannels: createThreadChannels, messageWriter: (context) => new MessageWriter(context) },
+    socketEvents: chatSocketEvents,
+    busTopics: chatBusTopics,
+    hooks: chatHooks,
+    filePurposes: { attachment: attachmentPurpose },
+    noticeKinds: chatNoticeKinds,
+    jobs: {
+        sendMessageNotices: { run: sendMessageNotices },
+        enqueueMissedMessageNotices: { run: enqueueMissedMessageNotices, cron: '*/10 * * * *' },
+        deleteExpiredRevisions: { run: deleteExpiredRevisions, cron: '40 * * * *' },
+    },
 };

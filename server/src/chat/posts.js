@@ -1,5 +1,5 @@
 import { appendMessage } from './appendMessages.js';
-import { recordMessageChanges } from './changeLog.js';
+import { recordTextChange } from './changeLog.js';
 import { lockThread } from './threadAccess.js';
 
 /**
@@ -31,6 +31,6 @@ export async function updateCard(tx, { threadId, messageId, card, body, meetup }
         .returning('id')
         .executeTakeFirst();
     if (updated) {
-        await recordMessageChanges(tx, threadId, [messageId]);
+        await recordTextChange(tx, threadId, messageId);
     }
 }

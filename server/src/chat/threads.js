@@ -1,5 +1,6 @@
 import { publishToBus } from '../platform/live/bus.js';
 import { publishToUsers } from '../platform/live/liveUpdates.js';
+import { withdrawThreadNotices } from './messageNotices.js';
 import { lockThread } from './threadAccess.js';
 
 /** Creates a thread without members and returns its row. `kind` is "private", "group" or "event". */
@@ -21,8 +22,18 @@ export async function updateThread(tx, { threadId, ...changes }) {
     await publishToBus(tx, 'chat.thread', { threadId });
 }
 
+async function announceAccessLoss(tx, threadId, userIds) {
+    await withdrawThreadNotices(tx, threadId, userIds);
+    await publishToUsers(tx, userIds, { type: 'thread.changed', threadId });
+}
+
 /** Hides a thread from its members and refuses every use of it. Its messages are kept as evidence. */
-export const closeThread = (tx, threadId) => updateThread(tx, { threadId, closedAt: tx.clock.getNow() });
+export async function closeThread(tx, threadId) {
+    await updateThread(tx, { threadId, closedAt: tx.clock.getNow() });
+    const members = await tx.db.selectFrom('threadMembers').select('userId').where('threadId', '=', threadId).execute();
+    const userIds = members.map((member) => member.userId);
+    await announceAccessLoss(tx, threadId, userIds);
+}
 
 export const reopenThread = (tx, threadId) => updateThread(tx, { threadId, closedAt: null });
 
@@ -58,6 +69,6 @@ export async function removeThreadMember(tx, { threadId, userId }) {
         .executeTakeFirst();
     if (removed) {
         await updateThread(tx, { threadId });
-        await publishToUsers(tx, [userId], { type: 'thread.changed', threadId });
+        await announceAccessLoss(tx, threadId, [userId]);
     }
 }

@@ -1,5 +1,6 @@
 import { presentOwnUser } from '../accounts/profile.js';
 import { runInTransaction } from '../platform/database/transactions.js';
+import { runHooks } from '../platform/registry.js';
 import { claimFile, deleteFiles } from './files.js';
 
 async function canDownloadPhoto(context, user, fileId) {
@@ -34,6 +35,7 @@ export function setProfilePhoto(context, userId, fileId) {
         if (previousFileId && previousFileId !== fileId) {
             await deleteFiles(tx, [previousFileId]);
         }
+        await runHooks(tx, 'user.changed', { userId });
         return presentOwnUser(tx, user);
     });
 }

@@ -1,0 +1,32 @@
+import { getPostingRefusal } from '@sevenish/core/chat/permissions';
+import { PERSON_COLUMNS, presentPerson } from '../../accounts/users.js';
+
+/**
+ * Returns a thread's `{ version, membersById }`: who receives its events and who may post. A closed thread has
+ * no members. `cachedAudience` (or null) is returned as it is while its version is current.
+ */
+export async function loadAudience(context, threadId, cachedAudience) {
+    const thread = await context.db.selectFrom('threads').selectAll().where('id', '=', threadId).executeTakeFirst();
+    if (!thread || thread.closedAt) {
+        return { version: null, membersById: new Map() };
+    }
+    if (thread.audienceVersion === cachedAudience?.version) {
+        return cachedAudience;
+    }
+    const rows = await context.db
+        .selectFrom('threadMembers')
+        .innerJoin('users', 'users.id', 'threadMembers.userId')
+        .select([...PERSON_COLUMNS, 'threadMembers.isModerator', 'isListed', 'isSilenced'])
+        .where('threadId', '=', threadId)
+        .where('users.isActive', '=', true)
+        .execute();
+    const threadRules = { ...thread, hasPartner: rows.length > 1 };
+    const toMember = (row) => ({
+        userId: row.id,
+        person: presentPerson(row),
+        isModerator: row.isModerator,
+        isListed: row.isListed,
+        canPost: getPostingRefusal(threadRules, row) === null,
+    });
+    return { version: thread.audienceVersion, membersById: new Map(rows.map((row) => [row.id, toMember(row)])) };
+}

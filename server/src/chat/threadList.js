@@ -1,0 +1,83 @@
+import { chatRefusals } from '@sevenish/core/chat/refusals';
+import { MAX_UNREAD_COUNT } from '@sevenish/core/chat/schemas';
+import { idSchema, instantSchema } from '@sevenish/core/common/schemas';
+import { getFileUrl } from '@sevenish/core/files/fileUrl';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { loadPersonLookup } from '../accounts/users.js';
+import { isAnyOf } from '../platform/database/expressions.js';
+import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { IS_UNREAD_FOR_VIEWER, isVisibleMember, MENTIONS_VIEWER } from './conditions.js';
+import { createMessagePresenter, selectMessages } from './presentMessages.js';
+import { addPostingRights, selectMemberThreads } from './threadAccess.js';
+
+const positionSchema = z.tuple([instantSchema, idSchema]);
+
+const SUMMARY_COLUMNS = [
+    sql`(
+        SELECT id FROM messages WHERE thread_id = threads.id AND line_kind IS NULL ORDER BY seq DESC LIMIT 1
+    )`.as('lastMessageId'),
+    sql`CASE WHEN viewer.last_read_seq = threads.last_seq THEN 0 ELSE (
+        SELECT count(*)
+        FROM (SELECT FROM messages WHERE ${IS_UNREAD_FOR_VIEWER} ORDER BY seq LIMIT ${MAX_UNREAD_COUNT}) AS unread
+    ) END`.as('unreadCount'),
+    sql`EXISTS (SELECT FROM messages WHERE ${IS_UNREAD_FOR_VIEWER} AND ${MENTIONS_VIEWER})`.as('hasUnreadMention'),
+    sql`(SELECT count(*) FROM thread_members WHERE thread_id = threads.id)`.as('memberCount'),
+    sql`(
+        SELECT coalesce(max(last_read_seq), 0) FROM thread_members
+        WHERE thread_id = threads.id AND user_id <> viewer.user_id AND last_read_at IS NOT NULL
+            AND ${isVisibleMember({ userId: sql`viewer.user_id`, isModerator: sql`viewer.is_moderator` })}
+    )`.as('othersReadSeq'),
+    sql`ARRAY(
+        SELECT blocked_id FROM blocks JOIN thread_memberships ON user_id = blocked_id AND thread_id = threads.id
+        WHERE blocker_id = viewer.user_id ORDER BY blocked_id
+    )`.as('blockedUserIds'),
+];
+
+async function presentThreads(context, rows) {
+    const lastMessageIds = rows.map((row) => row.lastMessageId).filter(Boolean);
+    const messageRows = await selectMessages(context).where(isAnyOf('messages.id', lastMessageIds)).execute();
+    const messageRowsById = new Map(messageRows.map((row) => [row.id, row]));
+    const { present } = await createMessagePresenter(context, messageRows);
+    const getPerson = await loadPersonLookup(context, rows.map((row) => row.partnerId).filter(Boolean));
+
+    return rows.map(addPostingRights).map((thread) => {
+        const partner = thread.kind === 'private' ? getPerson(thread.partnerId) : null;
+        return {
+            ...thread,
+            partner,
+            title: partner ? partner.displayName : (thread.title ?? ''),
+            photoUrl: partner ? partner.photoUrl : getFileUrl(thread.photoFileId),
+            lastMessage: thread.lastMessageId && present(messageRowsById.get(thread.lastMessageId), thread),
+            postingRestriction: thread.postingRefusal?.message ?? null,
+        };
+    });
+}
+
+/** Returns a page of threadSchema records, the most recently active first. */
+export async function listThreads(context, userId, { cursor, limit }) {
+    const position = decodeCursor(cursor, positionSchema);
+    const rows = await selectMemberThreads(context, userId)
+        .select(SUMMARY_COLUMNS)
+        .$if(position !== null, (query) =>
+            query.where(sql`(threads.last_message_at, threads.id) < (${position[0]}, ${position[1]})`),
+        )
+        .orderBy('threads.lastMessageAt', 'desc')
+        .orderBy('threads.id', 'desc')
+        .limit(limit + 1)
+        .execute();
+    const { items, nextCursor } = createPage(rows, limit, (row) => [row.lastMessageAt, row.id]);
+    return { items: await presentThreads(context, items), nextCursor };
+}
+
+export async function loadThreadSummary(context, userId, threadId) {
+    const rows = await selectMemberThreads(context, userId)
+        .select(SUMMARY_COLUMNS)
+        .where('threads.id', '=', threadId)
+        .execute();
+    if (rows.length === 0) {
+        throw chatRefusals.threadNotFound();
+    }
+    const [thread] = await presentThreads(context, rows);
+    return thread;
+}
