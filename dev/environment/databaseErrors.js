@@ -1,6 +1,16 @@
 import { SetupError } from './SetupError.js';
 
-const UNREACHABLE_CODES = new Set(['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'ETIMEDOUT', 'EHOSTUNREACH', 'ENOENT']);
+const UNREACHABLE_CODES = new Set([
+    'ECONNREFUSED',
+    'ECONNRESET',
+    'ENOTFOUND',
+    'EAI_AGAIN',
+    'ETIMEDOUT',
+    'EHOSTUNREACH',
+    'ENOENT',
+]);
+// pg reports these without a code. A forwarded port closes the connection when its database is down.
+const UNREACHABLE_MESSAGE_PATTERN = /timeout|Connection terminated/;
 const INVALID_AUTHORIZATION = '28000';
 const INVALID_PASSWORD = '28P01';
 const INSUFFICIENT_PRIVILEGE = '42501';
@@ -9,7 +19,7 @@ function listFixLines(error, { host, role }) {
     const envLine = `  DATABASE_URL=postgres://${role}:PASSWORD@${host}/sevenish_dev`;
     const createRoleLine = `  sudo -u postgres createuser --createdb --pwprompt ${role}`;
 
-    if (UNREACHABLE_CODES.has(error.code) || error.message.includes('timeout')) {
+    if (UNREACHABLE_CODES.has(error.code) || UNREACHABLE_MESSAGE_PATTERN.test(error.message)) {
         return [
             `PostgreSQL is not reachable at ${host}. Start it:`,
             '  sudo service postgresql start    (Linux)',
