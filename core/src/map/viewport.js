@@ -41,17 +41,32 @@ export function unprojectPosition({ center, zoom, width, height }, { x, y }) {
     };
 }
 
-/** A positive `margin` extends the viewport by that many pixels on every side; a negative one shrinks it. */
+/** `margin` extends the viewport by that many pixels on every side. */
 export function isPointInViewport(viewport, point, margin) {
     const { x, y } = projectPoint(viewport, point);
     return x >= -margin && x <= viewport.width + margin && y >= -margin && y <= viewport.height + margin;
 }
 
-/** Returns the camera that fits a circle into a map of the given size. */
-export function fitCamera({ center, radiusKm }, { width, height }) {
-    const radiusPixels = Math.max(1, Math.min(width, height) / 2 - FIT_PADDING);
-    return { center, zoom: clampZoom(Math.log2((getKmPerPixel({ center, zoom: 0 }) * radiusPixels) / radiusKm)) };
+/** Returns the camera that centres `point` above `bottomInset`, or null if the point is already visible there. */
+export function getRevealingCamera(viewport, point, bottomInset) {
+    const { zoom, width, height } = viewport;
+    if (isPointInViewport(viewport, point, 0) && projectPoint(viewport, point).y <= height - bottomInset) {
+        return null;
+    }
+    const position = { x: width / 2, y: (height + bottomInset) / 2 };
+    return { center: unprojectPosition({ ...viewport, center: point }, position), zoom };
 }
+
+const getFitRadiusPixels = ({ width, height }) => Math.max(1, Math.min(width, height) / 2 - FIT_PADDING);
+
+/** Returns the camera that fits a circle into a map of the given `size`. */
+export function fitCamera({ center, radiusKm }, size) {
+    const zoom = Math.log2((getKmPerPixel({ center, zoom: 0 }) * getFitRadiusPixels(size)) / radiusKm);
+    return { center, zoom: clampZoom(zoom) };
+}
+
+/** The inverse of fitCamera: returns the radius of the circle that fits `viewport`. */
+export const getViewRadiusKm = (viewport) => getKmPerPixel(viewport) * getFitRadiusPixels(viewport);
 
 /** Converts a viewport to the region format of react-native-maps. */
 export const toRegion = (viewport) => ({

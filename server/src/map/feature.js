@@ -1,1 +1,3 @@
-export const mapFeature = {};
+import { registerMapRoutes } from './mapRoutes.js';
+
+export const mapFeature = { routes: [registerMapRoutes] };

@@ -27,16 +27,18 @@ export const MapContent = ({
     viewRadiusKm = radiusKm ?? DEFAULT_VIEW_RADIUS_KM,
     pins = NO_PINS,
     selectedPinId,
+    bottomInset = 0,
     isInteractive = true,
     onPress,
     onPinsPress,
-    onCameraChange,
+    onViewportChange,
     onRecenter,
 }) => {
     const { colors } = useTheme();
     const { viewport, targetCamera, moveCamera, resetCamera, recordCamera } = useMapCamera({
         area: { center, radiusKm: viewRadiusKm },
         focusPoint: pins.find((pin) => pin.id === selectedPinId)?.point,
+        bottomInset,
         size,
     });
     const towns = useLabelTowns(viewport, { isEnabled: !hasBasemap });
@@ -56,7 +58,7 @@ export const MapContent = ({
 
     const handleCameraChange = (camera) => {
         recordCamera(camera);
-        onCameraChange?.(camera);
+        onViewportChange?.({ ...camera, ...size });
     };
 
     const handleRecenter = () => {

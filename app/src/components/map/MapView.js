@@ -11,9 +11,9 @@ import { MapContent } from './MapContent';
  * - `radiusKm`: draws the radius circle around `center`, and is the default of `viewRadiusKm`.
  * - `pins`: `{ id, point, label, hobbyName or person, caption, shape }`. `label` is for screen readers,
  *   `caption` shows under the pin where there is room, and `shape` is "round" or "square".
- * - `selectedPinId`: enlarges that pin and keeps it in view.
+ * - `selectedPinId`: enlarges that pin and brings it into view, above the `bottomInset` that a preview covers.
  * - `onPinsPress(pins)`: gets the tapped pin, or all the pins that share the tapped position.
- * - `onPress(point)`, `onCameraChange({ center, zoom })` and `onRecenter()`.
+ * - `onPress(point)`, `onViewportChange({ center, zoom, width, height })` and `onRecenter()`.
  * - `label` names the map for screen readers. `isInteractive={false}` makes it a static picture.
  */
 export const MapView = ({ style, ...contentProps }) => {

@@ -17,7 +17,7 @@ const MAX_STEP_PIXELS = 24;
 export const PointField = ({ label, value, onChange, error, hint, hobbyName, center, height = 220 }) => {
     const styles = useStyles();
     const area = usePickerArea({ center, value });
-    const [camera, setCamera] = useState(null);
+    const [viewport, setViewport] = useState(null);
     const pins = useMemo(() => (value ? [{ id: PIN_ID, point: value, hobbyName }] : []), [value, hobbyName]);
 
     return (
@@ -32,13 +32,13 @@ export const PointField = ({ label, value, onChange, error, hint, hobbyName, cen
                             pins={pins}
                             selectedPinId={PIN_ID}
                             onPress={onChange}
-                            onCameraChange={setCamera}
+                            onViewportChange={setViewport}
                             style={{ height }}
                         />
                         <PointFieldBar
                             point={value}
-                            mapCenter={camera?.center ?? area.center}
-                            stepKm={camera ? getRoundLengthKm(camera, MAX_STEP_PIXELS) : DEFAULT_STEP_KM}
+                            mapCenter={viewport?.center ?? area.center}
+                            stepKm={viewport ? getRoundLengthKm(viewport, MAX_STEP_PIXELS) : DEFAULT_STEP_KM}
                             onChange={onChange}
                         />
                     </>

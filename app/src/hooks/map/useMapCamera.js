@@ -1,7 +1,5 @@
-import { fitCamera, isPointInViewport } from '@sevenish/core/map/viewport';
+import { fitCamera, getRevealingCamera } from '@sevenish/core/map/viewport';
 import { useState } from 'react';
-
-const FOCUS_INSET = 12;
 
 const createCameraState = (camera) => ({ camera, targetCamera: camera });
 
@@ -9,7 +7,7 @@ const createCameraState = (camera) => ({ camera, targetCamera: camera });
  * Tracks the map's camera. `targetCamera` is the last one that the app requested, and `viewport` also follows
  * gestures. The camera refits when `area` changes, and pans when `focusPoint` moves out of view.
  */
-export function useMapCamera({ area, focusPoint, size }) {
+export function useMapCamera({ area, focusPoint, bottomInset, size }) {
     const [{ camera, targetCamera }, setCameraState] = useState(() => createCameraState(fitCamera(area, size)));
     const viewport = { ...camera, ...size };
     const moveCamera = (nextCamera) => setCameraState(createCameraState(nextCamera));
@@ -23,8 +21,9 @@ export function useMapCamera({ area, focusPoint, size }) {
         resetCamera();
     } else if (keys.focus !== previousKeys.focus) {
         setPreviousKeys(keys);
-        if (focusPoint && !isPointInViewport(viewport, focusPoint, -FOCUS_INSET)) {
-            moveCamera({ center: focusPoint, zoom: camera.zoom });
+        const revealingCamera = focusPoint && getRevealingCamera(viewport, focusPoint, bottomInset);
+        if (revealingCamera) {
+            moveCamera(revealingCamera);
         }
     }
 

@@ -1,0 +1,46 @@
+import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '@sevenish/core/common/schemas';
+import { GROUP_TYPE_LABELS } from '@sevenish/core/groups/labels';
+import { DEFAULT_MAP_FILTERS } from '@sevenish/core/map/filters';
+import { formatDistance } from '@sevenish/core/places/distance';
+import { AgeRangeField } from '../common/AgeRangeField';
+import { ChipsField } from '../common/ChipsField';
+import { FilterSheet } from '../common/FilterSheet';
+import { HobbyField } from '../common/HobbyField';
+import { SliderField } from '../common/SliderField';
+
+const KIND_OPTIONS = [
+    { value: null, label: 'Both' },
+    { value: 'group', label: 'Groups', icon: 'people-outline' },
+    { value: 'event', label: 'Events', icon: 'calendar-outline' },
+];
+
+const GROUP_TYPE_OPTIONS = [
+    { value: null, label: 'Any' },
+    ...Object.entries(GROUP_TYPE_LABELS).map(([value, label]) => ({ value, label })),
+];
+
+export const MapFilterSheet = ({ filters, onChange, ...sheetProps }) => {
+    const bindFilter = (name) => ({
+        value: filters[name],
+        onChange: (value) => onChange({ ...filters, [name]: value }),
+    });
+    return (
+        <FilterSheet onReset={() => onChange(DEFAULT_MAP_FILTERS)} {...sheetProps}>
+            <SliderField
+                label="Radius"
+                min={MIN_RADIUS_KM}
+                max={MAX_RADIUS_KM}
+                formatValue={formatDistance}
+                {...bindFilter('radiusKm')}
+            />
+            <ChipsField label="Show" options={KIND_OPTIONS} {...bindFilter('kind')} />
+            <HobbyField anyLabel="Any hobby" {...bindFilter('hobby')} />
+            <ChipsField label="Group type" options={GROUP_TYPE_OPTIONS} {...bindFilter('groupType')} />
+            <AgeRangeField
+                value={filters}
+                onChange={(ageRange) => onChange({ ...filters, ...ageRange })}
+                hint="Shows groups and events that are open to any of these ages."
+            />
+        </FilterSheet>
+    );
+};

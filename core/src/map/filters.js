@@ -1,0 +1,26 @@
+import { MAX_AGE, MIN_AGE } from '../accounts/age.js';
+import { DEFAULT_RADIUS_KM } from '../common/schemas.js';
+import { formatAgeRange } from '../groups/ageRange.js';
+import { GROUP_TYPE_LABELS } from '../groups/labels.js';
+
+export const DEFAULT_MAP_FILTERS = {
+    radiusKm: DEFAULT_RADIUS_KM,
+    kind: null,
+    groupType: null,
+    hobby: null,
+    minAge: MIN_AGE,
+    maxAge: MAX_AGE,
+};
+
+const KIND_LABELS = { group: 'Groups only', event: 'Events only' };
+
+/** Returns a label for each filter that narrows the results, apart from the radius, which always applies. */
+export function listActiveFilterLabels(filters) {
+    const hasAgeFilter = filters.minAge > MIN_AGE || filters.maxAge < MAX_AGE;
+    return [
+        filters.hobby?.name,
+        KIND_LABELS[filters.kind],
+        GROUP_TYPE_LABELS[filters.groupType],
+        hasAgeFilter && `Ages ${formatAgeRange(filters)}`,
+    ].filter(Boolean);
+}
