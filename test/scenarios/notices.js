@@ -8,13 +8,14 @@ export async function listNotices(member, kind) {
 }
 
 /** Declares a kind on `server` whose text is `data.text`, with "{actor}" replaced, and returns its name. */
-export function declareTestKind(server, { category = 'groups', icon = 'people', isUrgent, isDigested } = {}) {
-    const kind = ['test', category, icon, isUrgent && 'urgent', isDigested && 'digested'].filter(Boolean).join('.');
+function declareTestKind(server, { category = 'groups', isUrgent, isDigested, expandData }) {
+    const kind = ['test', category, isUrgent && 'urgent', isDigested && 'digested'].filter(Boolean).join('.');
     server.context.registry.getEntries('noticeKinds')[kind] = {
         category,
-        icon,
+        icon: 'people',
         isUrgent,
         isDigested,
+        expandData,
         getText: ({ actorName, data }) => data.text.replace('{actor}', actorName),
         getPath: (data) => data.path,
     };

@@ -1,6 +1,7 @@
 import { idSchema, instantSchema } from '@sevenish/core/common/schemas';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { isAnyOf } from '../platform/database/expressions.js';
 import { createPage, decodeCursor } from '../platform/database/pagination.js';
 import { invalidateForUsers } from '../platform/live/liveUpdates.js';
 import { presentNotices } from './presentNotices.js';
@@ -40,4 +41,15 @@ export async function markNoticesRead(context, { userId, noticeId }) {
         .execute();
     await invalidateForUsers(context, [userId], ['/notices']);
     return countUnreadNotices(context, userId);
+}
+
+/** Applies a new block to the existing notices. As in sendNotice, urgent ones are exempt. */
+export async function deleteBlockedActorNotices(context, { blockerId, blockedId }) {
+    const definitions = context.registry.getEntries('noticeKinds');
+    const nonUrgentKinds = Object.keys(definitions).filter((kind) => !definitions[kind].isUrgent);
+    await context.db
+        .deleteFrom('notices')
+        .where((eb) => eb.and({ userId: blockerId, actorId: blockedId }))
+        .where(isAnyOf('kind', nonUrgentKinds))
+        .execute();
 }

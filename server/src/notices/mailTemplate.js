@@ -15,6 +15,13 @@ const STYLES = {
 
 const renderItemHtml = ({ text, url }) => html`<a href="${url}" style="${STYLES.item}">${text}</a>`;
 
+const renderFooterHtml = (settingsUrl, unsubscribeUrl) =>
+    html`<p style="${STYLES.footer}">
+        <a href="${settingsUrl}" style="${STYLES.footerLink}">Choose what we send</a> ·
+        <a href="${unsubscribeUrl}" style="${STYLES.footerLink}">Unsubscribe</a>
+    </p>`;
+
+/** Without `unsubscribeUrl`, as in a mail to a non-member, there is no footer. */
 export const renderMailHtml = ({ heading, items, buttonUrl, settingsUrl, unsubscribeUrl }) =>
     html`<!doctype html>
         <html lang="en">
@@ -31,10 +38,7 @@ export const renderMailHtml = ({ heading, items, buttonUrl, settingsUrl, unsubsc
                         <a href="${buttonUrl}" style="${STYLES.button}">Open Sevenish</a>
                     </div>
                 </div>
-                <p style="${STYLES.footer}">
-                    <a href="${settingsUrl}" style="${STYLES.footerLink}">Choose what we send</a> ·
-                    <a href="${unsubscribeUrl}" style="${STYLES.footerLink}">Unsubscribe</a>
-                </p>
+                !${unsubscribeUrl ? renderFooterHtml(settingsUrl, unsubscribeUrl) : ''}
             </body>
         </html>`;
 
@@ -42,5 +46,5 @@ export const renderMailText = ({ heading, items, settingsUrl, unsubscribeUrl }) 
     [
         heading,
         ...items.map(({ text, url }) => `${text}\n${url}`),
-        `Choose what we send: ${settingsUrl}\nUnsubscribe: ${unsubscribeUrl}`,
+        ...(unsubscribeUrl ? [`Choose what we send: ${settingsUrl}`, `Unsubscribe: ${unsubscribeUrl}`] : []),
     ].join('\n\n');

@@ -1,6 +1,8 @@
 /**
  * Returns what a feature declared under `noticeKinds[kind]`:
  * `{ category, icon, isUrgent?, isDigested?, getText({ actorName, data, now }), getPath(data) }`.
+ * A path is a screen's URL below /app, without a leading slash, such as "threads/<id>".
+ * The optional `expandData(context, dataList)` resolves to the data that those functions get, in the same order.
  */
 export function getNoticeKind(context, kind) {
     const definition = context.registry.getEntries('noticeKinds')[kind];
@@ -10,12 +12,7 @@ export function getNoticeKind(context, kind) {
     return definition;
 }
 
-function listCategories(context, predicate) {
-    const definitions = Object.values(context.registry.getEntries('noticeKinds'));
-    return [...new Set(definitions.filter(predicate).map((definition) => definition.category))];
-}
-
-export const listDigestedCategories = (context) => listCategories(context, ({ isDigested }) => isDigested);
-
 export const listMailedCategories = (context) =>
-    listCategories(context, ({ isUrgent, isDigested }) => isUrgent || isDigested);
+    Object.values(context.registry.getEntries('noticeKinds'))
+        .filter(({ isUrgent, isDigested }) => isUrgent || isDigested)
+        .map(({ category }) => category);

@@ -1,16 +1,19 @@
 import { DAY_MS } from '@sevenish/core/common/durations';
 import { NOTICE_CATEGORY_LABELS } from '@sevenish/core/notices/categories';
+import { sql } from 'kysely';
 import { findUser } from '../accounts/users.js';
 import { isAnyOf } from '../platform/database/expressions.js';
-import { acquireLock, runInTransaction } from '../platform/database/transactions.js';
+import { runInTransaction } from '../platform/database/transactions.js';
 import { enqueueJob } from '../platform/jobs.js';
 import { renderMailHtml, renderMailText } from './mailTemplate.js';
-import { listDigestedCategories } from './noticeKinds.js';
 import { listMutedCategories } from './noticeSettings.js';
 import { presentNotices } from './presentNotices.js';
 import { createUnsubscribeUrl } from './unsubscribe.js';
 
+const DIGEST_COOLDOWN_MS = DAY_MS;
 const MAX_DIGEST_ITEM_COUNT = 10;
+// A digest's unsubscribe link turns these off, and any other category that the digest contains.
+const DIGEST_CATEGORIES = ['messages', 'bonds'];
 
 /** Presents the `rows` that `user` accepts by e-mail. Toggles are read when the job runs, as a retry can be late. */
 async function listMailableNotices(context, user, rows) {
@@ -70,69 +73,52 @@ async function sendUrgentMail(context, { noticeId, userId }) {
     }
 }
 
-/** Selects the notices that wait for a digest, of the users whose cooldown has ended. */
-function selectDigestNotices(context) {
-    const activeCooldown = context.db
-        .selectFrom('digestCooldowns')
-        .select('userId')
-        .whereRef('digestCooldowns.userId', '=', 'notices.userId')
-        .where('digestCooldowns.expiresAt', '>', context.clock.getNow());
-    return context.db
-        .selectFrom('notices')
-        .where('digestDueAt', 'is not', null)
-        .where((eb) => eb.not(eb.exists(activeCooldown)));
-}
-
-async function enqueueDigestMails(context) {
-    const rows = await selectDigestNotices(context)
-        .where('digestDueAt', '<=', context.clock.getNow())
-        .select('userId')
-        .distinct()
-        .execute();
-    for (const { userId } of rows) {
-        await enqueueJob(context, 'sendDigestMail', { userId }, { jobKey: `digest:${userId}` });
-    }
-}
-
-async function startDigestCooldown(context, userId) {
-    const expiresAt = context.clock.getNowPlus(DAY_MS);
-    await context.db
-        .insertInto('digestCooldowns')
-        .values({ userId, expiresAt })
-        .onConflict((conflict) => conflict.column('userId').doUpdateSet({ expiresAt }))
-        .execute();
-}
-
-function sendDigestMail(context, { userId }) {
+/** The cooldown starts with the job, so a user has one digest job a day however often it is retried. */
+function enqueueDigestMails(context) {
     return runInTransaction(context, async (tx) => {
-        await acquireLock(tx, `digest:${userId}`);
-        const user = await findUser(tx, userId);
-        const rows = await selectDigestNotices(tx)
-            .selectAll()
-            .where('userId', '=', userId)
-            .orderBy('createdAt', 'desc')
-            .execute();
-        const notices = await listMailableNotices(tx, user, rows);
-        if (notices.length > 0) {
-            await sendNoticeMail(tx, user, {
-                subject:
-                    notices.length === 1 ? notices[0].text : `You have ${notices.length} unread notices on Sevenish`,
-                heading: 'While you were away',
-                notices: notices.slice(0, MAX_DIGEST_ITEM_COUNT),
-                buttonPath: 'notices',
-                categories: listDigestedCategories(tx),
-            });
-            await startDigestCooldown(tx, userId);
+        const now = tx.clock.getNow();
+        const { rows } = await sql`
+            INSERT INTO digest_cooldowns (user_id, expires_at)
+            SELECT user_id, ${tx.clock.getNowPlus(DIGEST_COOLDOWN_MS)} FROM notices
+            WHERE digest_due_at <= ${now}
+            GROUP BY user_id
+            ON CONFLICT (user_id) DO UPDATE SET expires_at = excluded.expires_at
+            WHERE digest_cooldowns.expires_at <= ${now}
+            RETURNING user_id`.execute(tx.db);
+        for (const { userId } of rows) {
+            await enqueueJob(tx, 'sendDigestMail', { userId });
         }
-        // Updated after the SMTP call, so a slow mail server never holds a row lock that sendNotice needs.
-        const noticeIds = rows.map((row) => row.id);
-        await tx.db
-            .updateTable('notices')
-            .set({ digestDueAt: null })
-            .where('userId', '=', userId)
-            .where(isAnyOf('id', noticeIds))
-            .execute();
     });
+}
+
+async function sendDigestMail(context, { userId }) {
+    const user = await findUser(context, userId);
+    const rows = await context.db
+        .selectFrom('notices')
+        .selectAll()
+        .where('userId', '=', userId)
+        .where('digestDueAt', 'is not', null)
+        .orderBy('createdAt', 'desc')
+        .execute();
+    const notices = await listMailableNotices(context, user, rows);
+    if (notices.length > 0) {
+        await sendNoticeMail(context, user, {
+            subject: notices.length === 1 ? notices[0].text : `You have ${notices.length} unread notices on Sevenish`,
+            heading: 'While you were away',
+            notices: notices.slice(0, MAX_DIGEST_ITEM_COUNT),
+            buttonPath: 'notices',
+            categories: [...new Set([...DIGEST_CATEGORIES, ...notices.map((notice) => notice.category)])],
+        });
+    } else {
+        await context.db.deleteFrom('digestCooldowns').where('userId', '=', userId).execute();
+    }
+    const noticeIds = rows.map((row) => row.id);
+    await context.db
+        .updateTable('notices')
+        .set({ digestDueAt: null })
+        .where('userId', '=', userId)
+        .where(isAnyOf('id', noticeIds))
+        .execute();
 }
 
 export const noticeMailJobs = {

@@ -7,6 +7,7 @@ import { listNotices, muteCategory, sendTestNotice } from '@sevenish/test/scenar
 import { startSuiteServer } from '@sevenish/test/support/suiteServer';
 import { withdrawNotices } from '../../src/notices/sendNotice.js';
 import { runInTransaction } from '../../src/platform/database/transactions.js';
+import { runHooks } from '../../src/platform/registry.js';
 
 const server = await startSuiteServer();
 const { db } = server.context;
@@ -73,6 +74,26 @@ test('only urgent notices arrive from a blocked actor', async () => {
     await sendTestNotice(server, [recipient], { actor, text: 'Ordinary' });
     await sendTestNotice(server, [recipient], { actor, text: 'Urgent', isUrgent: true });
     assert.deepEqual(await listTexts(recipient), ['Urgent']);
+});
+
+test("a block deletes the actor's earlier notices, except urgent ones", async () => {
+    const [recipient, actor] = await createMembers(server, 2);
+    await sendTestNotice(server, [recipient], { actor, text: 'Ordinary' });
+    await sendTestNotice(server, [recipient], { actor, text: 'Urgent', isUrgent: true });
+    await runHooks(server.context, 'block.created', { blockerId: recipient.id, blockedId: actor.id });
+    assert.deepEqual(await listTexts(recipient), ['Urgent']);
+});
+
+test("a kind's expandData is called once per page and feeds getText", async (testContext) => {
+    const member = await createMember(server);
+    const expandData = testContext.mock.fn((context, dataList) =>
+        dataList.map((data) => ({ ...data, text: `${data.text}!` })),
+    );
+    await sendTestNotice(server, [member], { category: 'tasks', text: 'First', expandData });
+    await sendTestNotice(server, [member], { category: 'tasks', text: 'Second', expandData });
+    expandData.mock.resetCalls();
+    assert.deepEqual((await listTexts(member)).sort(), ['First!', 'Second!']);
+    assert.equal(expandData.mock.callCount(), 1);
 });
 
 test('an inactive user gets no notice', async () => {

@@ -29,12 +29,14 @@ export const NoticeListener = () => {
             return;
         }
         receivedNoticeIds.current.add(notification.noticeId);
-        if (AppState.currentState === 'active' && isPathFocused(notification.path)) {
+        const isOnScreen = AppState.currentState === 'active' && isPathFocused(notification.path);
+        if (!isOnScreen) {
+            invalidatePaths(queryClient, [NOTICES_PATH]);
+            displayIfPermitted(notification).catch(crashReporter.reportError);
+        } else if (notification.category !== 'messages') {
+            // A message notice needs no request, as the open thread's read mark withdraws it.
             markRead(notification.noticeId);
-            return;
         }
-        invalidatePaths(queryClient, [NOTICES_PATH]);
-        displayIfPermitted(notification).catch(crashReporter.reportError);
     });
 
     const handleTap = useEffectEvent(openNotice);
