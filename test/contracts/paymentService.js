@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
-import { callPaymentService } from '@sevenish/server/business/paymentService';
+import { callPaymentService } from '@sevenish/server/business/money/paymentService';
 
 const PRICE = { amountMinor: 1999, currency: 'EUR' };
 

@@ -30,7 +30,7 @@ export const chargeSchema = z.object({
     id: idSchema,
     businessId: idSchema,
     business: businessSummarySchema,
-    groupId: idSchema.nullable(),
+    groupId: idSchema,
     customerId: idSchema.nullable(),
     customer: personSchema,
     amountMinor: z.number(),

@@ -1,0 +1,42 @@
+import { businessRefusals } from '@sevenish/core/business/refusals';
+import { invalidateForUsers } from '../../platform/live/liveUpdates.js';
+
+/** Creates the balance if it is missing, and holds its row lock until commit. */
+export function lockBalance(tx, { businessId, customerId, currency }) {
+    return tx.db
+        .insertInto('creditBalances')
+        .values({ businessId, customerId, currency, updatedAt: tx.clock.getNow() })
+        .onConflict((conflict) => conflict.columns(['businessId', 'customerId', 'currency']).doUpdateSet({ currency }))
+        .returningAll()
+        .executeTakeFirstOrThrow();
+}
+
+/** Locks the balance that a paid charge credited. It is found through the ledger, as the customer may be erased. */
+export const lockCreditedBalance = (tx, chargeId) =>
+    tx.db
+        .selectFrom('creditBalances')
+        .innerJoin('creditEntries', 'creditEntries.balanceId', 'creditBalances.id')
+        .selectAll('creditBalances')
+        .where((eb) => eb.and({ chargeId, kind: 'charge' }))
+        .forNoKeyUpdate('creditBalances')
+        .executeTakeFirstOrThrow();
+
+/** Appends `entry` to the ledger of a locked `balance`. A trigger updates the balance. */
+export function appendCreditEntry(tx, balance, entry) {
+    if (balance.balanceMinor + entry.deltaMinor < 0) {
+        throw businessRefusals.insufficientCredit({
+            balanceMinor: balance.balanceMinor,
+            amountMinor: -entry.deltaMinor,
+            currency: balance.currency,
+            isRefund: entry.kind === 'refund',
+        });
+    }
+    return tx.db
+        .insertInto('creditEntries')
+        .values({ ...entry, balanceId: balance.id, createdAt: tx.clock.getNow() })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+}
+
+export const invalidateMoney = (tx, { groupId, ownerId, customerId }) =>
+    invalidateForUsers(tx, [ownerId, customerId].filter(Boolean), ['/charges', '/credits', `/groups/${groupId}`]);
