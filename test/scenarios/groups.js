@@ -19,7 +19,7 @@ export const createGroup = (leader, overrides) => leader.post('/groups', buildGr
 
 export const joinGroup = (member, group, body) => member.post(`/groups/${group.id}/join`, body);
 
-/** `action` is approve, decline, remove, ban, unban, promote, demote or make-leader. */
+/** `action` is approve, decline, remove, ban, unban, uninvite, promote, demote or make-leader. */
 export const manageMember = (organiser, group, member, action) =>
     organiser.post(`/groups/${group.id}/members/${member.id}/${action}`);
 
@@ -40,4 +40,18 @@ export async function createGroupWithMembers(server, memberCount, overrides) {
     const group = await createGroup(leader, overrides);
     await addMembers(leader, group, members);
     return { group, leader, members };
+}
+
+/** Returns a single-use invite: `{ code, url, expiresAt }`. */
+export const createGroupInvite = (organiser, group) =>
+    organiser.post('/invites', { targetKind: 'group', targetId: group.id });
+
+export const acceptInvite = (member, invite) => member.post(`/invites/${invite.code}/accept`);
+
+export const readGroup = (viewer, group) => viewer.get(`/groups/${group.id}`);
+
+/** Returns the ids on the first page of the member list that `viewer` gets. */
+export async function listMemberIds(viewer, group, params) {
+    const { items } = await viewer.get(`/groups/${group.id}/members`, params);
+    return items.map((member) => member.person.id);
 }

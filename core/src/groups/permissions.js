@@ -14,6 +14,7 @@ export const ROLES_BY_PERMISSION = {
     manageEvents: ORGANISER_ROLES,
     editGroup: LEADER_ROLES,
     manageRoles: LEADER_ROLES,
+    liftBans: LEADER_ROLES,
     closeGroup: LEADER_ROLES,
 
     viewDashboard: ORGANISER_ROLES,

@@ -61,7 +61,7 @@ export const nearbyGroupSearchSchema = groupSearchSchema.extend({
 });
 
 export const memberSearchSchema = groupSearchSchema.extend({
-    status: z.enum(['active', 'requested', 'banned']).default('active'),
+    status: z.enum(['active', 'requested', 'invited', 'banned']).default('active'),
 });
 
 /** A group as one viewer may see it. `role` and `threadId` are null unless the viewer is an active member. */
@@ -99,7 +99,6 @@ export const groupMemberSchema = z.object({
     role: roleSchema,
     status: membershipStatusSchema,
     requestNote: z.string(),
-    requestedAt: timestampSchema.nullable(),
-    joinedAt: timestampSchema.nullable(),
-    bannedAt: timestampSchema.nullable(),
+    /** When the person joined, asked, was invited or was banned, whichever the list is of. */
+    since: timestampSchema.nullable(),
 });

@@ -21,12 +21,15 @@ export const selectGroups = (context, userId) =>
         ])
         .where('groups.closedAt', 'is', null);
 
+export const findGroup = (context, userId, groupId) =>
+    selectGroups(context, userId).where('groups.id', '=', groupId).executeTakeFirst();
+
 /**
  * Loads an open group through the relation of `userId`. With a `permission`, an outsider gets 404
  * and a member whose role lacks it gets 403.
  */
 export async function loadGroup(context, userId, groupId, permission = null) {
-    const group = await selectGroups(context, userId).where('groups.id', '=', groupId).executeTakeFirst();
+    const group = await findGroup(context, userId, groupId);
     if (!group || (permission && !group.role)) {
         throw groupRefusals.notFound();
     }
@@ -41,8 +44,4 @@ export async function lockGroup(tx, userId, groupId, permission = null) {
     // A separate statement, so that the caller's membership is read after any wait for the lock.
     await tx.db.selectFrom('groups').select('id').where('id', '=', groupId).forNoKeyUpdate().execute();
     return loadGroup(tx, userId, groupId, permission);
-}
-
-export async function canWatchGroup(context, userId, groupId) {
-    return Boolean(await selectGroups(context, userId).where('groups.id', '=', groupId).executeTakeFirst());
 }

@@ -9,6 +9,7 @@ import { createPage, decodeCursor } from '../platform/database/pagination.js';
 import { buildProximity } from '../platform/database/proximity.js';
 import { selectGroups } from './groupAccess.js';
 import { selectInvitesTo } from './invites/openInvites.js';
+import { selectGroupIds } from './memberships.js';
 import { presentGroups } from './presentGroups.js';
 
 const ownPositionSchema = z.tuple([z.boolean(), z.string().regex(/^[^\0]*$/), idSchema]);
@@ -20,9 +21,6 @@ function matchesSearch(query) {
     const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
     return (eb) => eb.and(patterns.map((pattern) => eb('groups.searchText', 'like', pattern)));
 }
-
-const selectGroupIds = (context, userId, statuses) =>
-    context.db.selectFrom('memberships').select('groupId').where('userId', '=', userId).where('status', 'in', statuses);
 
 /** Lists the groups that `user` is invited to or has asked to join, and then those they are in, each by name. */
 export async function listOwnGroups(context, user, { query, cursor, limit }) {

@@ -2,7 +2,7 @@ import { getRoleLabel } from '@sevenish/core/groups/labels';
 import { sendNotice, withdrawNotices } from '../notices/sendNotice.js';
 import { listMemberIds } from './memberships.js';
 
-const getGroupPath = ({ groupId }) => `/groups/${groupId}`;
+const getGroupPath = ({ groupId }) => `groups/${groupId}`;
 
 const defineNoticeKind = (icon, getText, getPath = getGroupPath) => ({ category: 'groups', icon, getText, getPath });
 
@@ -12,7 +12,14 @@ export const groupNoticeKinds = {
         icon: 'person-add',
         isDigested: true,
         getText: ({ actorName, data }) => `${actorName} asked to join ${data.groupName}`,
-        getPath: ({ groupId }) => `/groups/${groupId}/members?tab=requested`,
+        getPath: ({ groupId }) => `groups/${groupId}/members?tab=requested`,
+    },
+    'group.invited': {
+        category: 'groups',
+        icon: 'mail-open',
+        isDigested: true,
+        getText: ({ actorName, data }) => `${actorName} invited you to ${data.groupName}`,
+        getPath: ({ code }) => `invites/${code}`,
     },
     'group.joined': defineNoticeKind('people', ({ actorName, data }) => `${actorName} joined ${data.groupName}`),
     'group.approved': defineNoticeKind('checkmark-circle', ({ data }) => `You're in! Welcome to ${data.groupName}`),
@@ -28,7 +35,7 @@ export const groupNoticeKinds = {
     'group.closed': defineNoticeKind(
         'lock-closed',
         ({ data }) => `${data.groupName} has closed`,
-        () => '/groups',
+        () => 'groups',
     ),
 };
 
@@ -48,3 +55,17 @@ export async function sendRequestNotice(tx, group, userId) {
 
 export const withdrawRequestNotice = (tx, group, userId) =>
     withdrawNotices(tx, { collapseKey: getRequestCollapseKey(group, userId) });
+
+const getInviteCollapseKey = (group) => `group.invited:${group.id}`;
+
+export const sendInviteNotice = (tx, group, { inviterId, inviteeUserId, code }) =>
+    sendGroupNotice(tx, group, {
+        userIds: [inviteeUserId],
+        kind: 'group.invited',
+        actorId: inviterId,
+        data: { code },
+        collapseKey: getInviteCollapseKey(group),
+    });
+
+export const withdrawInviteNotice = (tx, group, userId) =>
+    withdrawNotices(tx, { userIds: [userId], collapseKey: getInviteCollapseKey(group) });

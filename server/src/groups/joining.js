@@ -3,7 +3,7 @@ import { getBaseRole } from '@sevenish/core/groups/permissions';
 import { groupRefusals } from '@sevenish/core/groups/refusals';
 import { assertAcceptableText } from '../platform/wordFilter.js';
 import { lockGroup } from './groupAccess.js';
-import { sendGroupNotice, sendRequestNotice, withdrawRequestNotice } from './groupNotices.js';
+import { sendGroupNotice, sendRequestNotice, withdrawInviteNotice, withdrawRequestNotice } from './groupNotices.js';
 import { selectInvitesTo } from './invites/openInvites.js';
 import { findMembership, saveMembership } from './memberships.js';
 
@@ -40,6 +40,7 @@ async function admitMember(tx, group, { userId, birthDate, actorId, action }) {
     };
     await saveMembership(tx, group, { userId, actorId, action, changes });
     await withdrawRequestNotice(tx, group, userId);
+    await withdrawInviteNotice(tx, group, userId);
     // An unspent invite would let the member back in after a removal.
     await tx.db
         .updateTable('invites')

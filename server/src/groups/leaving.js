@@ -67,7 +67,7 @@ export async function banMember(tx, { actorId, groupId, userId }) {
 }
 
 export async function unbanMember(tx, { actorId, groupId, userId }) {
-    const group = await lockGroup(tx, actorId, groupId, 'manageMembers');
+    const group = await lockGroup(tx, actorId, groupId, 'liftBans');
     const membership = await findMembership(tx, groupId, userId);
     if (membership?.bannedAt) {
         await saveMembership(tx, group, { userId, actorId, action: 'member.unbanned', changes: { bannedAt: null } });

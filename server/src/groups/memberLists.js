@@ -7,6 +7,7 @@ import { PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
 import { containsText } from '../platform/database/expressions.js';
 import { createPage, decodeCursor } from '../platform/database/pagination.js';
 import { loadGroup } from './groupAccess.js';
+import { isInviteOpen } from './invites/openInvites.js';
 import { isMemberVisibleTo } from './memberVisibility.js';
 
 const positionSchema = z.tuple([z.int32(), z.string().regex(/^[^\0]*$/), idSchema]);
@@ -15,13 +16,32 @@ const ROLE_RANK = sql`array_position(${ROLES}::text[], memberships.role)`;
 const SORT_NAME = sql`lower(users.display_name)`;
 const SORT_KEY = sql`(${ROLE_RANK}, ${SORT_NAME}, users.id)`;
 
-const CONDITIONS_BY_STATUS = {
-    active: sql`memberships.status = 'active'`,
-    requested: sql`memberships.status = 'requested'`,
-    banned: sql`memberships.banned_at IS NOT NULL`,
-};
+const SINCE_COLUMNS_BY_STATUS = { active: 'joinedAt', requested: 'requestedAt', banned: 'bannedAt' };
 
-/** Lists the people whom `viewerId` may see, by role and then by name. Only organisers list requests and bans. */
+/** Selects the rows of one list, all in the shape of a membership. */
+function selectMemberships(context, status) {
+    if (status === 'invited') {
+        return context.db
+            .selectFrom('invites')
+            .select(['groupId', 'inviteeUserId as userId', 'createdAt as since'])
+            .select([
+                sql`'member'`.as('role'),
+                sql`'invited'`.as('status'),
+                sql`''`.as('requestNote'),
+                sql`false`.as('isListed'),
+            ])
+            .where(isInviteOpen(context));
+    }
+    const memberships = context.db
+        .selectFrom('memberships')
+        .selectAll()
+        .select(`${SINCE_COLUMNS_BY_STATUS[status]} as since`);
+    return status === 'banned'
+        ? memberships.where('bannedAt', 'is not', null)
+        : memberships.where('status', '=', status);
+}
+
+/** Lists the people whom `viewerId` may see, by role and then by name. Any other `status` than active is for organisers. */
 export async function listMembers(context, viewerId, groupId, { status, query, cursor, limit }) {
     const group = await loadGroup(context, viewerId, groupId, status === 'active' ? null : 'manageMembers');
     if (!canListMembers(group)) {
@@ -30,12 +50,11 @@ export async function listMembers(context, viewerId, groupId, { status, query, c
     const position = decodeCursor(cursor, positionSchema);
     const rows = await context.db
         .selectFrom('groups')
-        .innerJoin('memberships', 'memberships.groupId', 'groups.id')
+        .innerJoin(selectMemberships(context, status).as('memberships'), 'memberships.groupId', 'groups.id')
         .innerJoin('users', 'users.id', 'memberships.userId')
         .selectAll('memberships')
         .select([...PERSON_COLUMNS, ROLE_RANK.as('roleRank'), SORT_NAME.as('sortName')])
         .where('groups.id', '=', groupId)
-        .where(CONDITIONS_BY_STATUS[status])
         .where(isMemberVisibleTo(context, viewerId))
         .$if(query !== '', (builder) => builder.where(containsText('users.displayName', query)))
         .$if(position !== null, (builder) => builder.where(SORT_KEY, '>', sql`(${sql.join(position)})`))

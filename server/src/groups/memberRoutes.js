@@ -1,6 +1,7 @@
 import { createPageSchema, emptySchema, idParamsSchema, idSchema } from '@sevenish/core/common/schemas';
 import { groupMemberSchema, memberSearchSchema } from '@sevenish/core/groups/schemas';
 import { runInTransaction } from '../platform/database/transactions.js';
+import { cancelInvite } from './groupInvites.js';
 import { approveRequest, declineRequest } from './joining.js';
 import { banMember, removeMember, unbanMember } from './leaving.js';
 import { listMembers } from './memberLists.js';
@@ -14,6 +15,7 @@ const MEMBER_ACTIONS = {
     remove: { summary: 'Remove a member, who may join again', applyAction: removeMember },
     ban: { summary: 'Remove a person and stop them joining again', applyAction: banMember },
     unban: { summary: 'Lift a ban', applyAction: unbanMember },
+    uninvite: { summary: 'Withdraw an invite, or decline my own', applyAction: cancelInvite },
     promote: { summary: 'Give a member the staff role', applyAction: promoteMember },
     demote: { summary: 'Take the staff role from a member', applyAction: demoteMember },
     'make-leader': { summary: 'Hand over leadership to an active member', applyAction: transferLeadership },

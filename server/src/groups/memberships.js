@@ -26,6 +26,9 @@ export async function listMemberIds(context, groupId, permission = 'participate'
     return rows.map((row) => row.userId);
 }
 
+export const selectGroupIds = (context, userId, statuses) =>
+    context.db.selectFrom('memberships').select('groupId').where('userId', '=', userId).where('status', 'in', statuses);
+
 async function updateMemberCount(tx, groupId) {
     const memberCount = tx.db
         .selectFrom('memberships')

@@ -1,0 +1,10 @@
+import { inviteRefusals } from './refusals.js';
+
+const REFUSALS_BY_STATUS = { expired: inviteRefusals.expired, used: inviteRefusals.used };
+
+/** Returns the refusal that an invite with `status` gets, or null if the invite is usable. */
+export const findStatusRefusal = (status) => REFUSALS_BY_STATUS[status]?.() ?? null;
+
+/** Returns the words that precede the target's title. */
+export const getInviteLeadIn = ({ inviterName }) =>
+    inviterName ? `${inviterName} invited you to` : "You're invited to";
