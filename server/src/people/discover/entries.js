@@ -1,14 +1,11 @@
 import { sql } from 'kysely';
 
-// A band is 3.5 km high. A power of two multiplies exactly, so JavaScript and SQL agree on every band.
-export const BANDS_PER_DEGREE = 32;
-
 /** Inserts the rows of `discover_entries` for the users that match the SQL `userCondition`. */
 export async function insertDiscoverEntries(context, userCondition) {
     await sql`
         INSERT INTO discover_entries
             (user_id, hobby_number, lat_band, lng, lat, birth_date, free_times_mask, hobby_numbers, level_codes)
-        SELECT users.id, unnest(array_agg(hobbies.number)), floor(home_lat * ${BANDS_PER_DEGREE}), home_lng, home_lat,
+        SELECT users.id, unnest(array_agg(hobbies.number)), get_lat_band(home_lat), home_lng, home_lat,
             birth_date, free_times_mask, array_agg(hobbies.number), string_agg(coalesce(left(level, 1), '-'), '')
         FROM users
         JOIN user_hobbies ON user_hobbies.user_id = users.id

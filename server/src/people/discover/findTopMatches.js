@@ -1,55 +1,40 @@
-import { scanHobby } from './scanHobby.js';
-
-const WIDENING_RADII_METERS = [2000, 8000];
-// A page of neighbours who share more hobbies than this is too unlikely to be worth the extra queries.
-const MAX_SHARED_COUNT_FOR_WIDENING = 3;
-
-const compareMatches = (left, right) =>
-    right.sharedCount - left.sharedCount ||
-    left.distanceMeters - right.distanceMeters ||
-    (left.userId < right.userId ? -1 : 1);
-
-/** Returns the radius within which a member who shares at most `maxSharedCount` could still enter `matches`. */
-function getCompetitiveRadiusMeters(search, matches, maxSharedCount) {
-    const lastMatch = matches[search.limit - 1];
-    if (!lastMatch || lastMatch.sharedCount < maxSharedCount) {
-        return search.radiusMeters;
-    }
-    return lastMatch.sharedCount === maxSharedCount ? lastMatch.distanceMeters + 1 : 0;
-}
-
-/** Returns the best of `previousMatches` and the members that the hobby at `hobbyIndex` adds. */
-async function addHobbyMatches(context, search, hobbyIndex, previousMatches) {
-    const maxSharedCount = Math.min(search.hobbyNumbers.length - hobbyIndex, search.position?.sharedCount ?? Infinity);
-    const wideningRadii = maxSharedCount <= MAX_SHARED_COUNT_FOR_WIDENING ? WIDENING_RADII_METERS : [];
-    let matches = previousMatches;
-    let scannedRadiusMeters = 0;
-
-    for (const stepRadiusMeters of [...wideningRadii, Infinity]) {
-        const radiusMeters = Math.min(stepRadiusMeters, getCompetitiveRadiusMeters(search, matches, maxSharedCount));
-        if (radiusMeters <= scannedRadiusMeters) {
-            break;
-        }
-        const minSharedCount = matches[search.limit - 1]?.sharedCount ?? 1;
-        const newMatches = await scanHobby(context, search, { hobbyIndex, minSharedCount, radiusMeters });
-        matches = [...previousMatches, ...newMatches].sort(compareMatches).slice(0, search.limit);
-        scannedRadiusMeters = radiusMeters;
-    }
-    return matches;
-}
+import { ADULT_AGE, getLatestBirthDate, isMinor } from '@sevenish/core/accounts/age';
+import { encodeFreeTimes } from '@sevenish/core/accounts/freeTimes';
+import { sql } from 'kysely';
+import { selectBlockedIds } from '../../accounts/blockConditions.js';
 
 /**
- * A top-k search that returns `{ userId, sharedCount, distanceMeters }` in Discover's order. It scans the viewer's
- * hobbies rarest first. With m hobbies left, no unseen member shares more than m, so the popular hobbies,
- * which hold most of the rows, are scanned in a small radius or not at all.
+ * Calls the SQL function find_top_matches, which is described in the people migration. Returns rows of `users`
+ * in Discover's order, each with `sharedCount` and `distanceMeters`. `position` is the row before the first.
  */
-export async function findTopMatches(context, search) {
-    let matches = [];
-    for (const [hobbyIndex, hobbyNumber] of search.hobbyNumbers.entries()) {
-        matches = await addHobbyMatches(context, search, hobbyIndex, matches);
-        if (hobbyNumber === search.requiredHobbyNumber) {
-            break;
-        }
-    }
-    return matches;
+export async function findTopMatches(context, viewer, { radiusKm, hobbyNumber, levels, freeTimes, position, limit }) {
+    const now = context.clock.getNow();
+    const latestAdultBirthDate = getLatestBirthDate(ADULT_AGE, now);
+    const isViewerMinor = isMinor(viewer.birthDate, now);
+    const { rows } = await sql`
+        SELECT shared_count, distance_meters, id, display_name, photo_file_id, is_active, bio, birth_date, show_age,
+            discoverable, city_label, home_lat, home_lng, free_times_mask
+        FROM find_top_matches(
+            center_lat => ${viewer.homeLat},
+            center_lng => ${viewer.homeLng},
+            max_radius_meters => ${radiusKm * 1000},
+            viewer_hobbies => ARRAY(
+                SELECT hobbies.number FROM user_hobbies
+                JOIN hobbies ON hobbies.id = user_hobbies.hobby_id
+                LEFT JOIN hobby_member_counts ON hobby_member_counts.hobby_number = hobbies.number
+                WHERE user_hobbies.user_id = ${viewer.id}
+                ORDER BY member_count NULLS FIRST
+            ),
+            excluded_ids => ARRAY(${selectBlockedIds(viewer.id)}) || ${viewer.id}::uuid,
+            born_after => ${isViewerMinor ? latestAdultBirthDate : '-infinity'},
+            born_until => ${isViewerMinor ? 'infinity' : latestAdultBirthDate},
+            after_match => (${position?.id}, ${position?.sharedCount}, ${position?.distanceMeters})::discover_match,
+            match_limit => ${limit},
+            required_hobby => ${hobbyNumber},
+            required_level_codes => ${levels.length > 0 ? levels.map((level) => level[0]) : null},
+            required_free_times_mask => ${freeTimes.length > 0 ? encodeFreeTimes(freeTimes) : null}
+        ) AS matches
+        JOIN users ON users.id = matches.user_id
+        ORDER BY shared_count DESC, distance_meters, id`.execute(context.db);
+    return rows;
 }
