@@ -2,10 +2,13 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { usePendingLink } from '../contexts/PendingLinkContext';
 import { usePlatform } from '../contexts/PlatformContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { HomeTabs } from './HomeTabs';
 import { createLinking } from './linking';
+import { PendingLinkOpener } from './PendingLinkOpener';
+import { PendingLinkRecorder } from './PendingLinkRecorder';
 
 const Stack = createNativeStackNavigator();
 
@@ -15,9 +18,18 @@ const DOCUMENT_TITLE = { formatter: () => 'Sevenish' };
 export const AppStack = ({ routes, companions = [], hasHome = false }) => {
     const { apiUrl } = usePlatform();
     const { colors, isDark } = useTheme();
-    const linking = useMemo(() => createLinking(apiUrl, routes, hasHome), [apiUrl, routes, hasHome]);
+    const { isLaunchUrlHandled, markLaunchUrlHandled } = usePendingLink();
+    const linking = useMemo(
+        () => createLinking({ apiUrl, routes, hasHome, isLaunchUrlHandled }),
+        [apiUrl, routes, hasHome, isLaunchUrlHandled],
+    );
     return (
-        <NavigationContainer linking={linking} theme={isDark ? DarkTheme : DefaultTheme} documentTitle={DOCUMENT_TITLE}>
+        <NavigationContainer
+            linking={linking}
+            theme={isDark ? DarkTheme : DefaultTheme}
+            documentTitle={DOCUMENT_TITLE}
+            onReady={markLaunchUrlHandled}
+        >
             <BottomSheetModalProvider>
                 <Stack.Navigator screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
                     {hasHome ? <Stack.Screen name="Home" component={HomeTabs} /> : null}
@@ -25,6 +37,7 @@ export const AppStack = ({ routes, companions = [], hasHome = false }) => {
                         <Stack.Screen key={name} name={name} component={component} />
                     ))}
                 </Stack.Navigator>
+                {hasHome ? <PendingLinkOpener /> : <PendingLinkRecorder />}
                 {companions.map((Companion, index) => (
                     <Companion key={index} />
                 ))}

@@ -1,3 +1,4 @@
+import { PendingLinkProvider } from '../contexts/PendingLinkContext';
 import { useSession } from '../contexts/SessionContext';
 import { AppStack } from './AppStack';
 import { SIGNED_OUT_ROUTES } from './routes';
@@ -5,5 +6,9 @@ import { SignedInNavigator } from './SignedInNavigator';
 
 export const RootNavigator = () => {
     const { token } = useSession();
-    return token ? <SignedInNavigator key={token} /> : <AppStack routes={SIGNED_OUT_ROUTES} />;
+    return (
+        <PendingLinkProvider>
+            {token ? <SignedInNavigator key={token} /> : <AppStack routes={SIGNED_OUT_ROUTES} />}
+        </PendingLinkProvider>
+    );
 };

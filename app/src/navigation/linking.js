@@ -1,17 +1,26 @@
+import { getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { TAB_ROUTES } from './routes';
+import { MEMBER_ROUTES, TAB_ROUTES } from './routes';
 
 const mapPathsByName = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
-/** Maps URLs under /app to `routes`. With `hasHome`, a deep link opens above the tabs, so Back leads to them. */
-export function createLinking(apiUrl, routes, hasHome) {
+/** Maps paths under /app to `routes`. With `hasHome`, a deep link opens above the tabs, so Back leads to them. */
+function createPathConfig(routes, hasHome) {
     const homeScreens = hasHome ? { Home: { screens: mapPathsByName(TAB_ROUTES) } } : {};
     return {
-        prefixes: [createURL('/'), apiUrl],
-        config: {
-            path: 'app',
-            initialRouteName: hasHome ? 'Home' : routes[0].name,
-            screens: { ...homeScreens, ...mapPathsByName(routes) },
-        },
+        path: 'app',
+        initialRouteName: hasHome ? 'Home' : routes[0].name,
+        screens: { ...homeScreens, ...mapPathsByName(routes) },
     };
+}
+
+export function createLinking({ apiUrl, routes, hasHome, isLaunchUrlHandled }) {
+    const linking = { prefixes: [createURL('/'), apiUrl], config: createPathConfig(routes, hasHome) };
+    return isLaunchUrlHandled ? { ...linking, getInitialURL: () => null } : linking;
+}
+
+/** Returns the path in `url`, from "/app/" on, if it belongs to a member's screen, and otherwise null. */
+export function findMemberPath(url) {
+    const path = url.match(/\/app\/[^#]+/)?.[0];
+    return path && getStateFromPath(path, createPathConfig(MEMBER_ROUTES, true)) ? path : null;
 }

@@ -40,6 +40,9 @@ export function canRemoveMember(role, targetRole) {
     return hasPermission(role, targetRole === 'staff' ? 'manageRoles' : 'manageMembers');
 }
 
+/** A business group stays with its owner, whose ledger it uses. */
+export const canTransferLeadership = (group) => hasPermission(group.role, 'manageRoles') && group.type !== 'business';
+
 export const canListMembers = (group) => group.type === 'public' || hasPermission(group.role, 'participate');
 
 /** Returns the role of someone who joins `group`. */

@@ -16,10 +16,13 @@ import { ROLES } from './permissions.js';
 
 export const MAX_GROUP_NAME_LENGTH = 60;
 export const MAX_GROUP_DESCRIPTION_LENGTH = 1000;
-export const MAX_AREA_LABEL_LENGTH = 80;
+export const MAX_SEARCH_LENGTH = 100;
 export const MAX_REQUEST_NOTE_LENGTH = 300;
 export const MIN_GROUP_SIZE = 2;
 export const MAX_GROUP_SIZE = 10_000;
+
+/** The types that need no business account. A group can change between them. */
+export const CLUB_TYPES = ['public', 'private'];
 
 const SIZE_ERROR = 'A group can have 2 to 10,000 members.';
 
@@ -35,7 +38,7 @@ const groupFieldsSchema = z.object({
     hobby: hobbyInputSchema,
     type: groupTypeSchema,
     point: pointSchema,
-    areaLabel: createLineSchema({ label: 'The meeting area', min: 1, max: MAX_AREA_LABEL_LENGTH }),
+    areaLabel: createLineSchema({ label: 'The meeting area', min: 1, max: 80 }),
     minAge: ageLimitSchema,
     maxAge: ageLimitSchema,
     maxMembers: z.int(SIZE_ERROR).min(MIN_GROUP_SIZE, SIZE_ERROR).max(MAX_GROUP_SIZE, SIZE_ERROR),
@@ -52,7 +55,7 @@ export const joinInputSchema = z.object({
 });
 
 export const groupSearchSchema = pageQuerySchema.extend({
-    query: createLineSchema({ label: 'A search', max: 100 }).default(''),
+    query: createLineSchema({ label: 'A search', max: MAX_SEARCH_LENGTH }).default(''),
 });
 
 export const nearbyGroupSearchSchema = groupSearchSchema.extend({
@@ -81,6 +84,7 @@ export const groupSchema = z.object({
     memberCount: z.number(),
     membersCreateEvents: z.boolean(),
     businessId: idSchema.nullable(),
+    coverFileId: idSchema.nullable(),
     coverUrl: z.string().nullable(),
     createdAt: timestampSchema,
     leaderId: idSchema.nullable(),
@@ -89,7 +93,6 @@ export const groupSchema = z.object({
     role: roleSchema.nullable(),
     membershipStatus: membershipStatusSchema.nullable(),
     isBanned: z.boolean(),
-    inviteCode: z.string().nullable(),
     threadId: idSchema.nullable(),
     requestCount: z.number(),
 });

@@ -50,5 +50,7 @@ export async function seed(demo) {
 
     server.clock.advanceBy(HISTORY_MS - 3 * HOUR_MS);
     await seedJoinRequests(groups.tennis, adults);
+    await accounts.partner.post(`/groups/${groups.photography.id}/invites`, { userIds: [accounts.member.id] });
+    await accounts.member.put(`/groups/${groups.tennis.id}/link`, { isEnabled: true });
     return { groups };
 }

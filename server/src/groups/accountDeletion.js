@@ -1,5 +1,6 @@
 import { ADULT_AGE, getLatestBirthDate } from '@sevenish/core/accounts/age';
 import { isOnlyForMinors } from '@sevenish/core/groups/ageRange';
+import { canTransferLeadership } from '@sevenish/core/groups/permissions';
 import { sql } from 'kysely';
 import { findUser } from '../accounts/users.js';
 import { findGroup } from './groupAccess.js';
@@ -26,7 +27,7 @@ function findSuccessor(tx, group, chosenUserId = null) {
 }
 
 async function leaveLedGroup(tx, group, chosenUserId) {
-    const successor = group.type === 'business' ? null : await findSuccessor(tx, group, chosenUserId);
+    const successor = canTransferLeadership(group) ? await findSuccessor(tx, group, chosenUserId) : null;
     if (!successor) {
         await closeGroup(tx, group, group.leaderId);
         return;

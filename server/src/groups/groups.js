@@ -46,7 +46,7 @@ export async function createGroup(tx, user, input) {
     const now = tx.clock.getNow();
     const group = await tx.db
         .insertInto('groups')
-        .values({ membersCreateEvents: input.type !== 'business', ...columns, leaderId: user.id, createdAt: now })
+        .values({ ...columns, leaderId: user.id, createdAt: now })
         .returningAll()
         .executeTakeFirstOrThrow();
     const groupId = group.id;

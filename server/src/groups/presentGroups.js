@@ -63,7 +63,6 @@ function presentGroup(user, group, { previewMembers, invite, requestCount }) {
         previewMembers,
         isBanned,
         membershipStatus: isInvited ? 'invited' : group.membershipStatus,
-        inviteCode: isInvited ? invite.code : null,
         threadId: group.role ? group.threadId : null,
         requestCount,
     };

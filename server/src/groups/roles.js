@@ -1,4 +1,4 @@
-import { getBaseRole, hasPermission } from '@sevenish/core/groups/permissions';
+import { canTransferLeadership, getBaseRole, hasPermission } from '@sevenish/core/groups/permissions';
 import { groupRefusals } from '@sevenish/core/groups/refusals';
 import { lockGroup } from './groupAccess.js';
 import { sendGroupNotice } from './groupNotices.js';
@@ -50,7 +50,7 @@ export async function demoteMember(tx, { actorId, groupId, userId }) {
 /** Makes the active member `userId` the leader. The previous leader stays as staff. */
 export async function transferLeadership(tx, { actorId, groupId, userId }) {
     const group = await lockGroup(tx, actorId, groupId, 'manageRoles');
-    if (group.type === 'business') {
+    if (!canTransferLeadership(group)) {
         throw groupRefusals.businessOwnerFixed();
     }
     await loadAssignableMembership(tx, groupId, userId);

@@ -7,9 +7,13 @@ import { Column } from '../../components/common/Column';
 import { FormField } from '../../components/common/FormField';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { TextField } from '../../components/common/TextField';
+import { InviteCodeSheet } from '../../components/invites/InviteCodeSheet';
+import { PendingInviteBanner } from '../../components/invites/PendingInviteBanner';
+import { usePendingLink } from '../../contexts/PendingLinkContext';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { requestSignInCode } from '../../services/accountService';
 
@@ -17,6 +21,8 @@ export const WelcomeScreen = ({ navigation }) => {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const { SignInFooter } = usePlatform();
+    const { pendingInviteCode, setPendingInviteCode } = usePendingLink();
+    const codeSheet = useDisclosure();
     const form = useSchemaForm(codeRequestSchema, { email: '' });
     const codeRequest = useApiMutation(requestSignInCode, {
         onSuccess: (result, email) => navigation.navigate('SignInCode', { email }),
@@ -29,6 +35,9 @@ export const WelcomeScreen = ({ navigation }) => {
             <ScrollContent isFlush>
                 <WelcomeHero />
                 <Column gap={16} style={styles.form}>
+                    {pendingInviteCode ? (
+                        <PendingInviteBanner code={pendingInviteCode} onDismiss={() => setPendingInviteCode(null)} />
+                    ) : null}
                     <FormField
                         as={TextField}
                         control={form.control}
@@ -45,9 +54,17 @@ export const WelcomeScreen = ({ navigation }) => {
                         onSubmitEditing={submitEmail}
                     />
                     <Button label="Send me a code" isBusy={codeRequest.isPending} onPress={submitEmail} />
+                    <Button
+                        label="Have a code?"
+                        icon="ticket-outline"
+                        variant="plain"
+                        isCompact
+                        onPress={codeSheet.open}
+                    />
                     {SignInFooter ? <SignInFooter /> : null}
                 </Column>
             </ScrollContent>
+            <InviteCodeSheet isOpen={codeSheet.isOpen} onClose={codeSheet.close} onSubmit={setPendingInviteCode} />
         </View>
     );
 };

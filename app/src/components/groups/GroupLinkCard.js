@@ -1,0 +1,65 @@
+import { useConfirm } from '../../contexts/ConfirmContext';
+import { useGroupMutation } from '../../hooks/groups/useGroupMutation';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { groupQueries, setGroupLinkEnabled } from '../../services/groupService';
+import { Button } from '../common/Button';
+import { Row } from '../common/Row';
+import { InviteLinkSheet } from '../invites/InviteLinkSheet';
+import { InviteOptionCard } from '../invites/InviteOptionCard';
+
+export const GroupLinkCard = ({ group }) => {
+    const confirm = useConfirm();
+    const linkSheet = useDisclosure();
+    const link = useApiQuery(groupQueries.link(group.id)).data?.link;
+    const creation = useGroupMutation(() => setGroupLinkEnabled(group.id, true), { onSuccess: linkSheet.open });
+    const revocation = useGroupMutation(() => setGroupLinkEnabled(group.id, false), {
+        successMessage: 'That link no longer works.',
+    });
+
+    const confirmRevoke = async () => {
+        const message = 'It stops working wherever it was shared. You can make a new one afterwards.';
+        if (await confirm({ title: 'Revoke the group link?', message, confirmLabel: 'Revoke link' })) {
+            revocation.mutate();
+        }
+    };
+
+    const outcome = group.type === 'public' ? 'join' : 'ask to join';
+    return (
+        <InviteOptionCard
+            icon="link"
+            title="Group link"
+            description={`For other chats and posters. Any number of people can open it and ${outcome}.`}
+        >
+            {link ? (
+                <Row>
+                    <Button label="Show link" icon="qr-code-outline" variant="tinted" fills onPress={linkSheet.open} />
+                    <Button
+                        label="Revoke"
+                        variant="outlined"
+                        color="bad"
+                        isBusy={revocation.isPending}
+                        onPress={confirmRevoke}
+                    />
+                </Row>
+            ) : (
+                <Button
+                    label="Create group link"
+                    icon="link"
+                    variant="tinted"
+                    isBusy={creation.isPending}
+                    onPress={() => creation.mutate()}
+                />
+            )}
+            {link ? (
+                <InviteLinkSheet
+                    title="Group link"
+                    link={link}
+                    targetTitle={group.name}
+                    isOpen={linkSheet.isOpen}
+                    onClose={linkSheet.close}
+                />
+            ) : null}
+        </InviteOptionCard>
+    );
+};

@@ -1,0 +1,36 @@
+import { getRoleLabel, GROUP_TYPE_LABELS } from '@sevenish/core/groups/labels';
+import { hasPermission } from '@sevenish/core/groups/permissions';
+import { HobbyTag } from '../common/HobbyTag';
+import { Row } from '../common/Row';
+import { Tag } from '../common/Tag';
+import { GROUP_TYPE_DETAILS } from './groupTypes';
+
+function getStatusTag({ type, role, membershipStatus, memberCount, maxMembers }) {
+    if (role) {
+        return hasPermission(role, 'manageMembers')
+            ? { label: getRoleLabel(type, role), icon: 'ribbon', color: 'brandText' }
+            : null;
+    }
+    if (membershipStatus === 'invited') {
+        return { label: 'Invited', icon: 'mail-open', color: 'brandText' };
+    }
+    if (membershipStatus === 'requested') {
+        return { label: 'Requested', icon: 'time', color: 'caution' };
+    }
+    return memberCount >= maxMembers ? { label: 'Full', color: 'caution' } : null;
+}
+
+/** A group's hobby, its type unless it is public, and the viewer's relation to it. */
+export const GroupTags = ({ group, children }) => {
+    const statusTag = getStatusTag(group);
+    return (
+        <Row wraps gap={4}>
+            <HobbyTag hobbyName={group.hobby.name} />
+            {group.type === 'public' ? null : (
+                <Tag label={GROUP_TYPE_LABELS[group.type]} icon={GROUP_TYPE_DETAILS[group.type].icon} />
+            )}
+            {statusTag ? <Tag {...statusTag} /> : null}
+            {children}
+        </Row>
+    );
+};

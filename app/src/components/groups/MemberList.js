@@ -1,0 +1,82 @@
+import { canRemoveMember, hasPermission } from '@sevenish/core/groups/permissions';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useGroupMutation } from '../../hooks/groups/useGroupMutation';
+import { useMemberMenuActions } from '../../hooks/groups/useMemberMenuActions';
+import { useApiList } from '../../hooks/useApiList';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { groupQueries, manageMember } from '../../services/groupService';
+import { ActionSheet } from '../common/ActionSheet';
+import { EmptyState } from '../common/EmptyState';
+import { QueryList } from '../common/QueryList';
+import { MemberCard } from './MemberCard';
+import { MEMBER_TABS } from './memberTabs';
+
+/** The people of `group` with one `status` of MEMBER_TABS, with the actions that the viewer's role allows. */
+export const MemberList = ({ group, status, searchQuery }) => {
+    const { sinceLabel, buttons, empty } = MEMBER_TABS[status];
+    const query = useApiList(groupQueries.members(group.id, { status, query: searchQuery }), {
+        placeholderData: keepPreviousData,
+    });
+    const management = useGroupMutation(manageMember);
+    const menu = useDisclosure();
+    const [selectedMember, setSelectedMember] = useState(null);
+    const menuActions = useMemberMenuActions(group, selectedMember);
+
+    const openMenu = (member) => {
+        setSelectedMember(member);
+        menu.open();
+    };
+
+    const listButtons = (userId) =>
+        buttons
+            .filter(({ permission }) => hasPermission(group.role, permission))
+            .map(({ action, permission, ...buttonProps }) => ({
+                ...buttonProps,
+                isBusy:
+                    management.isPending &&
+                    management.variables.userId === userId &&
+                    management.variables.action === action,
+                onPress: () => management.mutate({ groupId: group.id, userId, action }),
+            }));
+
+    const renderMember = (member) => {
+        const hasMenu = ['active', 'requested'].includes(status) && canRemoveMember(group.role, member.role);
+        return (
+            <MemberCard
+                group={group}
+                member={member}
+                sinceLabel={sinceLabel}
+                buttons={listButtons(member.person.id)}
+                onOpenMenu={hasMenu ? () => openMenu(member) : null}
+            />
+        );
+    };
+
+    return (
+        <>
+            <QueryList
+                query={query}
+                keyExtractor={(member) => member.person.id}
+                renderItem={renderMember}
+                empty={
+                    searchQuery ? (
+                        <EmptyState
+                            icon="search-outline"
+                            title="Nobody by that name"
+                            message="Check the spelling, or try part of it."
+                        />
+                    ) : (
+                        <EmptyState {...empty} />
+                    )
+                }
+            />
+            <ActionSheet
+                title={selectedMember?.person.displayName}
+                actions={menuActions}
+                isOpen={menu.isOpen}
+                onClose={menu.close}
+            />
+        </>
+    );
+};

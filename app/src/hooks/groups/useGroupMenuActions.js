@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { canTransferLeadership, hasPermission } from '@sevenish/core/groups/permissions';
+import { useConfirm } from '../../contexts/ConfirmContext';
+import { closeGroup, leaveGroup } from '../../services/groupService';
+import { useGroupMutation } from './useGroupMutation';
+
+/** Returns the ActionSheet actions that the viewer's role allows on `group`. */
+export function useGroupMenuActions(group) {
+    const navigation = useNavigation();
+    const confirm = useConfirm();
+    const { id: groupId, name, role } = group;
+    const departure = useGroupMutation(leaveGroup, { successMessage: `You left ${name}.` });
+    const closure = useGroupMutation(closeGroup, {
+        successMessage: `${name} is closed.`,
+        onSuccess: () => navigation.popTo('Home', { screen: 'Groups' }),
+    });
+
+    const confirmLeave = async () => {
+        const message = "You'll lose its chat and its members-only events.";
+        if (await confirm({ title: `Leave ${name}?`, message, confirmLabel: 'Leave group' })) {
+            departure.mutate(groupId);
+        }
+    };
+
+    const confirmClose = async () => {
+        const message = "Its chat and upcoming events end, and every member is told. This can't be undone.";
+        if (await confirm({ title: `Close ${name}?`, message, confirmLabel: 'Close group' })) {
+            closure.mutate(groupId);
+        }
+    };
+
+    const isLeader = role === 'leader';
+    return [
+        hasPermission(role, 'editGroup') && {
+            icon: 'create-outline',
+            title: 'Edit group',
+            onPress: () => navigation.navigate('EditGroup', { groupId }),
+        },
+        canTransferLeadership(group) &&
+            group.memberCount > 1 && {
+                icon: 'swap-horizontal',
+                title: 'Hand over leadership',
+                description: 'Choose a new leader before you leave',
+                onPress: () => navigation.navigate('GroupMembers', { groupId, tab: 'active' }),
+            },
+        !isLeader && {
+            icon: 'flag-outline',
+            title: 'Report',
+            onPress: () => navigation.navigate('Report', { targetKind: 'group', targetId: groupId }),
+        },
+        role && !isLeader && { icon: 'exit-outline', title: 'Leave group', isDestructive: true, onPress: confirmLeave },
+        hasPermission(role, 'closeGroup') && {
+            icon: 'lock-closed-outline',
+            title: 'Close group',
+            isDestructive: true,
+            onPress: confirmClose,
+        },
+    ];
+}

@@ -1,0 +1,68 @@
+import { hasPermission } from '@sevenish/core/groups/permissions';
+import { MAX_SEARCH_LENGTH } from '@sevenish/core/groups/schemas';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { PillTabs } from '../../components/common/PillTabs';
+import { QueryView } from '../../components/common/QueryView';
+import { Screen } from '../../components/common/Screen';
+import { SearchField } from '../../components/common/SearchField';
+import { MemberList } from '../../components/groups/MemberList';
+import { MEMBER_TABS } from '../../components/groups/memberTabs';
+import { GUTTER } from '../../constants/theme';
+import { useGroup } from '../../hooks/groups/useGroup';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+
+const listTabs = (group) =>
+    Object.entries(MEMBER_TABS).map(([value, { label, icon }]) => ({
+        value,
+        label,
+        icon,
+        count: value === 'requested' ? group.requestCount : 0,
+    }));
+
+export const GroupMembersScreen = ({ navigation, route }) => {
+    const { groupId, tab } = route.params;
+    const groupQuery = useGroup(groupId);
+    const [searchText, setSearchText] = useState('');
+    const searchQuery = useDebouncedValue(searchText);
+    const canManage = hasPermission(groupQuery.data?.role, 'manageMembers');
+    const status = canManage && Object.hasOwn(MEMBER_TABS, tab) ? tab : 'active';
+    const isSearchable = status === 'active';
+
+    return (
+        <Screen title={canManage ? 'Manage members' : 'Members'}>
+            <QueryView query={groupQuery}>
+                {(group) => (
+                    <>
+                        {canManage ? (
+                            <PillTabs
+                                tabs={listTabs(group)}
+                                value={status}
+                                onChange={(value) => navigation.setParams({ tab: value })}
+                            />
+                        ) : null}
+                        {isSearchable ? (
+                            <SearchField
+                                label="Search members"
+                                maxLength={MAX_SEARCH_LENGTH}
+                                value={searchText}
+                                onChange={setSearchText}
+                                style={styles.search}
+                            />
+                        ) : null}
+                        <MemberList
+                            key={status}
+                            group={group}
+                            status={status}
+                            searchQuery={isSearchable ? searchQuery : ''}
+                        />
+                    </>
+                )}
+            </QueryView>
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    search: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
+});
