@@ -3,6 +3,8 @@ import { watchConnectivity } from './connectivity';
 import { DateInput } from './DateInput';
 import { localNotifications } from './localNotifications';
 import { MapProvider } from './map/MapProvider';
+import { MessageInput } from './MessageInput';
+import { outboxFileStore } from './outboxFileStore';
 import { createUploadForm, shareFile, shareText } from './sharing';
 import { SheetDialog } from './SheetDialog';
 import { openSocket } from './socket';
@@ -11,6 +13,7 @@ import { tokenStore } from './tokenStore';
 export const browserPlatform = {
     deviceName: 'Web browser',
     tokenStore,
+    outboxFileStore,
     openSocket,
     watchConnectivity,
     localNotifications,
@@ -18,6 +21,7 @@ export const browserPlatform = {
     shareFile,
     shareText,
     DateInput,
+    MessageInput,
     MapProvider,
     hasMapLibrary: true,
     SheetDialog,

@@ -4,6 +4,8 @@ import { watchConnectivity } from './connectivity';
 import { DateInput } from './DateInput';
 import { localNotifications } from './localNotifications';
 import { hasMapLibrary, MapProvider } from './map/MapProvider';
+import { MessageInput } from './MessageInput';
+import { outboxFileStore } from './outboxFileStore';
 import { createUploadForm, shareFile, shareText } from './sharing';
 import { SheetDialog } from './SheetDialog';
 import { openSocket } from './socket';
@@ -12,6 +14,7 @@ import { tokenStore } from './tokenStore';
 export const phonePlatform = {
     deviceName: Platform.select({ ios: 'iPhone', android: 'Android phone' }),
     tokenStore,
+    outboxFileStore,
     openSocket,
     watchConnectivity,
     localNotifications,
@@ -19,6 +22,7 @@ export const phonePlatform = {
     shareFile,
     shareText,
     DateInput,
+    MessageInput,
     MapProvider,
     hasMapLibrary,
     SheetDialog,
