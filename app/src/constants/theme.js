@@ -25,15 +25,16 @@ export const LIGHT_COLORS = {
     caution: '#BF360C',
     shadow: '0 2px 8px rgba(0, 0, 0, 0.1)',
     map: {
-        ground: '#DDEBD9',
-        outskirts: '#EAF1E2',
-        town: '#F9F6EE',
+        ground: '#D3E6D0',
+        outskirts: '#E4EDD9',
+        town: '#F8F3E6',
         grid: '#3C5A460D',
         ring: '#4F6F5A4D',
         ringLabel: '#FFFFFFCC',
         label: '#4A5C50',
         legend: '#FFFFFFCC',
-        radius: '#E91E6308',
+        radiusOnBasemap: '#E91E630D',
+        radiusOnGround: '#FFFFFF47',
     },
     // Each hobby family's colour for text and icons. It keeps 4.5:1 on its own tint.
     hues: {
@@ -79,7 +80,8 @@ export const DARK_COLORS = {
         ringLabel: '#121212B3',
         label: '#B5C4BF',
         legend: '#121212B3',
-        radius: '#FF40810A',
+        radiusOnBasemap: '#FF40810D',
+        radiusOnGround: '#FFFFFF08',
     },
     hues: {
         racket: '#81C784',

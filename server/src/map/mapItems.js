@@ -1,6 +1,7 @@
 import { describeHobby } from '@sevenish/core/hobbies/catalog';
 import { formatDistance, getDistanceKm } from '@sevenish/core/places/distance';
 import { getHomePoint } from '../accounts/users.js';
+import { listEventItems } from './eventItems.js';
 import { listGroupItems } from './groupItems.js';
 
 const findHobby = (context, name) =>
@@ -14,7 +15,11 @@ async function listCandidates(context, user, { lat, lng, kind, hobby: hobbyName,
     }
     const center = lat === undefined ? getHomePoint(user) : { lat, lng };
     const search = { ...filters, center, hobbyId: hobby?.id, rowLimit: limit + 1 };
-    return kind === 'event' ? [] : listGroupItems(context, search);
+    const itemsByKind = await Promise.all([
+        kind === 'event' ? [] : listGroupItems(context, search),
+        kind === 'group' ? [] : listEventItems(context, user, search),
+    ]);
+    return itemsByKind.flat();
 }
 
 function presentItem(user, item) {

@@ -11,6 +11,8 @@ import { buildClusterMarker, buildPinMarker } from './mapMarkers';
 
 const NO_PINS = [];
 const DEFAULT_VIEW_RADIUS_KM = 2;
+// Without streets, a static map must be wide enough to include a town's name.
+const MIN_STATIC_SCHEMATIC_RADIUS_KM = 4;
 // Zooming slightly past the level at which a cluster splits leaves room between its pins.
 const EXPANSION_ZOOM_MARGIN = 0.8;
 
@@ -35,8 +37,9 @@ export const MapContent = ({
     onRecenter,
 }) => {
     const { colors } = useTheme();
+    const minViewRadiusKm = hasBasemap || isInteractive ? 0 : MIN_STATIC_SCHEMATIC_RADIUS_KM;
     const { viewport, targetCamera, moveCamera, resetCamera, recordCamera } = useMapCamera({
-        area: { center, radiusKm: viewRadiusKm },
+        area: { center, radiusKm: Math.max(viewRadiusKm, minViewRadiusKm) },
         focusPoint: pins.find((pin) => pin.id === selectedPinId)?.point,
         bottomInset,
         size,

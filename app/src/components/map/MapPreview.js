@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { MapView } from './MapView';
 
-const VIEW_RADIUS_KM = 1;
+const VIEW_RADIUS_KM = 0.4;
 
 /** A static, decorative map with one pin. Touches pass through it to the surrounding list or card. */
 export const MapPreview = ({ point, hobbyName, height = 160, style }) => {

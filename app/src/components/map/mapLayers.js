@@ -6,8 +6,10 @@ import { estimateTownRadiusKm } from '@sevenish/core/places/townExtent';
 import { buildLabelMarker } from './mapMarkers';
 
 // A layer is `{ circles, labels }`. A circle is `{ key, center, radiusKm, fillColor, strokeColor, strokeWidth }`.
+// Lengths without a unit are in pixels.
 
 const EMPTY_LAYER = { circles: [], labels: [] };
+const CENTER_DOT_RADIUS = 6;
 const RING_COUNT = 8;
 const MAX_RING_SPACING = 110;
 const MIN_TOWN_RADIUS = 2.5;
@@ -18,30 +20,39 @@ const CAPTION_OFFSET = 16;
 
 const buildCircle = (circle) => ({ fillColor: 'transparent', strokeColor: 'transparent', strokeWidth: 0, ...circle });
 
-const buildDistanceLabel = (center, radiusKm, variant) =>
-    buildLabelMarker({
-        id: radiusKm,
-        point: getDestinationPoint(center, radiusKm),
-        text: formatLength(radiusKm),
-        variant,
-    });
+function buildDistanceLabel({ center, radiusKm }, viewport, variant) {
+    // Labels follow the map's longer axis, away from the controls.
+    const bearingDegrees = viewport.width > viewport.height ? 270 : 0;
+    const point = getDestinationPoint(center, radiusKm, bearingDegrees);
+    return buildLabelMarker({ id: radiusKm, point, text: formatLength(radiusKm), variant });
+}
 
-const buildRadiusLayer = ({ center, radiusKm }, colors) => ({
-    circles: [
-        { key: 'radius', center, radiusKm, fillColor: colors.map.radius, strokeColor: colors.brand, strokeWidth: 2 },
-    ],
-    labels: [buildDistanceLabel(center, radiusKm, 'radius')],
-});
+function buildRadiusLayer({ center, radiusKm, hasBasemap }, viewport, colors) {
+    const fillColor = hasBasemap ? colors.map.radiusOnBasemap : colors.map.radiusOnGround;
+    const outline = { key: 'radius', center, radiusKm, fillColor, strokeColor: colors.brand, strokeWidth: 2 };
+    const centerDot = {
+        key: 'center',
+        center,
+        radiusKm: CENTER_DOT_RADIUS * getKmPerPixel(viewport),
+        fillColor: colors.brand,
+        strokeColor: colors.onGradient,
+        strokeWidth: 2,
+    };
+    return { circles: [outline, centerDot], labels: [buildDistanceLabel(outline, viewport, 'radius')] };
+}
 
 function buildRingLayer(center, viewport, colors) {
     const spacingKm = getRoundLengthKm({ center, zoom: viewport.zoom }, MAX_RING_SPACING);
-    const radiiKm = Array.from({ length: RING_COUNT }, (_, index) => (index + 1) * spacingKm);
-    return {
-        circles: radiiKm.map((radiusKm) =>
-            buildCircle({ key: `ring:${radiusKm}`, center, radiusKm, strokeColor: colors.map.ring, strokeWidth: 1 }),
-        ),
-        labels: radiiKm.map((radiusKm) => buildDistanceLabel(center, radiusKm, 'ring')),
-    };
+    const rings = Array.from({ length: RING_COUNT }, (_, index) =>
+        buildCircle({
+            key: `ring:${index}`,
+            center,
+            radiusKm: (index + 1) * spacingKm,
+            strokeColor: colors.map.ring,
+            strokeWidth: 1,
+        }),
+    );
+    return { circles: rings, labels: rings.map((ring) => buildDistanceLabel(ring, viewport, 'ring')) };
 }
 
 function buildTownLabel({ id, point, name, population }) {
@@ -79,7 +90,7 @@ const buildCaptionLabel = ({ id, point, caption }) =>
 export function buildLayers({ viewport, center, radiusKm, towns, lonePins, hasBasemap }, colors) {
     const townLayer = hasBasemap ? EMPTY_LAYER : buildTownLayer(towns, viewport, colors);
     const ringLayer = hasBasemap ? EMPTY_LAYER : buildRingLayer(center, viewport, colors);
-    const radiusLayer = radiusKm ? buildRadiusLayer({ center, radiusKm }, colors) : EMPTY_LAYER;
+    const radiusLayer = radiusKm ? buildRadiusLayer({ center, radiusKm, hasBasemap }, viewport, colors) : EMPTY_LAYER;
     const captions = lonePins.filter((pin) => pin.caption).map(buildCaptionLabel);
     return {
         circles: [...townLayer.circles, ...ringLayer.circles, ...radiusLayer.circles],

@@ -18,3 +18,8 @@
 .map-tiles-dark {
     filter: invert(1) hue-rotate(180deg) brightness(0.9) saturate(0.6);
 }
+
+/* Leaflet raises every SVG in its panes, which would cover a pin's icon. */
+.map-canvas .leaflet-marker-icon svg {
+    z-index: auto;
+}
