@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@sevenish/core/common/durations';
 import { CITY_CENTER } from './members.js';
+import { listNotices } from './notices.js';
 
 /** Returns the ISO instant of the whole hour that is `dayCount` days and `hourCount` hours from now. */
 export function getFutureTime(dayCount, hourCount = 0) {
@@ -38,3 +39,22 @@ export async function answerEventForAll(members, event, answer) {
         await answerEvent(member, event, answer);
     }
 }
+
+export const editEvent = (host, event, changes) => host.patch(`/events/${event.id}`, changes);
+
+export const cancelEvent = (host, event, body) => host.post(`/events/${event.id}/cancel`, body);
+
+export async function listAttendeeNames(member, event, answer = 'going') {
+    const { items } = await member.get(`/events/${event.id}/attendees`, { answer });
+    return items.map(({ person }) => person.displayName);
+}
+
+/** Returns the texts of the member's notices of `kind` about `event`. */
+export async function listEventNoticeTexts(member, event, kind) {
+    const notices = await listNotices(member, kind);
+    return notices.filter((notice) => notice.path.includes(event.id)).map((notice) => notice.text);
+}
+
+/** Returns how many notices of `kind` about `event` each of `members` has. */
+export const countEventNotices = (members, event, kind) =>
+    Promise.all(members.map(async (member) => (await listEventNoticeTexts(member, event, kind)).length));

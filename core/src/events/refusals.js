@@ -5,6 +5,7 @@ import { formatAgeRange } from '../groups/ageRange.js';
 export const eventRefusals = {
     notFound: () => new Refusal(404, 'not_found', "We couldn't find that event. It may be for invited people only."),
     hostsOnly: () => new Refusal(403, 'forbidden', 'Only a host of this event can do that.'),
+    seriesHostsOnly: () => new Refusal(403, 'forbidden', 'Only a host of the whole series can do that.'),
     organisersOnly: () => new Refusal(403, 'forbidden', "Only this group's organisers can create its events."),
     full: () => new Refusal(409, 'event_full', 'Event full'),
     noRoomForGuests: () => new Refusal(409, 'event_full', "Event full: there isn't room for that many guests."),

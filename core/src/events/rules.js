@@ -2,6 +2,9 @@ import { DAY_MS } from '../common/durations.js';
 import { isOnlyForMinors } from '../groups/ageRange.js';
 import { getFreePlaceCount } from './status.js';
 
+export const MAX_OFFERS_PER_WEEK = 3;
+export const OFFER_RADIUS_KM = 15;
+
 const MAX_DURATION_DAYS = 92;
 
 /** Returns the message for an end that does not fit the start, or null. */
@@ -13,8 +16,9 @@ export function getEndError(startsAt, endsAt) {
     return durationMs > MAX_DURATION_DAYS * DAY_MS ? `An event can last at most ${MAX_DURATION_DAYS} days.` : null;
 }
 
-/** Whether the hosts of `event` (with its `status`) may offer its free places to nearby adults. */
-export const canOfferPlaces = (event) =>
+/** Whether a host of `event` (with its `status`) may offer its free places to nearby adults. */
+export const canOfferPlaces = (event, isHostMinor) =>
+    !isHostMinor &&
     event.status === 'scheduled' &&
     event.visibility === 'public' &&
     !isOnlyForMinors(event) &&

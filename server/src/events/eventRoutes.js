@@ -7,13 +7,15 @@ import {
 } from '@sevenish/core/events/inputSchemas';
 import { eventSchema } from '@sevenish/core/events/schemas';
 import { runInTransaction } from '../platform/database/transactions.js';
-import { assertEventOpen, loadHostedEvent } from './access.js';
+import { assertEventOpen } from './access.js';
 import { cancelEvent } from './cancelEvent.js';
 import { createEvent } from './createEvent.js';
+import { repeatEvent } from './followUp.js';
 import { inviteUsers } from './invitees.js';
 import { loadPresentedEvent } from './presentEvents.js';
 import { buildEventRouteOptions, createWriteHandler } from './routeHandlers.js';
 import { setRsvp } from './rsvps.js';
+import { lockHostedOccurrences } from './series.js';
 import { updateEvent } from './updateEvent.js';
 
 export function registerEventRoutes(app) {
@@ -40,10 +42,19 @@ export function registerEventRoutes(app) {
         '/events/:id/cancel',
         buildEventRouteOptions('Cancel an event, or it and all later dates', { body: cancellationSchema }),
         createWriteHandler(async (tx, { user, params, body }) => {
-            const event = await loadHostedEvent(tx, user, params.id);
+            const [event] = await lockHostedOccurrences(tx, user, params.id, body.scope);
             assertEventOpen(tx, event);
             await cancelEvent(tx, event, { ...body, actorId: user.id });
         }),
+    );
+
+    app.post(
+        '/events/:id/repeat',
+        buildEventRouteOptions('Copy a finished event to the same time next week'),
+        async ({ context, user, params }) => {
+            const eventId = await runInTransaction(context, (tx) => repeatEvent(tx, user, params.id));
+            return loadPresentedEvent(context, user, eventId);
+        },
     );
 
     app.post(

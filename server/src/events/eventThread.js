@@ -20,6 +20,9 @@ export const eventLineKinds = {
     'event.result': ({ data }) => `Result of ${describeResult(data)}`,
 };
 
+/** Whether `event` is a meetup of two that uses their private thread. */
+export const isPrivateMeetup = (event) => !event.hasOwnThread && !event.groupId;
+
 /** The event's thread, and its group's thread if the group's members may see the event. */
 function listThreadIds(event) {
     const groupThreadId = event.visibility === 'invited' ? null : event.groupThreadId;

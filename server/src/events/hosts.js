@@ -15,6 +15,11 @@ function canCoHost(event, user, now) {
     return hasPermission(user.groupRole, 'manageEvents') || isWithinAgeRange(event, user.birthDate, now);
 }
 
+export async function listEligibleCoHostIds(tx, event, hostId, userIds) {
+    const users = await listReachableUsers(tx, { hostId, groupId: event.groupId, userIds });
+    return users.filter((user) => canCoHost(event, user, tx.clock.getNow())).map((user) => user.id);
+}
+
 export const sendHostNotice = (tx, event, userIds) =>
     sendEventNotice(tx, event, {
         kind: 'event.hostAdded',
@@ -33,8 +38,8 @@ export async function setCoHosts(tx, occurrences, { actorId, coHostIds, isRecurr
     if (changedIds.length === 0) {
         return;
     }
-    const users = await listReachableUsers(tx, { hostId: actorId, groupId: event.groupId, userIds: addedIds });
-    if (users.filter((user) => canCoHost(event, user, tx.clock.getNow())).length < addedIds.length) {
+    const eligibleIds = await listEligibleCoHostIds(tx, event, actorId, addedIds);
+    if (eligibleIds.length < addedIds.length) {
         throw eventRefusals.cannotCoHost();
     }
 

@@ -90,8 +90,6 @@ export async function deleteAttendance(tx, event, userId) {
     const rsvp = await tx.db.deleteFrom('rsvps').where(isUserRow).returning('answer').executeTakeFirst();
     if (rsvp) {
         await runHooks(tx, 'rsvp.changed', { eventId: event.id, userId, answer: 'no' });
-    }
-    if (rsvp && !event.cancelledAt) {
         await fillFreePlaces(tx, event.id);
     }
     await syncThreadMembers(tx, event, [userId]);

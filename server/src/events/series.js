@@ -1,3 +1,4 @@
+import { eventRefusals } from '@sevenish/core/events/refusals';
 import { sql } from 'kysely';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { runHooks } from '../platform/registry.js';
@@ -31,8 +32,14 @@ export async function lockOccurrences(tx, { id, seriesId, seriesIndex }, scope) 
         .execute();
 }
 
+/** Like lockOccurrences. A co-host of a single date cannot change the dates after it. */
 export async function lockHostedOccurrences(tx, user, eventId, scope) {
-    return lockOccurrences(tx, await loadHostedEvent(tx, user, eventId), scope);
+    const occurrences = await lockOccurrences(tx, await loadHostedEvent(tx, user, eventId), scope);
+    const lastHostIds = await listHostIds(tx, occurrences.at(-1).id);
+    if (!lastHostIds.includes(user.id)) {
+        throw eventRefusals.seriesHostsOnly();
+    }
+    return occurrences;
 }
 
 /** `template` holds the settings columns of `events`, and `teams`. Returns the id of the series. */

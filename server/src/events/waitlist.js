@@ -26,6 +26,9 @@ const findNextFittingParty = (tx, event, freePlaceCount) =>
 /** Gives the free places of a locked event to those next in line and notifies them. Returns their ids. */
 export async function fillFreePlaces(tx, eventId) {
     const event = await tx.db.selectFrom('events').selectAll().where('id', '=', eventId).executeTakeFirstOrThrow();
+    if (event.cancelledAt) {
+        return [];
+    }
     const promotedIds = [];
     let freePlaceCount = getFreePlaceCount(event);
     while (freePlaceCount > 0 && promotedIds.length < event.waitingCount) {

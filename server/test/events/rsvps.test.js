@@ -1,21 +1,22 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addHours, answerEvent, answerEventForAll, createEvent, getEvent } from '@sevenish/test/scenarios/events';
+import {
+    addHours,
+    answerEvent,
+    answerEventForAll,
+    cancelEvent,
+    countEventNotices,
+    createEvent,
+    editEvent,
+    getEvent,
+} from '@sevenish/test/scenarios/events';
 import { createMember, createMembers } from '@sevenish/test/scenarios/members';
-import { listNotices } from '@sevenish/test/scenarios/notices';
 import { startSuiteServer } from '@sevenish/test/support/suiteServer';
 
 const server = await startSuiteServer();
 const host = await createMember(server, { displayName: 'Hana Host' });
 const members = await createMembers(server, 200);
 const [ana, ben, cleo, dev, eli] = members;
-
-const editEvent = (event, changes) => host.patch(`/events/${event.id}`, changes);
-
-async function countNotices(member, event, kind) {
-    const notices = await listNotices(member, kind);
-    return notices.filter((notice) => notice.path.includes(event.id)).length;
-}
 
 async function createFullEvent(overrides) {
     const event = await createEvent(host, { capacity: 2, ...overrides });
@@ -76,14 +77,14 @@ test('a freed place goes to the next in line, who is mailed', async () => {
 test('the host hears of a drop-out that nobody replaces', async () => {
     const event = await createFullEvent();
     await answerEvent(ana, event, 'no');
-    assert.equal(await countNotices(host, event, 'event.droppedOut'), 1);
+    assert.deepEqual(await countEventNotices([host], event, 'event.droppedOut'), [1]);
 });
 
 test('raising the capacity admits the first in line and tells each once', async () => {
     const event = await createFullEvent();
     await answerEventForAll([cleo, dev, eli], event, 'waiting');
-    await editEvent(event, { capacity: 4 });
-    const noticeCounts = await Promise.all([cleo, dev, eli].map((user) => countNotices(user, event, 'event.promoted')));
+    await editEvent(host, event, { capacity: 4 });
+    const noticeCounts = await countEventNotices([cleo, dev, eli], event, 'event.promoted');
     assert.deepEqual(noticeCounts, [1, 1, 0]);
     assert.equal((await getEvent(eli, event)).waitlistPosition, 1);
 });
@@ -91,7 +92,7 @@ test('raising the capacity admits the first in line and tells each once', async 
 test('a capacity below the number going is refused and drops nobody', async () => {
     const event = await createEvent(host);
     await answerEventForAll(members.slice(0, 8), event, 'going');
-    await assert.rejects(editEvent(event, { capacity: 6 }), { status: 409, code: 'capacity_below_going' });
+    await assert.rejects(editEvent(host, event, { capacity: 6 }), { status: 409, code: 'capacity_below_going' });
     assert.equal((await getEvent(host, event)).goingCount, 8);
 });
 
@@ -160,21 +161,21 @@ test('a finished event takes no answers', async () => {
 
 test('a cancelled event takes no answers', async () => {
     const event = await createEvent(host);
-    await host.post(`/events/${event.id}/cancel`);
+    await cancelEvent(host, event);
     await assert.rejects(answerEvent(ana, event), { code: 'event_cancelled' });
 });
 
 for (const [kind, changeEvent] of [
-    ['event.moved', (event) => editEvent(event, { venueLabel: 'Court 2' })],
-    ['event.cancelled', (event) => host.post(`/events/${event.id}/cancel`)],
+    ['event.moved', (event) => editEvent(host, event, { venueLabel: 'Court 2' })],
+    ['event.cancelled', (event) => cancelEvent(host, event)],
 ]) {
     test(`${kind} reaches those going, maybe and waiting, but not those who declined`, async () => {
-        const event = await createFullEvent({ frequency: 'weekly' });
+        const event = await createFullEvent();
         await answerEvent(cleo, event, 'maybe');
         await answerEvent(dev, event, 'waiting');
         await answerEvent(eli, event, 'no');
         await changeEvent(event);
-        const noticeCounts = await Promise.all([ana, cleo, dev, eli].map((user) => countNotices(user, event, kind)));
+        const noticeCounts = await countEventNotices([ana, cleo, dev, eli], event, kind);
         assert.deepEqual(noticeCounts, [1, 1, 1, 0]);
     });
 }

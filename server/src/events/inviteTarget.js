@@ -1,0 +1,93 @@
+import { eventRefusals } from '@sevenish/core/events/refusals';
+import { formatAgeRange, isWithinAgeRange } from '@sevenish/core/groups/ageRange';
+import { sql } from 'kysely';
+import { isBlockedWith } from '../accounts/blockConditions.js';
+import { findMembership } from '../groups/memberships.js';
+import { assertEventOpen, loadEvent, selectEventRows } from './access.js';
+import { hasInvitee, isEventOpen, isHostedBy } from './conditions.js';
+import { formatEventStart } from './eventTexts.js';
+import { ensureOwnThread } from './eventThread.js';
+import { addInvitees } from './invitees.js';
+import { lockHostedOccurrences, lockOccurrences } from './series.js';
+
+/** An invitation to a series outlives its date: it leads to the first open occurrence from that one on. */
+const selectInvitedEvent = (context, eventId) =>
+    selectEventRows(context)
+        .where(
+            'events.id',
+            'in',
+            sql`(
+                SELECT ${eventId}::uuid
+                UNION
+                SELECT later.id FROM events AS invited JOIN events AS later USING (series_id)
+                WHERE invited.id = ${eventId} AND later.series_index > invited.series_index
+            )`,
+        )
+        .where(isEventOpen(context))
+        .orderBy('events.seriesIndex')
+        .limit(1);
+
+async function assertCanInvite(tx, user, eventId) {
+    const [event] = await lockHostedOccurrences(tx, user, eventId, 'following');
+    assertEventOpen(tx, event);
+}
+
+async function loadSummary(context, eventId) {
+    const event = await selectInvitedEvent(context, eventId).executeTakeFirst();
+    if (!event) {
+        return null;
+    }
+    return {
+        title: event.title,
+        description: event.description,
+        hobbyName: event.hobbyName,
+        facts: [
+            { icon: 'calendar', label: 'When', value: formatEventStart(event) },
+            { icon: 'location', label: 'Where', value: event.venueLabel },
+            { icon: 'people', label: 'Going', value: `${event.goingCount} of ${event.capacity}` },
+            { icon: 'person', label: 'Ages', value: formatAgeRange(event) },
+        ],
+    };
+}
+
+async function hasJoined(context, userId, eventId) {
+    const event = await selectInvitedEvent(context, eventId)
+        .select(sql`(${isHostedBy(userId)} OR ${hasInvitee(userId)})`.as('hasJoined'))
+        .executeTakeFirst();
+    return event?.hasJoined ?? false;
+}
+
+/** An invitation is only as good as its sender's right to invite `user`. */
+async function assertInviterStillHosts(tx, event, { user, invite }) {
+    await tx.db
+        .selectFrom('eventHosts')
+        .select('userId')
+        .where((eb) => eb.and({ eventId: event.id, userId: invite.inviterId }))
+        .where(sql`NOT ${isBlockedWith(user.id, 'eventHosts.userId')}`)
+        .executeTakeFirstOrThrow(eventRefusals.notFound);
+}
+
+async function acceptInvite(tx, { user, targetId, invite }) {
+    const event = await selectInvitedEvent(tx, targetId).executeTakeFirstOrThrow(eventRefusals.notFound);
+    const occurrences = await lockOccurrences(tx, event, 'following');
+    await assertInviterStillHosts(tx, event, { user, invite });
+    if (!isWithinAgeRange(event, user.birthDate, tx.clock.getNow())) {
+        throw eventRefusals.outsideAgeRange(event);
+    }
+    // The app opens the invitation's own date, which may be over and then links to the next.
+    await addInvitees(tx, [...occurrences, { id: targetId }], [user.id]);
+    // Refuses, and so rolls back, for a user who is removed, banned or blocked.
+    await loadEvent(tx, user, event.id);
+    const membership = event.groupId && (await findMembership(tx, event.groupId, user.id));
+    if (membership?.status !== 'active') {
+        await ensureOwnThread(tx, occurrences);
+    }
+}
+
+export const eventInviteTarget = {
+    column: 'eventId',
+    assertCanInvite,
+    loadSummary,
+    hasJoined,
+    acceptInvite,
+};
