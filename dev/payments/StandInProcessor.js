@@ -54,10 +54,12 @@ export class StandInProcessor {
         return this.signConfirmation({ type: 'payout', accountRef });
     }
 
-    /** Sets the order's `outcome` and returns its signed confirmation, not yet delivered. */
+    /** Returns a signed confirmation of `outcome`, not yet delivered. A late failure does not undo a success. */
     settleOrder(attemptId, outcome) {
         const order = this.findOrder(attemptId);
-        order.outcome = outcome;
+        if (order.outcome !== 'succeeded') {
+            order.outcome = outcome;
+        }
         const { orderId, amountMinor, currency } = order;
         return this.signConfirmation({ type: 'payment', attemptId, orderId, outcome, amountMinor, currency });
     }

@@ -21,6 +21,9 @@ async function invalidatePath(queryClient, path) {
 export const invalidatePaths = (queryClient, paths) =>
     Promise.all(paths.map((path) => invalidatePath(queryClient, path)));
 
+/** Query options for data that is never stored on the device, and is dropped when its screen closes. */
+export const UNCACHED_QUERY_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
+
 export function createQueryClient() {
     // By default TanStack Query would hold an offline request and send it later, unasked.
     const networkOptions = { networkMode: 'always', retry: false };

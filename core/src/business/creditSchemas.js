@@ -13,7 +13,7 @@ export const creditInputSchema = createMoneyInputSchema({
     reason,
 });
 
-export const creditFormSchema = createMoneyFormSchema({ customerId: z.string().min(1, 'Choose a customer.'), reason });
+export const creditFormSchema = createMoneyFormSchema({ reason });
 
 export const eventSpendInputSchema = createMoneyInputSchema({ eventId: idSchema, reason });
 

@@ -4,11 +4,7 @@ import { idSchema, timestampSchema } from '../common/schemas.js';
 import { groupMemberSchema } from '../groups/schemas.js';
 import { businessSummarySchema } from './businessSchemas.js';
 import { balanceSchema } from './creditSchemas.js';
-
-export const LOG_KINDS = ['member', 'charge', 'credit', 'task', 'document', 'group'];
-
-/** Only the owner reads log entries of these kinds. */
-export const MONEY_LOG_KINDS = ['charge', 'credit'];
+import { LOG_KINDS } from './logKinds.js';
 
 export const dashboardSchema = z.object({
     groupId: idSchema,
@@ -26,8 +22,9 @@ export const dashboardSchema = z.object({
 export const privacySchema = z.object({ isListed: z.boolean() });
 
 /** `balances` is empty unless the viewer is the owner. */
-export const customerSchema = groupMemberSchema.pick({ person: true, role: true, joinedAt: true }).extend({
+export const customerSchema = groupMemberSchema.pick({ person: true, role: true }).extend({
     id: idSchema,
+    joinedAt: timestampSchema,
     isListed: z.boolean(),
     shareLocation: z.boolean(),
     balances: z.array(balanceSchema.pick({ id: true, currency: true, balanceMinor: true })),

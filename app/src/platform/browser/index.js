@@ -5,6 +5,7 @@ import { localNotifications } from './localNotifications';
 import { MapProvider } from './map/MapProvider';
 import { MessageInput } from './MessageInput';
 import { outboxFileStore } from './outboxFileStore';
+import { paymentPages } from './paymentPages';
 import { createUploadForm, shareFile, shareText } from './sharing';
 import { SheetDialog } from './SheetDialog';
 import { openSocket } from './socket';
@@ -20,6 +21,7 @@ export const browserPlatform = {
     createUploadForm,
     shareFile,
     shareText,
+    paymentPages,
     DateInput,
     MessageInput,
     MapProvider,

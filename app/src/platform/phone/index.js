@@ -6,6 +6,7 @@ import { localNotifications } from './localNotifications';
 import { hasMapLibrary, MapProvider } from './map/MapProvider';
 import { MessageInput } from './MessageInput';
 import { outboxFileStore } from './outboxFileStore';
+import { paymentPages } from './paymentPages';
 import { createUploadForm, shareFile, shareText } from './sharing';
 import { SheetDialog } from './SheetDialog';
 import { openSocket } from './socket';
@@ -21,6 +22,7 @@ export const phonePlatform = {
     createUploadForm,
     shareFile,
     shareText,
+    paymentPages,
     DateInput,
     MessageInput,
     MapProvider,

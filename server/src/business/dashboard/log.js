@@ -1,16 +1,13 @@
-import { LOG_KINDS, MONEY_LOG_KINDS } from '@sevenish/core/business/dashboardSchemas';
-import { hasPermission } from '@sevenish/core/groups/permissions';
+import { listReadableLogKinds } from '@sevenish/core/business/logKinds';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { loadPersonLookup } from '../../accounts/users.js';
 import { createPage, decodeCursor } from '../../platform/database/pagination.js';
 import { describeLogEntry } from './logSentences.js';
 
-const canReadKind = (role, kind) => !MONEY_LOG_KINDS.includes(kind) || hasPermission(role, 'manageMoney');
-
 /** Lists the entries of `group` that its viewer may read, newest first. */
 export async function listLogEntries(context, group, { kind, subjectId, cursor, limit }) {
-    const kinds = (kind ? [kind] : LOG_KINDS).filter((candidate) => canReadKind(group.role, candidate));
+    const kinds = listReadableLogKinds(group.role).filter((readableKind) => !kind || readableKind === kind);
     const lastSeq = decodeCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
     // One index range for each kind, so that staff never scan the money entries, which are most of the log.
     const { rows } = await sql`
