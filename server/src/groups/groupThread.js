@@ -3,9 +3,17 @@ import { postLine } from '../chat/posts.js';
 import { removeThreadMember, setThreadMember } from '../chat/threads.js';
 
 export const groupLineKinds = {
+    'group.started': ({ personName }) => `${personName} started the group`,
     'group.joined': ({ personName }) => `${personName} joined`,
     'group.left': ({ personName }) => `${personName} left`,
 };
+
+function getLineKind({ status, role }) {
+    if (status !== 'active') {
+        return 'group.left';
+    }
+    return role === 'leader' ? 'group.started' : 'group.joined';
+}
 
 /** Mirrors `membership` in the group's thread. `previous` is the row before the change, if there was one. */
 export async function syncThreadMember(tx, { threadId }, membership, previous) {
@@ -19,6 +27,6 @@ export async function syncThreadMember(tx, { threadId }, membership, previous) {
     }
     // A line stays in the history, so a customer gets none even while listed.
     if (isActive !== wasActive && role !== 'customer') {
-        await postLine(tx, { threadId, userId, kind: isActive ? 'group.joined' : 'group.left' });
+        await postLine(tx, { threadId, userId, kind: getLineKind(membership) });
     }
 }

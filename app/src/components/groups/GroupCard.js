@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { ADULT_AGE, MAX_AGE } from '@sevenish/core/accounts/age';
 import { formatCount } from '@sevenish/core/common/text';
 import { formatAgeRange } from '@sevenish/core/groups/ageRange';
 import { StyleSheet } from 'react-native';
+import { useMe } from '../../contexts/MeContext';
 import { AppText } from '../common/AppText';
 import { AvatarStack } from '../common/AvatarStack';
 import { Card } from '../common/Card';
@@ -16,6 +18,8 @@ const COVER_SIZE = 84;
 
 export const GroupCard = ({ group }) => {
     const navigation = useNavigation();
+    const me = useMe();
+    const isAgeRangeNotable = !group.role && (me.isMinor || group.minAge > ADULT_AGE || group.maxAge < MAX_AGE);
     return (
         <Card onPress={() => navigation.navigate('Group', { groupId: group.id })}>
             <Row gap={12}>
@@ -34,7 +38,7 @@ export const GroupCard = ({ group }) => {
                     </AppText>
                     <Row wraps>
                         {group.previewMembers.length > 0 ? (
-                            <AvatarStack people={group.previewMembers.slice(0, 3)} size={28} />
+                            <AvatarStack people={group.previewMembers.slice(0, 3)} />
                         ) : (
                             <Icon name="people" size={18} color="quiet" />
                         )}
@@ -49,11 +53,8 @@ export const GroupCard = ({ group }) => {
                     {group.description}
                 </AppText>
             ) : null}
-            <GroupTags group={group}>
-                {group.role ? null : <Tag label={`Ages ${formatAgeRange(group)}`} />}
-                {group.requestCount > 0 ? (
-                    <Tag label={formatCount(group.requestCount, 'request')} icon="person-add" color="caution" />
-                ) : null}
+            <GroupTags group={group} showsRequestCount>
+                {isAgeRangeNotable ? <Tag label={`Ages ${formatAgeRange(group)}`} /> : null}
             </GroupTags>
         </Card>
     );

@@ -1,3 +1,4 @@
+import { formatCount } from '@sevenish/core/common/text';
 import { getRoleLabel, GROUP_TYPE_LABELS } from '@sevenish/core/groups/labels';
 import { hasPermission } from '@sevenish/core/groups/permissions';
 import { HobbyTag } from '../common/HobbyTag';
@@ -20,9 +21,15 @@ function getStatusTag({ type, role, membershipStatus, memberCount, maxMembers })
     return memberCount >= maxMembers ? { label: 'Full', color: 'caution' } : null;
 }
 
+const getRequestTag = ({ requestCount }) => ({
+    label: formatCount(requestCount, 'request'),
+    icon: 'hand-right',
+    color: 'caution',
+});
+
 /** A group's hobby, its type unless it is public, and the viewer's relation to it. */
-export const GroupTags = ({ group, children }) => {
-    const statusTag = getStatusTag(group);
+export const GroupTags = ({ group, showsRequestCount = false, children }) => {
+    const statusTag = showsRequestCount && group.requestCount > 0 ? getRequestTag(group) : getStatusTag(group);
     return (
         <Row wraps gap={4}>
             <HobbyTag hobbyName={group.hobby.name} />
