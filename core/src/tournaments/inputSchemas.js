@@ -85,9 +85,12 @@ export const timetableSchema = z.object({
     days: z.array(daySchema).min(1).max(MAX_DAY_COUNT),
 });
 
-export const entryInputSchema = z.object({ name: entrantNameSchema.optional(), venueId: venueIdSchema.optional() });
+const entrantFieldsSchema = z.object({ name: entrantNameSchema.optional(), venueId: venueIdSchema.optional() });
 
-export const teamEntryInputSchema = entryInputSchema.extend({ name: entrantNameSchema });
+/** A team needs `name`. With `userId`, a host enters an attendee instead of themselves. */
+export const entryInputSchema = entrantFieldsSchema.extend({ userId: idSchema.optional() });
+
+export const namedEntrantSchema = entrantFieldsSchema.extend({ name: entrantNameSchema });
 
 export const pastedEntrantsInputSchema = z.object({
     names: z.array(entrantNameSchema).min(1).max(MAX_ENTRANT_COUNT, `Add at most ${MAX_ENTRANT_COUNT} names.`),
@@ -95,7 +98,7 @@ export const pastedEntrantsInputSchema = z.object({
     isNamePublic: z.boolean().optional(),
 });
 
-export const entrantChangeSchema = entryInputSchema.extend({
+export const entrantChangeSchema = entrantFieldsSchema.extend({
     captainId: idSchema.optional(),
     isCheckedIn: z.boolean().optional(),
     isNamePublic: z.boolean().optional(),
@@ -105,8 +108,6 @@ export const entrantChangeSchema = entryInputSchema.extend({
 export const seedingInputSchema = z.object({ method: z.enum(['level', 'lot']) });
 
 export const checkInInputSchema = z.object({ includesEveryone: z.boolean().default(false) });
-
-export const playerInputSchema = z.object({ userId: idSchema });
 
 export const teamInvitesInputSchema = z.object({ userIds: z.array(idSchema).min(1).max(MAX_TEAM_SIZE) });
 

@@ -20,6 +20,14 @@ export const tournamentRefusals = {
     nameTaken: (name) => createConflict('name_taken', `“${name}” has already entered.`),
     teamFull: (maxTeamSize) => createConflict('team_full', `A team has at most ${formatCount(maxTeamSize, 'player')}.`),
     notGoing: () => createConflict('not_going', 'Only people who are going to the event can be chosen.'),
+    // It gives no single reason, so that it reveals neither a block nor an age.
+    cannotInvite: () =>
+        new Refusal(
+            422,
+            'cannot_invite',
+            'You can invite bonds and group members who can see the event and fit its ages.',
+        ),
+    unacceptableName: (name) => new Refusal(422, 'invalid_input', `Please reword “${name}”: other people can see it.`),
     notEntered: () => createConflict('not_entered', "This entrant doesn't have a place in the tournament."),
     tooFewEntrants: (noun) => createConflict('too_few_entrants', `Check in at least 2 ${noun}s before the draw.`),
     aloneAtVenue: (venueName) =>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { personSchema } from '../accounts/schemas.js';
 import { idSchema, timestampSchema } from '../common/schemas.js';
+import { eventSummarySchema } from '../events/schemas.js';
 import { resultSchema, settingsSchema, timetableSchema } from './inputSchemas.js';
 import { FORMAT_LABELS } from './labels.js';
 import { BRACKET_STAGES, MATCH_STATUSES, TABLE_STAGES } from './matches.js';
@@ -53,7 +54,7 @@ export const matchSchema = z.object({
     sides: z.array(sideSchema),
     result: resultSchema.nullable(),
     winnerId: idSchema.nullable(),
-    startsAt: timestampSchema.nullable(),
+    startsAt: timestampSchema,
     venueId: z.number().nullable(),
     court: z.number().nullable(),
 });
@@ -141,3 +142,10 @@ export const historyEntrySchema = z.object({
 });
 
 export const attendeeSchema = personSchema.extend({ isScorer: z.boolean() });
+
+export const nationalTournamentSchema = eventSummarySchema.extend({
+    entrantKind: settingsSchema.shape.entrantKind,
+    maxEntrants: z.number(),
+    enteredCount: z.number(),
+    venueCount: z.number(),
+});

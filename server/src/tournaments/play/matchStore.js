@@ -1,0 +1,110 @@
+import { commonRefusals } from '@sevenish/core/common/refusals';
+import { isBracketMatch } from '@sevenish/core/tournaments/matches';
+import { sql } from 'kysely';
+import { listDrawnEntrants } from '../entries/entrantStore.js';
+
+const OUTCOME_COLUMNS = ['entrantIds', 'status', 'result', 'winnerId', 'reports'];
+const SLOT_COLUMNS = ['startsAt', 'venueId', 'court'];
+const MATCH_COLUMNS = ['number', 'stage', 'poolIndex', 'round', 'sources', ...OUTCOME_COLUMNS, ...SLOT_COLUMNS];
+
+const COLUMN_TYPES = {
+    number: 'integer',
+    stage: 'text',
+    poolIndex: 'integer',
+    round: 'integer',
+    sources: 'jsonb',
+    entrantIds: 'jsonb',
+    status: 'text',
+    result: 'jsonb',
+    winnerId: 'uuid',
+    reports: 'jsonb',
+    startsAt: 'timestamptz',
+    venueId: 'integer',
+    court: 'integer',
+};
+
+export const HAS_REPORT = sql`reports <> '[null, null]'`;
+
+export const hasEntrant = (entrantId) => sql`entrant_ids ? ${entrantId}`;
+
+/** Passes `columns` of any number of `matches` as one parameter, and reads it as a table called `input`. */
+function toInputTable(matches, columns) {
+    const json = JSON.stringify(matches.map((match) => Object.fromEntries(columns.map((name) => [name, match[name]]))));
+    const definitions = sql.raw(columns.map((name) => `"${name}" ${COLUMN_TYPES[name]}`).join());
+    const aliases = sql.join(columns.map((name) => sql.ref(name)));
+    return sql`ROWS FROM (jsonb_to_recordset(${json}) AS (${definitions}))`.as(sql`input (${aliases})`);
+}
+
+export const selectMatches = (context, { eventId }) =>
+    context.db
+        .selectFrom('matches')
+        .select([...MATCH_COLUMNS, 'version'])
+        .where('eventId', '=', eventId);
+
+export const listMatches = (context, tournament) => selectMatches(context, tournament).orderBy('number').execute();
+
+export async function loadMatch(context, tournament, number) {
+    const match = await selectMatches(context, tournament).where('number', '=', number).executeTakeFirst();
+    if (!match || match.status === 'unneeded') {
+        throw commonRefusals.notFound("That match isn't in the draw.");
+    }
+    return match;
+}
+
+/** Loads `{ matches, entrants, scoring, format }`, the input of the pure rules. */
+export async function loadPlayState(context, tournament) {
+    const { scoring, format } = tournament;
+    return {
+        matches: await listMatches(context, tournament),
+        entrants: await listDrawnEntrants(context, tournament),
+        scoring,
+        format,
+    };
+}
+
+/**
+ * Like loadPlayState, but only with what a result of `match` can affect. While another match of a pool or Swiss
+ * round is unplayed, nothing follows from the round, so those two matches are enough.
+ */
+export async function loadStateAroundMatch(context, tournament, match) {
+    const unplayedMatch = isBracketMatch(match)
+        ? null
+        : await selectMatches(context, tournament)
+              .where((eb) => eb.and({ stage: match.stage, round: match.round, status: 'ready' }))
+              .where('number', '<>', match.number)
+              .limit(1)
+              .executeTakeFirst();
+    if (!unplayedMatch) {
+        return loadPlayState(context, tournament);
+    }
+    const entrants = await listDrawnEntrants(context, tournament, match.entrantIds);
+    return { matches: [match, unplayedMatch], entrants, scoring: tournament.scoring, format: tournament.format };
+}
+
+/** A Swiss bye has no slot, so it is listed at the start of its round. */
+export async function insertMatches(tx, tournament, matches) {
+    const datedMatches = matches.map((match) => (match.startsAt ? match : { ...match, startsAt: matches[0].startsAt }));
+    const rows = tx.db
+        .selectFrom(toInputTable(datedMatches, MATCH_COLUMNS))
+        .select([...MATCH_COLUMNS, sql`${tournament.eventId}::uuid`.as('eventId')]);
+    await tx.db
+        .insertInto('matches')
+        .columns([...MATCH_COLUMNS, 'eventId'])
+        .expression(rows)
+        .execute();
+}
+
+async function updateMatches(tx, tournament, matches, columns, extraAssignments) {
+    await tx.db
+        .updateTable('matches')
+        .from(toInputTable(matches, ['number', ...columns]))
+        .set({ ...Object.fromEntries(columns.map((name) => [name, sql.ref(`input.${name}`)])), ...extraAssignments })
+        .where('matches.eventId', '=', tournament.eventId)
+        .whereRef('matches.number', '=', 'input.number')
+        .execute();
+}
+
+export const saveOutcomes = (tx, tournament, matches) =>
+    updateMatches(tx, tournament, matches, OUTCOME_COLUMNS, { version: sql`version + 1` });
+
+export const saveSlots = (tx, tournament, matches) => updateMatches(tx, tournament, matches, SLOT_COLUMNS);

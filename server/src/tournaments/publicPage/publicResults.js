@@ -1,0 +1,68 @@
+import { isMinor } from '@sevenish/core/accounts/age';
+import { foldText } from '@sevenish/core/common/text';
+import { groupItems } from '@sevenish/core/tournaments/collections';
+import { capitalize, ENTRANT_NOUNS } from '@sevenish/core/tournaments/labels';
+import { listEntrants } from '../entries/entrantStore.js';
+import { loadPlayState } from '../play/matchStore.js';
+import { presentMatch } from '../play/presentMatches.js';
+import { presentTables } from '../play/tables.js';
+
+const listWords = (text) => foldText(text).match(/\p{L}{2,}/gu) ?? [];
+
+/** A team's name is withheld if it contains part of a minor player's name, as a doubles pair's often does. */
+function findPublicName(entrant, players, now) {
+    const minors = players.filter((player) => isMinor(player.birthDate, now));
+    if (!entrant.isNamePublic) {
+        return null;
+    }
+    if (entrant.name === null) {
+        return minors.length === 0 && players[0]?.isActive ? players[0].displayName : null;
+    }
+    const namesMinor = minors
+        .flatMap((minor) => listWords(minor.displayName))
+        .some((word) => foldText(entrant.name).includes(word));
+    return namesMinor ? null : entrant.name;
+}
+
+async function loadPublicEntrantLookup(context, tournament) {
+    const players = await context.db
+        .selectFrom('entrantPlayers')
+        .innerJoin('users', 'users.id', 'entrantPlayers.userId')
+        .select(['entrantId', 'displayName', 'birthDate', 'isActive'])
+        .where('eventId', '=', tournament.eventId)
+        .execute();
+    const playersByEntrantId = groupItems(players, (player) => player.entrantId);
+    const entrantsById = new Map();
+    for (const entrant of await listEntrants(context, tournament)) {
+        const name = findPublicName(entrant, playersByEntrantId.get(entrant.id) ?? [], context.clock.getNow());
+        const anonymousName = `${capitalize(ENTRANT_NOUNS[tournament.entrantKind])} ${entrant.seed}`;
+        entrantsById.set(entrant.id, { ...entrant, name: name ?? anonymousName });
+    }
+    return (entrantId) => entrantsById.get(entrantId) ?? null;
+}
+
+/** Returns `{ title, scoring, podium, tables, matches }` for the spectators' page at `publicToken`, or null. */
+export async function findPublicResults(context, publicToken) {
+    const tournament = await context.db
+        .selectFrom('tournaments')
+        .innerJoin('events', 'events.id', 'tournaments.eventId')
+        .selectAll('tournaments')
+        .select('events.title')
+        .where('publicToken', '=', publicToken)
+        .where('events.cancelledAt', 'is', null)
+        .executeTakeFirst();
+    if (!tournament) {
+        return null;
+    }
+    const state = await loadPlayState(context, tournament);
+    const findEntrant = await loadPublicEntrantLookup(context, tournament);
+    return {
+        title: tournament.title,
+        scoring: tournament.scoring,
+        podium: tournament.podium.map(({ rank, entrantId }) => ({ rank, entrant: findEntrant(entrantId) })),
+        tables: presentTables(state, findEntrant),
+        matches: state.matches
+            .filter((match) => (match.stage === 'pool' ? match.status === 'played' : match.status !== 'unneeded'))
+            .map((match) => presentMatch(match, tournament.format, findEntrant)),
+    };
+}

@@ -1,0 +1,85 @@
+import { createPageSchema } from '@sevenish/core/common/schemas';
+import { drawInputSchema, plansQuerySchema, roundInputSchema } from '@sevenish/core/tournaments/inputSchemas';
+import { matchSchema, plansSchema, tableSchema } from '@sevenish/core/tournaments/responseSchemas';
+import { createSinglePage } from '../../platform/database/pagination.js';
+import { loadEntrantLookup } from '../entries/presentEntrants.js';
+import { finishSwiss, makeDraw, pairNextRound, planTournament, undoDraw } from '../play/drawing.js';
+import { loadPlayState } from '../play/matchStore.js';
+import { listBracketMatches } from '../play/presentMatches.js';
+import { presentTables } from '../play/tables.js';
+import { setResultsClosed } from '../settings.js';
+import { addReadRoute, addWriteRoute } from './routeBuilders.js';
+
+export function registerDrawRoutes(app) {
+    addReadRoute(app, {
+        path: '/plans',
+        summary: 'Compare the formats against the timetable',
+        isHostOnly: true,
+        querystring: plansQuerySchema,
+        response: plansSchema,
+        read: (context, tournament, { query }) => planTournament(context, tournament, query),
+    });
+
+    addWriteRoute(app, {
+        path: '/draw',
+        summary: 'Draw and schedule the checked-in entrants',
+        isHostOnly: true,
+        body: drawInputSchema,
+        write: (tx, tournament, { user, body }) => makeDraw(tx, tournament, user, body),
+    });
+
+    addWriteRoute(app, {
+        method: 'DELETE',
+        path: '/draw',
+        summary: 'Undo a draw that has no results',
+        isHostOnly: true,
+        write: (tx, tournament, { user }) => undoDraw(tx, tournament, user),
+    });
+
+    addWriteRoute(app, {
+        path: '/rounds',
+        summary: 'Pair the next Swiss round',
+        isHostOnly: true,
+        body: roundInputSchema,
+        write: (tx, tournament, { user, body }) => pairNextRound(tx, tournament, user, body),
+    });
+
+    addWriteRoute(app, {
+        path: '/finish',
+        summary: 'End a Swiss after the rounds played so far',
+        isHostOnly: true,
+        write: (tx, tournament, { user }) => finishSwiss(tx, tournament, user),
+    });
+
+    addWriteRoute(app, {
+        path: '/close',
+        summary: 'Close the results',
+        isHostOnly: true,
+        write: (tx, tournament, { user }) => setResultsClosed(tx, tournament, user, true),
+    });
+
+    addWriteRoute(app, {
+        path: '/reopen',
+        summary: 'Reopen the results',
+        isHostOnly: true,
+        write: (tx, tournament, { user }) => setResultsClosed(tx, tournament, user, false),
+    });
+
+    addReadRoute(app, {
+        path: '/tables',
+        summary: 'List the pool tables or the Swiss standings',
+        response: createPageSchema(tableSchema),
+        async read(context, tournament, { user }) {
+            const state = await loadPlayState(context, tournament);
+            return createSinglePage(presentTables(state, await loadEntrantLookup(context, tournament, user)));
+        },
+    });
+
+    addReadRoute(app, {
+        path: '/bracket',
+        summary: 'List the matches of the bracket',
+        response: createPageSchema(matchSchema),
+        read: async (context, tournament, { user }) =>
+            createSinglePage(await listBracketMatches(context, tournament, user)),
+    });
+}
