@@ -102,6 +102,18 @@ export const DARK_COLORS = {
 /** Backgrounds for white content (covers, pins, initials), the same in both themes. */
 export const SOLID_HUES = LIGHT_COLORS.hues;
 
+/** The shirt colours of a team match, the same in both themes. */
+export const TEAM_COLORS = {
+    red: '#E53935',
+    blue: '#1E88E5',
+    green: '#43A047',
+    yellow: '#FDD835',
+    orange: '#FB8C00',
+    purple: '#8E24AA',
+    black: '#212121',
+    white: '#FFFFFF',
+};
+
 export const GUTTER = 16;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_APP_WIDTH = 560;
