@@ -1,5 +1,5 @@
 import { divIcon, marker as createMarker } from 'leaflet';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { View } from 'react-native';
 import { Touchable } from '../../../components/common/Touchable';
@@ -11,7 +11,6 @@ const Z_INDEX_STEP = 10_000;
 /** Renders a marker's content through a portal, so Leaflet never parses members' text as HTML. */
 export const LeafletMarker = ({ map, marker: { point, width, height, anchorY, zIndex, content, label, onPress } }) => {
     const [element] = useState(() => document.createElement('div'));
-    const handleClick = useEffectEvent(() => onPress());
     const isPressable = Boolean(onPress);
     const { lat, lng } = point;
 
@@ -23,13 +22,24 @@ export const LeafletMarker = ({ map, marker: { point, width, height, anchorY, zI
             keyboard: false,
             zIndexOffset: zIndex * Z_INDEX_STEP,
         });
-        // Leaflet handles the button's click because it ignores the one that ends a drag.
-        layer.on('click', () => handleClick());
         return attachLayer(map, layer);
     }, [map, element, lat, lng, width, height, anchorY, zIndex, isPressable]);
 
+    const handlePress = ({ nativeEvent }) => {
+        // A mouse drag that starts on a marker ends with a click on it. A keyboard's click has a detail of 0.
+        const isEndOfDrag = nativeEvent.detail > 0 && map.dragging.moved();
+        if (!isEndOfDrag) {
+            onPress();
+        }
+    };
+
     if (isPressable) {
-        return createPortal(<Touchable aria-label={label}>{content}</Touchable>, element);
+        return createPortal(
+            <Touchable aria-label={label} onPress={handlePress}>
+                {content}
+            </Touchable>,
+            element,
+        );
     }
     return createPortal(
         <View role={label ? 'img' : undefined} aria-label={label}>
