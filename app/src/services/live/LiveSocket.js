@@ -17,6 +17,7 @@ export class LiveSocket {
     #attemptId = 0;
     #backoffMs = MIN_BACKOFF_MS;
     #timer = null;
+    #isAwaitingPong = false;
     #listenersByType = new Map();
     #watches = new Set();
 
@@ -38,7 +39,7 @@ export class LiveSocket {
     checkConnection() {
         if (this.state === 'backoff') {
             this.#connect();
-        } else if (this.state === 'open') {
+        } else if (this.state === 'open' && !this.#isAwaitingPong) {
             this.#sendPing();
         }
     }
@@ -105,6 +106,7 @@ export class LiveSocket {
     }
 
     #handleEvent(event) {
+        this.#isAwaitingPong = false;
         this.#setTimer(() => this.#sendPing(), PING_INTERVAL_MS);
         this.#emitEvent(event);
     }
@@ -118,6 +120,7 @@ export class LiveSocket {
     }
 
     #sendPing() {
+        this.#isAwaitingPong = true;
         this.#setTimer(() => this.#handleLoss(), RESPONSE_TIMEOUT_MS);
         this.send({ type: 'ping' });
     }
