@@ -1,0 +1,71 @@
+import { useConfirm } from '../../contexts/ConfirmContext';
+import { useThreadMutation } from '../../hooks/chat/useChatMutations';
+import { useApiList } from '../../hooks/useApiList';
+import { chatQueries, setMemberSilenced } from '../../services/chatService';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
+import { PersonRow } from '../common/PersonRow';
+import { QueryList } from '../common/QueryList';
+import { Tag } from '../common/Tag';
+import { ThreadSettings } from './ThreadSettings';
+
+export const ThreadMembersTab = ({ thread }) => {
+    const confirm = useConfirm();
+    const query = useApiList(chatQueries.members(thread.id));
+    const silenceMutation = useThreadMutation(setMemberSilenced, thread.id);
+
+    const silenceMember = async ({ id, displayName }) => {
+        const message = "They can still read this chat, but can't post or react until you undo it.";
+        if (await confirm({ title: `Silence ${displayName}?`, message, confirmLabel: 'Silence' })) {
+            silenceMutation.mutate({ userId: id, isSilenced: true });
+        }
+    };
+
+    const renderTrailing = ({ person, isModerator, isSilenced }) => {
+        if (isModerator) {
+            return <Tag label="Organiser" color="brandText" />;
+        }
+        if (isSilenced) {
+            return (
+                <Button
+                    label="Unsilence"
+                    aria-label={`Unsilence ${person.displayName}`}
+                    variant="tinted"
+                    isCompact
+                    onPress={() => silenceMutation.mutate({ userId: person.id, isSilenced: false })}
+                />
+            );
+        }
+        return thread.isModerator ? (
+            <IconButton
+                icon="mic-off-outline"
+                label={`Silence ${person.displayName}`}
+                color="quiet"
+                onPress={() => silenceMember(person)}
+            />
+        ) : null;
+    };
+
+    return (
+        <QueryList
+            query={query}
+            header={
+                <>
+                    <ThreadSettings thread={thread} />
+                    <AppText role="heading" variant="subtitle">
+                        Members
+                    </AppText>
+                </>
+            }
+            renderItem={(member) => (
+                <PersonRow
+                    person={member.person}
+                    subtitle={member.isSilenced && !member.isModerator ? 'Silenced' : null}
+                >
+                    {renderTrailing(member)}
+                </PersonRow>
+            )}
+        />
+    );
+};

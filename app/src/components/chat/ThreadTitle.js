@@ -1,0 +1,31 @@
+import { formatCount } from '@sevenish/core/common/text';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { useTypingLabel } from '../../hooks/chat/useTypingLabel';
+import { AppText } from '../common/AppText';
+import { Column } from '../common/Column';
+import { Touchable } from '../common/Touchable';
+import { ThreadAvatar } from './ThreadAvatar';
+
+export const ThreadTitle = ({ thread, onPress }) => {
+    const subtitle = useTypingLabel(thread) ?? (thread.partner ? null : formatCount(thread.memberCount, 'member'));
+    return (
+        <Touchable onPress={onPress} style={styles.button}>
+            <ThreadAvatar thread={thread} size={40} />
+            <Column gap={0} fills>
+                <AppText variant={subtitle ? 'body' : 'subtitle'} color="onGradient" isBold numberOfLines={1}>
+                    {thread.title}
+                </AppText>
+                {subtitle ? (
+                    <AppText variant="caption" color="onGradient" numberOfLines={1}>
+                        {subtitle}
+                    </AppText>
+                ) : null}
+            </Column>
+        </Touchable>
+    );
+};
+
+const styles = StyleSheet.create({
+    button: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,78 @@
+import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '@sevenish/core/chat/schemas';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { MessageHitCard } from '../../components/chat/MessageHitCard';
+import { EmptyState } from '../../components/common/EmptyState';
+import { QueryList } from '../../components/common/QueryList';
+import { Screen } from '../../components/common/Screen';
+import { SearchField } from '../../components/common/SearchField';
+import { GUTTER } from '../../constants/theme';
+import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useThread } from '../../hooks/chat/useThread';
+import { useApiList } from '../../hooks/useApiList';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { chatQueries } from '../../services/chatService';
+import { excludeBlockedMessages } from '../../utils/chat/messageRows';
+
+export const ThreadSearchScreen = ({ route }) => {
+    const styles = useStyles();
+    const { threadId } = route.params;
+    const thread = useThread(threadId).data;
+    const [text, setText] = useState('');
+    const searchText = useDebouncedValue(text.trim());
+    const isSearching = searchText.length >= MIN_SEARCH_LENGTH;
+    const query = useApiList(chatQueries.search(threadId, searchText), {
+        enabled: isSearching,
+        placeholderData: keepPreviousData,
+        meta: { isPersisted: false },
+    });
+
+    return (
+        <Screen title="Search">
+            <View style={styles.bar}>
+                <SearchField
+                    label="Search messages"
+                    value={text}
+                    onChange={setText}
+                    maxLength={MAX_SEARCH_LENGTH}
+                    autoFocus
+                />
+            </View>
+            <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.results}>
+                {isSearching ? (
+                    <QueryList
+                        query={query}
+                        items={thread ? excludeBlockedMessages(thread, query.data?.items) : []}
+                        empty={
+                            <EmptyState
+                                icon="search-outline"
+                                title="No messages found"
+                                message="Try fewer or shorter words."
+                            />
+                        }
+                        renderItem={(message) => <MessageHitCard message={message} query={searchText} />}
+                    />
+                ) : (
+                    <EmptyState
+                        icon="search-outline"
+                        title="Find a message"
+                        message="Type a word or two. Capitals and accents don't matter."
+                    />
+                )}
+            </KeyboardAvoidingView>
+        </Screen>
+    );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+    bar: {
+        paddingHorizontal: GUTTER,
+        paddingVertical: 12,
+        borderBottomWidth: 1,
+        borderColor: colors.outline,
+        backgroundColor: colors.card,
+    },
+    results: { flex: 1 },
+}));
