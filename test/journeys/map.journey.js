@@ -80,3 +80,14 @@ test('offline, the map keeps the last results under a banner', async ({ server, 
     await expect(findText(page, 'From your last search')).toBeVisible();
     await expect(findButton(page, GROUP_PIN)).toBeVisible();
 });
+
+test('a point can be picked and moved by keyboard', async ({ server, openApp }) => {
+    const page = await openApp(await createMember(server), '/groups/new');
+
+    await findButton(page, 'Pin the centre').press('Enter');
+    await expect(findText(page, 'Centre of Bristol')).toBeVisible();
+    await findButton(page, 'Adjust').press('Enter');
+    await findButton(page, 'Move the pin 500 m north').press('Enter');
+
+    await expect(findText(page, '500 m north of Bristol')).toBeVisible();
+});

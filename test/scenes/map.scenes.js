@@ -6,6 +6,15 @@ export const scenes = [
     { ...mapScene, name: 'pins' },
     {
         ...mapScene,
+        name: 'zoomed',
+        interact: (page) =>
+            page
+                .getByRole('button', { name: /^\d\d pins here$/ })
+                .first()
+                .click(),
+    },
+    {
+        ...mapScene,
         name: 'preview',
         interact: (page) =>
             page

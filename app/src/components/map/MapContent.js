@@ -1,3 +1,4 @@
+import { getExpansionCamera } from '@sevenish/core/map/clusterCamera';
 import { layOutLabels } from '@sevenish/core/map/labelLayout';
 import { clampZoom, MAX_ZOOM } from '@sevenish/core/map/viewport';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -13,8 +14,6 @@ const NO_PINS = [];
 const DEFAULT_VIEW_RADIUS_KM = 2;
 // Without streets, a static map must be wide enough to include a town's name.
 const MIN_STATIC_SCHEMATIC_RADIUS_KM = 4;
-// Zooming slightly past the level at which a cluster splits leaves room between its pins.
-const EXPANSION_ZOOM_MARGIN = 0.8;
 
 /**
  * The body of MapView once its `size` is known. `provider` comes from the platform: `Canvas` draws circles and
@@ -36,7 +35,7 @@ export const MapContent = ({
     onViewportChange,
     onRecenter,
 }) => {
-    const { colors } = useTheme();
+    const { colors, isDark } = useTheme();
     const minViewRadiusKm = hasBasemap || isInteractive ? 0 : MIN_STATIC_SCHEMATIC_RADIUS_KM;
     const { viewport, targetCamera, moveCamera, resetCamera, recordCamera } = useMapCamera({
         area: { center, radiusKm: Math.max(viewRadiusKm, minViewRadiusKm) },
@@ -53,8 +52,7 @@ export const MapContent = ({
             const [pin] = cluster.pins;
             return buildPinMarker(pin, { isSelected: pin.id === selectedPinId, onPress: selectPins });
         }
-        const expandCluster = () =>
-            moveCamera({ center: cluster.point, zoom: clampZoom(cluster.expansionZoom + EXPANSION_ZOOM_MARGIN) });
+        const expandCluster = () => moveCamera(getExpansionCamera(cluster, size));
         const canExpand = isInteractive && cluster.expansionZoom <= MAX_ZOOM;
         return buildClusterMarker(cluster, { onPress: canExpand ? expandCluster : selectPins });
     };
@@ -80,6 +78,8 @@ export const MapContent = ({
     return (
         <>
             <Canvas
+                // Google Maps reads its colour scheme only when the view is created.
+                key={isDark}
                 label={label}
                 tileUrl={tileUrl}
                 viewport={viewport}

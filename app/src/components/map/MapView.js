@@ -10,7 +10,7 @@ import { MapContent } from './MapContent';
  * - `center`, `viewRadiusKm`: the area to show. The map refits whenever either changes.
  * - `radiusKm`: draws the radius circle around `center`, and is the default of `viewRadiusKm`.
  * - `pins`: `{ id, point, label, hobbyName or person, caption, shape }`. `label` is for screen readers,
- *   `caption` shows under the pin where there is room, and `shape` is "round" or "square".
+ *   `caption` shows beside the pin where there is room, and `shape` is "round" or "square".
  * - `selectedPinId`: enlarges that pin and brings it into view, above the `bottomInset` that a preview covers.
  * - `onPinsPress(pins)`: gets the tapped pin, or all the pins that share the tapped position.
  * - `onPress(point)`, `onViewportChange({ center, zoom, width, height })` and `onRecenter()`.

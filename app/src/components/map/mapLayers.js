@@ -16,7 +16,7 @@ const MIN_TOWN_RADIUS = 2.5;
 const OUTSKIRTS_SCALE = 1.45;
 const MIN_CITY_POPULATION = 80_000;
 const MAX_TOWN_LABEL_COUNT = 20;
-const CAPTION_OFFSET = 16;
+const CAPTION_OFFSETS_Y = [16, -59];
 
 const buildCircle = (circle) => ({ fillColor: 'transparent', strokeColor: 'transparent', strokeWidth: 0, ...circle });
 
@@ -84,7 +84,7 @@ function buildTownLayer(towns, viewport, colors) {
 }
 
 const buildCaptionLabel = ({ id, point, caption }) =>
-    buildLabelMarker({ id, point, text: caption, variant: 'caption', offsetsY: [CAPTION_OFFSET] });
+    buildLabelMarker({ id, point, text: caption, variant: 'caption', offsetsY: CAPTION_OFFSETS_Y });
 
 /** Returns the map's `circles` from bottom to top, and its `labels` in descending priority. */
 export function buildLayers({ viewport, center, radiusKm, towns, lonePins, hasBasemap }, colors) {
