@@ -32,6 +32,9 @@ export const hasPermission = (role, permission) => ROLES_BY_PERMISSION[permissio
 export const canCreateEvents = (group) =>
     hasPermission(group.role, group.membersCreateEvents ? 'participate' : 'manageEvents');
 
+/** A host sees who attends, so customers cannot host until the owner allows it. */
+export const getDefaultMembersCreateEvents = (groupType) => groupType !== 'business';
+
 /** Nobody removes or bans the leader, and only the leader removes or bans staff. */
 export function canRemoveMember(role, targetRole) {
     if (targetRole === 'leader') {

@@ -102,7 +102,6 @@ export const groupMemberSchema = z.object({
     role: roleSchema,
     status: membershipStatusSchema,
     requestNote: z.string(),
-    joinedAt: timestampSchema.nullish(),
     /** When the person joined, asked, was invited or was banned, whichever the list is of. */
     since: timestampSchema.nullable(),
 });

@@ -45,3 +45,16 @@ export async function lockGroup(tx, userId, groupId, permission = null) {
     await tx.db.selectFrom('groups').select('id').where('id', '=', groupId).forNoKeyUpdate().execute();
     return loadGroup(tx, userId, groupId, permission);
 }
+
+/** Makes a concurrent deletion request wait, so that it sees the new membership. Call it before lockGroup. */
+export async function lockActiveUser(tx, userId) {
+    const user = await tx.db
+        .selectFrom('users')
+        .select('isActive')
+        .where('id', '=', userId)
+        .forShare()
+        .executeTakeFirst();
+    if (!user?.isActive) {
+        throw commonRefusals.signedOut();
+    }
+}

@@ -1,6 +1,7 @@
 import { isMinor } from '@sevenish/core/accounts/age';
 import { foldText } from '@sevenish/core/common/text';
 import { isOnlyForAdults, isOnlyForMinors } from '@sevenish/core/groups/ageRange';
+import { getDefaultMembersCreateEvents } from '@sevenish/core/groups/permissions';
 import { groupRefusals } from '@sevenish/core/groups/refusals';
 import { groupInputSchema } from '@sevenish/core/groups/schemas';
 import { findOrCreateHobbies } from '../accounts/hobbies.js';
@@ -9,7 +10,7 @@ import { parseInput } from '../platform/http/input.js';
 import { invalidateForUsers, invalidateForWatchers } from '../platform/live/liveUpdates.js';
 import { runHooks } from '../platform/registry.js';
 import { assertAcceptableText } from '../platform/wordFilter.js';
-import { lockGroup } from './groupAccess.js';
+import { lockActiveUser, lockGroup } from './groupAccess.js';
 import { setGroupCover } from './groupCover.js';
 import { sendGroupNotice } from './groupNotices.js';
 import { writeLogEntry } from './logEntries.js';
@@ -42,11 +43,17 @@ export async function createGroup(tx, user, input) {
         throw groupRefusals.businessRequired();
     }
     assertCanLeadAgeRange(tx, user, input);
+    await lockActiveUser(tx, user.id);
     const { columns, threadFields } = await prepareGroup(tx, input);
     const now = tx.clock.getNow();
     const group = await tx.db
         .insertInto('groups')
-        .values({ ...columns, leaderId: user.id, createdAt: now })
+        .values({
+            membersCreateEvents: getDefaultMembersCreateEvents(input.type),
+            ...columns,
+            leaderId: user.id,
+            createdAt: now,
+        })
         .returningAll()
         .executeTakeFirstOrThrow();
     const groupId = group.id;

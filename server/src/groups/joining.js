@@ -2,7 +2,7 @@ import { isWithinAgeRange } from '@sevenish/core/groups/ageRange';
 import { getBaseRole } from '@sevenish/core/groups/permissions';
 import { groupRefusals } from '@sevenish/core/groups/refusals';
 import { assertAcceptableText } from '../platform/wordFilter.js';
-import { lockGroup } from './groupAccess.js';
+import { lockActiveUser, lockGroup } from './groupAccess.js';
 import { sendGroupNotice, sendRequestNotice, withdrawInviteNotice, withdrawRequestNotice } from './groupNotices.js';
 import { selectInvitesTo } from './invites/openInvites.js';
 import { findMembership, saveMembership } from './memberships.js';
@@ -67,6 +67,7 @@ const findAddressedInvite = (tx, userId, groupId) =>
 
 /** Admits `user` to a public group or with an invite, and otherwise files a request. A repeat changes nothing. */
 export async function joinGroup(tx, user, groupId, { note = '', redeemedInvite } = {}) {
+    await lockActiveUser(tx, user.id);
     const group = await lockGroup(tx, user.id, groupId);
     if (group.role) {
         return;

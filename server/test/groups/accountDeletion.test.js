@@ -90,3 +90,10 @@ test('the member’s invites are voided', async () => {
     await requestDeletion(leader);
     await assert.rejects(acceptInvite(outsider, invite), { code: 'invite_not_found' });
 });
+
+test('a join that is simultaneous with the request keeps no place', async () => {
+    const { group } = await createGroupWithMembers(server, 0);
+    const member = await createMember(server);
+    await Promise.allSettled([joinGroup(member, group), requestDeletion(member)]);
+    assert.equal((await readGroup(outsider, group)).memberCount, 1);
+});

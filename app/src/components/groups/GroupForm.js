@@ -1,4 +1,5 @@
 import { GROUP_TYPE_LABELS } from '@sevenish/core/groups/labels';
+import { getDefaultMembersCreateEvents } from '@sevenish/core/groups/permissions';
 import {
     groupInputSchema,
     MAX_GROUP_DESCRIPTION_LENGTH,
@@ -29,6 +30,15 @@ export const GroupForm = ({ defaultValues, types, ...screenProps }) => {
     const form = useSchemaForm(groupInputSchema, defaultValues);
     const [hobby, type] = useWatch({ control: form.control, name: ['hobby', 'type'] });
     const coverUpload = useCoverUpload();
+
+    const selectType = (nextType) => {
+        form.setValue('type', nextType, { shouldDirty: true });
+        const nextDefault = getDefaultMembersCreateEvents(nextType);
+        if (nextDefault !== getDefaultMembersCreateEvents(type)) {
+            form.setValue('membersCreateEvents', nextDefault);
+        }
+    };
+
     return (
         <FormScreen form={form} submitIcon="checkmark" isSubmitDisabled={coverUpload.isPending} {...screenProps}>
             <FormField as={CoverField} name="coverFileId" hobbyName={hobby?.name} upload={coverUpload} />
@@ -76,6 +86,7 @@ export const GroupForm = ({ defaultValues, types, ...screenProps }) => {
                 name="type"
                 label="Type"
                 options={types.map(getTypeOption)}
+                onChange={selectType}
                 hint={GROUP_TYPE_DETAILS[type].hint}
             />
             <AgeLimitFields />

@@ -1,4 +1,5 @@
 import { getDefaultAgeRange } from '@sevenish/core/groups/ageRange';
+import { getDefaultMembersCreateEvents } from '@sevenish/core/groups/permissions';
 import { CLUB_TYPES } from '@sevenish/core/groups/schemas';
 import { GroupForm } from '../../components/groups/GroupForm';
 import { useMe } from '../../contexts/MeContext';
@@ -14,16 +15,17 @@ export const CreateGroupScreen = ({ navigation, route }) => {
         onSuccess: (group) => navigation.replace('Group', { groupId: group.id }),
     });
     const types = me.isBusiness ? [...CLUB_TYPES, 'business'] : CLUB_TYPES;
+    const type = types.includes(route.params?.type) ? route.params.type : 'public';
     const defaultValues = {
         name: '',
         description: '',
         hobby: { name: me.hobbies[0].name },
-        type: types.find((type) => type === route.params?.type) ?? 'public',
+        type,
         point: null,
         areaLabel: '',
         ...getDefaultAgeRange(me.isMinor),
         maxMembers: DEFAULT_MAX_MEMBERS,
-        membersCreateEvents: true,
+        membersCreateEvents: getDefaultMembersCreateEvents(type),
         coverFileId: null,
     };
     return (

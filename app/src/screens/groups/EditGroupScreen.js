@@ -1,6 +1,5 @@
 import { CLUB_TYPES } from '@sevenish/core/groups/schemas';
-import { QueryView } from '../../components/common/QueryView';
-import { Screen } from '../../components/common/Screen';
+import { QueryScreen } from '../../components/common/QueryScreen';
 import { GroupForm } from '../../components/groups/GroupForm';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useGroupMutation } from '../../hooks/groups/useGroupMutation';
@@ -14,21 +13,17 @@ export const EditGroupScreen = ({ navigation, route }) => {
         onSuccess: () => navigation.goBack(),
     });
 
-    const group = groupQuery.data;
-    if (!group) {
-        return (
-            <Screen title="Edit group">
-                <QueryView query={groupQuery} />
-            </Screen>
-        );
-    }
     return (
-        <GroupForm
-            title="Edit group"
-            submitLabel="Save"
-            defaultValues={group}
-            types={group.type === 'business' ? ['business'] : CLUB_TYPES}
-            mutation={update}
-        />
+        <QueryScreen title="Edit group" query={groupQuery}>
+            {(group) => (
+                <GroupForm
+                    title="Edit group"
+                    submitLabel="Save"
+                    defaultValues={group}
+                    types={group.type === 'business' ? ['business'] : CLUB_TYPES}
+                    mutation={update}
+                />
+            )}
+        </QueryScreen>
     );
 };
