@@ -1,20 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { canListMembers, hasPermission } from '@sevenish/core/groups/permissions';
-import { ScrollView, StyleSheet } from 'react-native';
-import { GUTTER } from '../../constants/theme';
-import { useOpenProfile } from '../../hooks/useOpenProfile';
-import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
 import { Banner } from '../common/Banner';
+import { PeopleStrip } from '../common/PeopleStrip';
 import { Section } from '../common/Section';
-import { Touchable } from '../common/Touchable';
 import { HiddenMembersNote } from './HiddenMembersNote';
-
-const FACE_SIZE = 52;
 
 export const GroupMembersSection = ({ group }) => {
     const navigation = useNavigation();
-    const openProfile = useOpenProfile();
     if (!canListMembers(group)) {
         return (
             <Section title="Members">
@@ -33,33 +25,8 @@ export const GroupMembersSection = ({ group }) => {
     };
     return (
         <Section title="Members" action={action}>
-            <ScrollView
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                contentContainerStyle={styles.strip}
-                style={styles.scroller}
-            >
-                {group.previewMembers.map((person) => (
-                    <Touchable
-                        key={person.id}
-                        aria-label={person.displayName}
-                        onPress={() => openProfile(person.id)}
-                        style={styles.member}
-                    >
-                        <Avatar person={person} size={FACE_SIZE} />
-                        <AppText variant="caption" numberOfLines={1}>
-                            {person.displayName.split(' ')[0]}
-                        </AppText>
-                    </Touchable>
-                ))}
-            </ScrollView>
+            <PeopleStrip people={group.previewMembers} />
             <HiddenMembersNote group={group} />
         </Section>
     );
 };
-
-const styles = StyleSheet.create({
-    scroller: { marginHorizontal: -GUTTER },
-    strip: { gap: 8, paddingHorizontal: GUTTER },
-    member: { alignItems: 'center', gap: 4, width: FACE_SIZE + 8 },
-});

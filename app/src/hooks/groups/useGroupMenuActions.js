@@ -40,7 +40,7 @@ export function useGroupMenuActions(group) {
             group.memberCount > 1 && {
                 icon: 'swap-horizontal',
                 title: 'Hand over leadership',
-                description: 'Choose a new leader before you leave',
+                description: "Needed before you leave. It's in each member's menu.",
                 onPress: () => navigation.navigate('GroupMembers', { groupId, tab: 'active' }),
             },
         !isLeader && {

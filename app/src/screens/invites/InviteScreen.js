@@ -7,7 +7,7 @@ import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Spinner } from '../../components/common/Spinner';
-import { InviteCard } from '../../components/invites/InviteCard';
+import { InviteSummary } from '../../components/invites/InviteSummary';
 import { useSlotEntries } from '../../contexts/SlotsContext';
 import { useInvite } from '../../hooks/invites/useInvite';
 
@@ -38,8 +38,8 @@ export const InviteScreen = ({ navigation, route }) => {
 
     const renderInvite = (invite) => (
         <>
-            <ScrollContent>
-                <InviteCard invite={invite} />
+            <ScrollContent isFlush>
+                <InviteSummary invite={invite} />
             </ScrollContent>
             <Footer>
                 {refusal ? <Banner icon="alert-circle-outline" color="caution" message={refusal.message} /> : null}
@@ -60,7 +60,7 @@ export const InviteScreen = ({ navigation, route }) => {
     );
 
     return (
-        <Screen title="Invitation">
+        <Screen title="Invitation" background="card">
             {isRedirecting ? <Spinner /> : <QueryView query={query}>{renderInvite}</QueryView>}
         </Screen>
     );
