@@ -13,7 +13,7 @@ test('the bell counts a new notice, and tapping the notice opens its screen', as
     const page = await openApp(member, '/profile');
     await waitForSocket(server, member);
 
-    await sendTestNotice(server, [member], { text: 'Sunday Doubles moved', path: 'settings/notices' });
+    await sendTestNotice(server, [member], { text: 'Sunday Doubles moved', path: '/settings/notices' });
     await pressButton(page, 'Notices, 1');
     await pressButton(page, /^Unread. Sunday Doubles moved/);
 

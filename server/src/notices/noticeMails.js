@@ -1,3 +1,4 @@
+import { posix } from 'node:path';
 import { DAY_MS } from '@sevenish/core/common/durations';
 import { NOTICE_CATEGORY_LABELS } from '@sevenish/core/notices/categories';
 import { sql } from 'kysely';
@@ -26,7 +27,7 @@ async function listMailableNotices(context, user, rows) {
 }
 
 async function sendNoticeMail(context, user, { subject, heading, notices, buttonPath, categories }) {
-    const getAppUrl = (path) => `${context.settings.webAppUrl}/${path ?? 'notices'}`;
+    const getAppUrl = (path) => context.settings.webAppUrl + posix.join('/', path ?? 'notices');
     const content = {
         heading,
         items: notices.map(({ text, path }) => ({ text, url: getAppUrl(path) })),

@@ -50,6 +50,12 @@ test('an urgent notice is mailed with a link to its screen', async () => {
     assert.ok(mail.text.includes(`${server.url}/app/plans`));
 });
 
+test("a path's leading slash is not doubled in the link", async () => {
+    const member = await createMember(server);
+    await mailUrgentNotice([member], { path: '/plans' });
+    assert.ok(listMails(member)[0].text.includes(`${server.url}/app/plans`));
+});
+
 test('an ordinary notice is never mailed', async () => {
     const member = await createMember(server);
     await sendTestNotice(server, [member]);
