@@ -24,3 +24,21 @@ export function getFreeTimeAt(instant, timeZone) {
     const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
     return `${WEEKDAYS[daysSinceMonday]}-${getDayPart(time)}`;
 }
+
+export const formatWeekday = (weekday) => weekday[0].toUpperCase() + weekday.slice(1);
+
+const DAY_GROUP_LABELS = {
+    [WEEKDAYS.join()]: 'All',
+    [WEEKDAYS.slice(0, 5).join()]: 'Weekday',
+    [WEEKDAYS.slice(5).join()]: 'Weekend',
+};
+
+/** Returns text such as "Sat mornings · Tue, Thu evenings". */
+export function formatFreeTimes(freeTimes) {
+    const phrases = DAY_PARTS.flatMap((dayPart) => {
+        const weekdays = WEEKDAYS.filter((weekday) => freeTimes.includes(`${weekday}-${dayPart}`));
+        const daysLabel = DAY_GROUP_LABELS[weekdays.join()] ?? weekdays.map(formatWeekday).join(', ');
+        return weekdays.length > 0 ? `${daysLabel} ${dayPart}s` : [];
+    });
+    return phrases.join(' · ');
+}

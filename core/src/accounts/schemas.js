@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { createLineSchema, createTextSchema, idSchema, pointSchema, timestampSchema } from '../common/schemas.js';
 import { hobbyInputSchema, levelSchema, memberHobbySchema } from '../hobbies/schemas.js';
+import { getAge, MIN_AGE } from './age.js';
 import { FREE_TIMES } from './freeTimes.js';
+import { accountRefusals } from './refusals.js';
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_BIO_LENGTH = 300;
@@ -50,6 +52,14 @@ export const profileInputSchema = privacyInputSchema.extend({
     acceptedTerms: z.literal(true, 'Accept the terms to continue.'),
     bio: createTextSchema({ label: 'Your bio', max: MAX_BIO_LENGTH }).optional(),
     freeTimes: freeTimesSchema.optional(),
+});
+
+/** Lets the setup form report the age limit on its first step. The server checks it against its own clock. */
+export const profileSetupSchema = profileInputSchema.extend({
+    birthDate: profileInputSchema.shape.birthDate.refine(
+        (birthDate) => getAge(birthDate, new Date()) >= MIN_AGE,
+        accountRefusals.tooYoung().message,
+    ),
 });
 
 /** The signed-in member's own record. Profile fields are null until setup is complete. */

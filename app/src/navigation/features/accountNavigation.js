@@ -1,3 +1,4 @@
+import { ProfileSetupScreen } from '../../screens/accounts/ProfileSetupScreen';
 import { SignInCodeScreen } from '../../screens/accounts/SignInCodeScreen';
 import { WelcomeScreen } from '../../screens/accounts/WelcomeScreen';
 
@@ -6,4 +7,5 @@ export const accountNavigation = {
         { name: 'Welcome', path: 'welcome', component: WelcomeScreen },
         { name: 'SignInCode', path: 'sign-in', component: SignInCodeScreen },
     ],
+    setupRoutes: [{ name: 'ProfileSetup', path: 'setup', component: ProfileSetupScreen }],
 };

@@ -1,5 +1,6 @@
 import { codeSchema, codeVerificationSchema } from '@sevenish/core/accounts/schemas';
 import { StyleSheet } from 'react-native';
+import { CodeField } from '../../components/accounts/CodeField';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Column } from '../../components/common/Column';
@@ -7,7 +8,6 @@ import { FormField } from '../../components/common/FormField';
 import { IconDisc } from '../../components/common/IconDisc';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import { TextField } from '../../components/common/TextField';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
@@ -43,17 +43,7 @@ export const SignInCodeScreen = ({ route }) => {
                         We sent a code to <AppText isBold>{email}</AppText>. It works for 10 minutes.
                     </AppText>
                 </Column>
-                <FormField
-                    as={TextField}
-                    control={form.control}
-                    name="code"
-                    label="Six-digit code"
-                    icon="keypad-outline"
-                    inputMode="numeric"
-                    autoComplete="one-time-code"
-                    autoFocus
-                    onChange={handleCodeChange}
-                />
+                <FormField as={CodeField} control={form.control} name="code" onChange={handleCodeChange} />
                 <Button label="Sign in" isBusy={verification.isPending} onPress={submitCode} />
                 <Button
                     label="Send a new code"

@@ -1,0 +1,16 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { accountQueries } from '../../services/accountService';
+import { getQueryKey } from '../../services/queryCache';
+import { useApiMutation } from '../useApiMutation';
+
+/** Like useApiMutation, for a write that resolves to the member's own record. It updates useMe at once. */
+export function useMeMutation(write, { onSuccess, ...options } = {}) {
+    const queryClient = useQueryClient();
+    return useApiMutation(write, {
+        ...options,
+        onSuccess(me) {
+            queryClient.setQueryData(getQueryKey(accountQueries.me), me);
+            onSuccess?.(me);
+        },
+    });
+}
