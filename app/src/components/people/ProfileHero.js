@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { createThemedStyles } from '../../contexts/ThemeContext';
+import { AppText } from '../common/AppText';
+import { Column } from '../common/Column';
+import { HobbyCover } from '../common/HobbyCover';
+import { Quote } from '../common/Quote';
+import { Row } from '../common/Row';
+import { Section } from '../common/Section';
+import { IconLine } from './IconLine';
+
+export const HERO_AVATAR_SIZE = 104;
+
+/** The top of a profile: cover, `avatar`, name, `facts` (IconLine props; falsy entries are skipped), bio and `children`. */
+export const ProfileHero = ({ hobbyName, avatar, displayName, facts, bio, children }) => {
+    const styles = useStyles();
+    return (
+        <View>
+            <HobbyCover hobbyName={hobbyName} height={132} />
+            <Section>
+                <View style={styles.avatarRing}>{avatar}</View>
+                <Column gap={4}>
+                    <AppText role="heading" aria-level={2} variant="display">
+                        {displayName}
+                    </AppText>
+                    <Row wraps gap={0} style={styles.facts}>
+                        {facts.filter(Boolean).map((fact) => (
+                            <IconLine key={fact.icon} {...fact} />
+                        ))}
+                    </Row>
+                </Column>
+                {bio ? <Quote text={bio} /> : null}
+                {children}
+            </Section>
+        </View>
+    );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+    avatarRing: {
+        alignSelf: 'flex-start',
+        marginTop: -72,
+        marginLeft: -4,
+        marginBottom: -4,
+        padding: 4,
+        borderRadius: HERO_AVATAR_SIZE,
+        backgroundColor: colors.card,
+    },
+    facts: { columnGap: 12 },
+}));
