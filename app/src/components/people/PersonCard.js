@@ -12,6 +12,7 @@ import { Column } from '../common/Column';
 import { CountBadge } from '../common/CountBadge';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
+import { FactsRow } from './FactsRow';
 import { HobbyTagRow } from './HobbyTagRow';
 import { IconLine } from './IconLine';
 
@@ -76,10 +77,9 @@ export const PersonCard = ({ member, onRequestBond }) => {
                             </AppText>
                             {age === null ? null : <AppText color="quiet">{age}</AppText>}
                         </Row>
-                        <Row wraps gap={0} style={styles.facts}>
-                            <IconLine icon="location-outline" text={distanceLabel} />
-                            {bond ? <IconLine {...STATUS_LINES[bondState]} /> : null}
-                        </Row>
+                        <FactsRow
+                            facts={[{ icon: 'location-outline', text: distanceLabel }, STATUS_LINES[bondState]]}
+                        />
                     </Column>
                 </Row>
                 <HobbyTagRow sharedHobbies={sharedHobbies} otherHobbies={member.otherHobbies} />
@@ -109,6 +109,5 @@ const useStyles = createThemedStyles((colors) => ({
         borderColor: colors.card,
     },
     name: { flexShrink: 1 },
-    facts: { columnGap: 12 },
     action: { position: 'absolute', top: GUTTER + 8, right: GUTTER },
 }));

@@ -4,13 +4,12 @@ import { AppText } from '../common/AppText';
 import { Column } from '../common/Column';
 import { HobbyCover } from '../common/HobbyCover';
 import { Quote } from '../common/Quote';
-import { Row } from '../common/Row';
 import { Section } from '../common/Section';
-import { IconLine } from './IconLine';
+import { FactsRow } from './FactsRow';
 
 export const HERO_AVATAR_SIZE = 104;
 
-/** The top of a profile: cover, `avatar`, name, `facts` (IconLine props; falsy entries are skipped), bio and `children`. */
+/** The top of a profile: cover, `avatar`, name, `facts` (see FactsRow), bio and `children`. */
 export const ProfileHero = ({ hobbyName, avatar, displayName, facts, bio, children }) => {
     const styles = useStyles();
     return (
@@ -22,11 +21,7 @@ export const ProfileHero = ({ hobbyName, avatar, displayName, facts, bio, childr
                     <AppText role="heading" aria-level={2} variant="display">
                         {displayName}
                     </AppText>
-                    <Row wraps gap={0} style={styles.facts}>
-                        {facts.filter(Boolean).map((fact) => (
-                            <IconLine key={fact.icon} {...fact} />
-                        ))}
-                    </Row>
+                    <FactsRow facts={facts} />
                 </Column>
                 {bio ? <Quote text={bio} /> : null}
                 {children}
@@ -45,5 +40,4 @@ const useStyles = createThemedStyles((colors) => ({
         borderRadius: HERO_AVATAR_SIZE,
         backgroundColor: colors.card,
     },
-    facts: { columnGap: 12 },
 }));

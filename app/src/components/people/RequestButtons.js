@@ -13,7 +13,7 @@ export const RequestButtons = ({ bond, actions }) => {
                 label="Cancel request"
                 icon="close"
                 variant="tinted"
-                color="quiet"
+                color="text"
                 {...bindMutation(actions.cancel)}
             />
         );
@@ -21,7 +21,7 @@ export const RequestButtons = ({ bond, actions }) => {
     return (
         <Row gap={12}>
             <Button label="Accept" icon="checkmark" fills {...bindMutation(actions.accept)} />
-            <Button label="Decline" variant="tinted" color="quiet" fills {...bindMutation(actions.decline)} />
+            <Button label="Decline" variant="tinted" color="text" fills {...bindMutation(actions.decline)} />
         </Row>
     );
 };
