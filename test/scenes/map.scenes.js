@@ -1,4 +1,4 @@
-import { pressButton } from '../browser/actions.js';
+import { findButton, pressButton } from '../browser/actions.js';
 
 const mapScene = { getPath: () => '/map', expectedText: 'Within 25 km of home' };
 
@@ -6,12 +6,8 @@ export const scenes = [
     { ...mapScene, name: 'pins' },
     {
         ...mapScene,
-        name: 'zoomed',
-        interact: (page) =>
-            page
-                .getByRole('button', { name: /^\d\d pins here$/ })
-                .first()
-                .click(),
+        name: 'radius',
+        interact: (page) => findButton(page, 'Zoom out').click({ clickCount: 3 }),
     },
     {
         ...mapScene,

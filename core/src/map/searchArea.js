@@ -2,16 +2,22 @@ import { getDistanceKm } from '../places/distance.js';
 import { getViewRadiusKm } from './viewport.js';
 
 const MIN_VIEW_RADIUS_KM = 2;
-const RESULT_MARGIN_FACTOR = 1.1;
+const MIN_FRAMED_ITEM_COUNT = 10;
+const FRAMED_ITEM_FRACTION = 0.75;
 const MIN_MOVE_FRACTION = 0.3;
 
-/** Returns the radius around `center` that shows all of `items`, or the search radius if there are none. */
+/**
+ * Returns the radius around `center` that frames `items`, or the search radius if there are none. Among many
+ * items the farthest are left out, as framing them would merge all the others into one cluster.
+ */
 export function getResultRadiusKm({ center, radiusKm }, items) {
     if (items.length === 0) {
         return radiusKm;
     }
-    const farthestKm = Math.max(...items.map((item) => getDistanceKm(center, item.point)));
-    return Math.min(radiusKm, Math.max(MIN_VIEW_RADIUS_KM, Math.ceil(farthestKm * RESULT_MARGIN_FACTOR)));
+    const distancesKm = items.map((item) => getDistanceKm(center, item.point)).sort((left, right) => left - right);
+    const framedCount = Math.max(MIN_FRAMED_ITEM_COUNT, Math.ceil(items.length * FRAMED_ITEM_FRACTION));
+    const farthestKm = Math.max(...distancesKm.slice(0, framedCount));
+    return Math.min(radiusKm, Math.max(MIN_VIEW_RADIUS_KM, Math.ceil(farthestKm)));
 }
 
 /** Tests whether `viewport` is far enough from the searched circle's centre for a new search to differ. */

@@ -84,7 +84,14 @@ test('a label with no free offset is omitted', () => {
 const circle = { center: CENTER, radiusKm: 25 };
 
 test('the view radius fits the farthest result', () => {
-    assert.equal(getResultRadiusKm(circle, [{ point: CENTER }, { point: getDestinationPoint(CENTER, 6) }]), 7);
+    assert.equal(getResultRadiusKm(circle, [{ point: CENTER }, { point: getDestinationPoint(CENTER, 6.5) }]), 7);
+});
+
+test('the view radius leaves out an outlier among many results', () => {
+    const items = [...Array(12).fill(2.5), 20].map((distanceKm) => ({
+        point: getDestinationPoint(CENTER, distanceKm),
+    }));
+    assert.equal(getResultRadiusKm(circle, items), 3);
 });
 
 test('a short move matters only to a truncated result', () => {

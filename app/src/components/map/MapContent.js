@@ -30,6 +30,7 @@ export const MapContent = ({
     selectedPinId,
     bottomInset = 0,
     isInteractive = true,
+    zoomsOnScroll = false,
     onPress,
     onPinsPress,
     onViewportChange,
@@ -87,6 +88,7 @@ export const MapContent = ({
                 circles={layers.circles}
                 markers={[...labels, ...markers]}
                 isInteractive={isInteractive}
+                zoomsOnScroll={zoomsOnScroll}
                 onPress={onPress}
                 onCameraChange={handleCameraChange}
             />

@@ -14,6 +14,7 @@ import { MapContent } from './MapContent';
  * - `selectedPinId`: enlarges that pin and brings it into view, above the `bottomInset` that a preview covers.
  * - `onPinsPress(pins)`: gets the tapped pin, or all the pins that share the tapped position.
  * - `onPress(point)`, `onViewportChange({ center, zoom, width, height })` and `onRecenter()`.
+ * - `zoomsOnScroll`: lets a mouse wheel zoom. Leave it off inside a scrolling screen.
  * - `label` names the map for screen readers. `isInteractive={false}` makes it a static picture.
  */
 export const MapView = ({ style, ...contentProps }) => {

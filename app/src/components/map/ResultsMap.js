@@ -72,6 +72,7 @@ export const ResultsMap = ({ search, onEditFilters }) => {
                 radiusKm={circle.radiusKm}
                 viewRadiusKm={search.viewRadiusKm}
                 pins={pins}
+                zoomsOnScroll
                 selectedPinId={previewItem?.id}
                 bottomInset={OVERLAY_BOTTOM + PREVIEW_HEIGHT}
                 onPress={clearSelection}

@@ -16,6 +16,9 @@ const MIN_TOWN_RADIUS = 2.5;
 const OUTSKIRTS_SCALE = 1.45;
 const MIN_CITY_POPULATION = 80_000;
 const MAX_TOWN_LABEL_COUNT = 20;
+const TOWN_OFFSETS_Y = [0, 14, -14];
+// Pins gather in a city's centre, so its name may move further to avoid them.
+const CITY_OFFSETS_Y = [0, 18, -18, 36, -36, 54, -54, 72, -72];
 const CAPTION_OFFSETS_Y = [16, -59];
 
 const buildCircle = (circle) => ({ fillColor: 'transparent', strokeColor: 'transparent', strokeWidth: 0, ...circle });
@@ -56,10 +59,9 @@ function buildRingLayer(center, viewport, colors) {
 }
 
 function buildTownLabel({ id, point, name, population }) {
-    // Pins gather in a city's centre, so its name may move further to avoid them.
     return population >= MIN_CITY_POPULATION
-        ? buildLabelMarker({ id, point, text: name, variant: 'city', offsetsY: [0, 18, 36, -36, 54, -60, 72] })
-        : buildLabelMarker({ id, point, text: name, variant: 'town', offsetsY: [0, 14, -14] });
+        ? buildLabelMarker({ id, point, text: name, variant: 'city', offsetsY: CITY_OFFSETS_Y })
+        : buildLabelMarker({ id, point, text: name, variant: 'town', offsetsY: TOWN_OFFSETS_Y });
 }
 
 /** Draws each of `towns` as a disc sized by its population, and names the largest. */

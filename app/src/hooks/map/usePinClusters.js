@@ -2,7 +2,7 @@ import { isPointInViewport, MAX_ZOOM, TILE_SIZE } from '@sevenish/core/map/viewp
 import { useMemo } from 'react';
 import Supercluster from 'supercluster';
 
-const CLUSTER_RADIUS = 40;
+const CLUSTER_RADIUS = 42;
 const OFFSCREEN_MARGIN = 120;
 const WORLD_BOUNDS = [-180, -90, 180, 90];
 
@@ -14,7 +14,7 @@ const toFeature = (pin) => ({
 
 const getFeaturePoint = ({ geometry }) => ({ lat: geometry.coordinates[1], lng: geometry.coordinates[0] });
 
-function toCluster(index, feature) {
+function toCluster(index, feature, zoomFraction) {
     const { pin, cluster_id: clusterId } = feature.properties;
     if (pin) {
         return { point: pin.point, pins: [pin] };
@@ -22,21 +22,20 @@ function toCluster(index, feature) {
     return {
         point: getFeaturePoint(feature),
         pins: index.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.pin),
-        expansionZoom: index.getClusterExpansionZoom(clusterId),
+        expansionZoom: index.getClusterExpansionZoom(clusterId) + zoomFraction,
     };
 }
 
 /** Returns `{ point, pins, expansionZoom }` for each cluster in or near `viewport`. A lone pin is a cluster of one. */
 export function usePinClusters(pins, viewport) {
-    const index = useMemo(
-        () =>
-            new Supercluster({ radius: CLUSTER_RADIUS, extent: TILE_SIZE, maxZoom: MAX_ZOOM }).load(
-                pins.map(toFeature),
-            ),
-        [pins],
-    );
+    // Supercluster has only whole zoom levels, so the radius is scaled to make up for the fraction.
+    const zoomFraction = Math.floor((viewport.zoom % 1) * 10) / 10;
+    const index = useMemo(() => {
+        const options = { radius: CLUSTER_RADIUS / 2 ** zoomFraction, extent: TILE_SIZE, maxZoom: MAX_ZOOM };
+        return new Supercluster(options).load(pins.map(toFeature));
+    }, [pins, zoomFraction]);
     return index
         .getClusters(WORLD_BOUNDS, viewport.zoom)
         .filter((feature) => isPointInViewport(viewport, getFeaturePoint(feature), OFFSCREEN_MARGIN))
-        .map((feature) => toCluster(index, feature));
+        .map((feature) => toCluster(index, feature, zoomFraction));
 }

@@ -5,7 +5,7 @@ import { map as createMap } from 'leaflet';
 import { useCallback, useState } from 'react';
 import { LeafletContent } from './LeafletContent';
 
-const getMapOptions = (isInteractive) => ({
+const getMapOptions = ({ isInteractive, zoomsOnScroll }) => ({
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     zoomSnap: 0,
@@ -18,21 +18,24 @@ const getMapOptions = (isInteractive) => ({
     dragging: isInteractive,
     touchZoom: isInteractive,
     doubleClickZoom: isInteractive,
-    scrollWheelZoom: isInteractive,
+    scrollWheelZoom: zoomsOnScroll,
     keyboard: isInteractive,
 });
 
-export const LeafletCanvas = ({ label, isInteractive, ...contentProps }) => {
+export const LeafletCanvas = ({ label, isInteractive, zoomsOnScroll, ...contentProps }) => {
     const [map, setMap] = useState(null);
     const [initialCamera] = useState(contentProps.targetCamera);
 
     const attachMap = useCallback(
         (container) => {
-            const leafletMap = createMap(container, { ...getMapOptions(isInteractive), ...initialCamera });
+            const leafletMap = createMap(container, {
+                ...getMapOptions({ isInteractive, zoomsOnScroll }),
+                ...initialCamera,
+            });
             setMap(leafletMap);
             return () => leafletMap.remove();
         },
-        [isInteractive, initialCamera],
+        [isInteractive, zoomsOnScroll, initialCamera],
     );
 
     return (

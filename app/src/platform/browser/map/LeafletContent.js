@@ -32,7 +32,10 @@ export const LeafletContent = ({ map, tileUrl, viewport, targetCamera, circles, 
         [map, tileUrl, isDark, colors],
     );
 
-    useEffect(() => attachLayer(map, createCircleLayer(map, circles)), [map, circles]);
+    // `circles` is a new array on every render, so it is compared by value to avoid redrawing hundreds of paths.
+    const circlesKey = JSON.stringify(circles);
+    const attachCircles = useEffectEvent(() => attachLayer(map, createCircleLayer(map, circles)));
+    useEffect(() => attachCircles(), [map, circlesKey]);
 
     return markers.map((marker) => <LeafletMarker key={marker.key} map={map} marker={marker} />);
 };
