@@ -2,15 +2,17 @@ import { getAge, isMinor, MIN_AGE } from '@sevenish/core/accounts/age';
 import { decodeFreeTimes, encodeFreeTimes } from '@sevenish/core/accounts/freeTimes';
 import { accountRefusals } from '@sevenish/core/accounts/refusals';
 import { DAY_MS } from '@sevenish/core/common/durations';
+import { commonRefusals } from '@sevenish/core/common/refusals';
 import { getFileUrl } from '@sevenish/core/files/fileUrl';
 import { snapToHomeCell } from '@sevenish/core/places/homeCell';
 import { sql } from 'kysely';
+import { getGazetteer } from '../places/gazetteer.js';
 import { findNearestTown } from '../places/towns.js';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { invalidateForUsers } from '../platform/live/liveUpdates.js';
 import { consumeQuota } from '../platform/quotas.js';
 import { runHooks } from '../platform/registry.js';
-import { assertAcceptableText } from '../platform/wordFilter.js';
+import { isOffensive } from '../platform/wordFilter.js';
 import { listUserHobbies, replaceUserHobbies } from './hobbies.js';
 import { getHomePoint } from './users.js';
 
@@ -41,6 +43,21 @@ function assertBirthDateAllowed(user, birthDate, now) {
     }
     if (getAge(birthDate, now) < MIN_AGE) {
         throw accountRefusals.tooYoung();
+    }
+}
+
+const isTownName = (text) => getGazetteer().towns.some((town) => town.name === text);
+
+/** The refusal names the field, because setup saves the fields of several steps at once. */
+function assertAcceptableProfile({ displayName, bio, cityLabel, hobbies }) {
+    const offensiveFieldLabel = [
+        isOffensive(displayName) && 'your name',
+        isOffensive(bio) && 'your bio',
+        hobbies.some((hobby) => isOffensive(hobby.name)) && 'the hobby you typed',
+        isOffensive(cityLabel) && !isTownName(cityLabel) && 'your city',
+    ].find(Boolean);
+    if (offensiveFieldLabel) {
+        throw commonRefusals.invalidInput(`Please reword ${offensiveFieldLabel}: other people can see it.`);
     }
 }
 
@@ -79,9 +96,7 @@ const isHomeMove = (user, { homeLat, homeLng }) =>
     user.homeLat !== null && (user.homeLat !== homeLat || user.homeLng !== homeLng);
 
 export function saveProfile(context, userId, profile) {
-    const hobbyNames = profile.hobbies.map((hobby) => hobby.name);
-    assertAcceptableText(profile.displayName, profile.bio, profile.cityLabel, ...hobbyNames);
-
+    assertAcceptableProfile(profile);
     return runInTransaction(context, async (tx) => {
         const now = tx.clock.getNow();
         const previousUser = await tx.db

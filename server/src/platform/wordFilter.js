@@ -3,9 +3,11 @@ import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'o
 
 const matcher = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
 
+export const isOffensive = (text) => Boolean(text) && matcher.hasMatch(text);
+
 /** Refuses offensive words in text that strangers can read. Null and undefined `texts` are skipped. */
 export function assertAcceptableText(...texts) {
-    if (texts.some((text) => text && matcher.hasMatch(text))) {
+    if (texts.some(isOffensive)) {
         throw commonRefusals.invalidInput('Please reword that: other people can see it.');
     }
 }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SESSION_ENDED_CLOSE_CODE } from '@sevenish/core/accounts/socketCloseCodes';
+import { CATALOG_HOBBIES } from '@sevenish/core/hobbies/catalog';
+import { isOffensive } from '@sevenish/server/platform/wordFilter';
 import { snapToHomeCell } from '@sevenish/core/places/homeCell';
 import { signInDirectly } from '@sevenish/dev/client/members';
 import { HOME_MOVE_QUOTA } from '@sevenish/server/accounts/profile';
@@ -71,6 +73,14 @@ for (const [description, overrides] of Object.entries(INVALID_PROFILES)) {
         await assert.rejects(client.put('/me/profile', buildProfile(overrides)), { status: 422 });
     });
 }
+
+test('the word filter lets a real town name through', async () => {
+    assert.equal((await createMember(server, { cityLabel: 'Penistone' })).user.cityLabel, 'Penistone');
+});
+
+test('the word filter lets every catalogue hobby through', () => {
+    assert.deepEqual(CATALOG_HOBBIES.map((hobby) => hobby.name).filter(isOffensive), []);
+});
 
 test("only the centre of the home's cell is stored", async () => {
     const member = await createMember(server);

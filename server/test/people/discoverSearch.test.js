@@ -48,6 +48,8 @@ function generateMember(region, index) {
 async function insertPopulation(members, blocks) {
     const { db } = server.context;
     const createdAt = new Date();
+    // With numbers 16 apart, some of the hobbies share a bit of the 64-bit hobby mask.
+    await sql`ALTER TABLE hobbies ALTER number SET INCREMENT BY 16`.execute(db);
     const hobbyRows = await findOrCreateHobbies(server.context, HOBBY_NAMES);
     const userRows = members.map(({ id, email, birthDate, discoverable, home, freeTimes }) => ({
         id,

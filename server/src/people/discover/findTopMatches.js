@@ -31,8 +31,8 @@ export async function findTopMatches(context, viewer, { radiusKm, hobbyNumber, l
             after_match => (${position?.id}, ${position?.sharedCount}, ${position?.distanceMeters})::discover_match,
             match_limit => ${limit},
             required_hobby => ${hobbyNumber},
-            required_level_codes => ${levels.length > 0 ? levels.map((level) => level[0]) : null},
-            required_free_times_mask => ${freeTimes.length > 0 ? encodeFreeTimes(freeTimes) : null}
+            required_levels => ${levels.length > 0 ? levels.map((level) => level[0]) : null},
+            required_times_mask => ${freeTimes.length > 0 ? encodeFreeTimes(freeTimes) : null}
         ) AS matches
         JOIN users ON users.id = matches.user_id
         ORDER BY shared_count DESC, distance_meters, id`.execute(context.db);
