@@ -51,7 +51,7 @@ export const ChatProvider = ({ children }) => {
     useEffect(() => {
         const unsubscribers = [
             ...connectToQueryCache(socket, queryClient),
-            focusManager.subscribe((isFocused) => isFocused && engine.catchUp()),
+            focusManager.subscribe((isFocused) => (isFocused ? engine.catchUp() : engine.saveCache())),
         ];
         engine.start();
         return () => {

@@ -31,8 +31,8 @@ export const Conversation = ({ thread, jumpRequest }) => {
     const timelineState = useTimeline(thread.id);
     const { timeline, sync, error, hasNewer } = timelineState;
     const isAtEnd = isScrolledToEnd && !hasNewer;
-    const { target, jumpTo } = useScrollTarget(thread, sync);
-    const unreadAfterSeq = useReadTracking(thread, { timeline, isAtEnd });
+    const { target, jumpTo, showFirstUnread } = useScrollTarget(thread, sync);
+    const unreadAfterSeq = useReadTracking(thread, { timeline, isAtEnd, onBacklog: showFirstUnread });
     const { rows, unfoldMessages } = useMessageRows(thread, timelineState, unreadAfterSeq);
 
     useEffect(() => {
@@ -63,7 +63,7 @@ export const Conversation = ({ thread, jumpRequest }) => {
     const hasTarget = timeline !== null && (target.seq === null ? !hasNewer : hasMessage(timeline, target.seq));
     const isLoading = !hasTarget && !target.isSettled;
     return (
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.filling}>
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.conversation}>
             <PinnedBar thread={thread} onJump={jumpTo} />
             <Slot name="thread.top" thread={thread} onJump={jumpTo} />
             <View style={styles.filling}>
@@ -132,6 +132,7 @@ export const Conversation = ({ thread, jumpRequest }) => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
+    conversation: { flex: 1, borderTopWidth: 1, borderColor: colors.outline },
     filling: { flex: 1 },
     jumpButton: {
         position: 'absolute',

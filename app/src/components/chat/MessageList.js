@@ -1,20 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useEndFollowing } from '../../hooks/chat/useEndFollowing';
 import { MessageRow } from './MessageRow';
 import { TimelineNote } from './TimelineNote';
 
-// Within this fraction of a screen from the end, the list follows new messages.
-const END_THRESHOLD = 0.25;
 // The rows left above a target, so that it is read in context.
 const CONTEXT_ROW_COUNT = 1;
 
 const getRowKey = (row) => row.key;
 
 const getRowType = ({ type, message }) => message?.card?.kind ?? message?.attachmentType ?? type;
-
-const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement }) =>
-    contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + END_THRESHOLD);
 
 function findInitialIndex(rows, seq) {
     const index = seq === null ? -1 : rows.findIndex((row) => row.seq >= seq);
@@ -24,6 +20,11 @@ function findInitialIndex(rows, seq) {
 /** Starts at `target` (see useScrollTarget), so its parent mounts a new list for each target. */
 export const MessageList = ({ ref, thread, rows, target, hasNewer, sync, onAtEndChange, onUnfold, ...rowHandlers }) => {
     const [initialIndex] = useState(() => findInitialIndex(rows, target.seq));
+    const followingProps = useEndFollowing(ref, {
+        startsAtEnd: initialIndex === undefined,
+        isEnabled: !hasNewer,
+        onAtEndChange,
+    });
 
     const renderRow = ({ item: row }) => {
         if (row.type !== 'message') {
@@ -53,16 +54,11 @@ export const MessageList = ({ ref, thread, rows, target, hasNewer, sync, onAtEnd
             getItemType={getRowType}
             renderItem={renderRow}
             initialScrollIndex={initialIndex}
-            maintainVisibleContentPosition={{
-                startRenderingFromBottom: true,
-                autoscrollToBottomThreshold: hasNewer ? undefined : END_THRESHOLD,
-                // During an animation the list is away from its end, so it would stop following a burst.
-                animateAutoScrollToBottom: false,
-            }}
+            maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
             onStartReached={() => sync.loadOlder()}
             onStartReachedThreshold={1}
             onEndReached={hasNewer ? () => sync.loadNewer() : undefined}
-            onScroll={({ nativeEvent }) => onAtEndChange(isNearEnd(nativeEvent))}
+            {...followingProps}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
         />

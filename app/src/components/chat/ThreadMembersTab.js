@@ -4,7 +4,6 @@ import { useApiList } from '../../hooks/useApiList';
 import { chatQueries, setMemberSilenced } from '../../services/chatService';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { IconButton } from '../common/IconButton';
 import { PersonRow } from '../common/PersonRow';
 import { QueryList } from '../common/QueryList';
 import { Tag } from '../common/Tag';
@@ -38,9 +37,11 @@ export const ThreadMembersTab = ({ thread }) => {
             );
         }
         return thread.isModerator ? (
-            <IconButton
-                icon="mic-off-outline"
-                label={`Silence ${person.displayName}`}
+            <Button
+                label="Silence"
+                variant="plain"
+                isCompact
+                aria-label={`Silence ${person.displayName}`}
                 color="quiet"
                 onPress={() => silenceMember(person)}
             />

@@ -1,6 +1,7 @@
 import { formatCount } from '@sevenish/core/common/text';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useTypingLabel } from '../../hooks/chat/useTypingLabel';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Column';
@@ -8,10 +9,13 @@ import { Touchable } from '../common/Touchable';
 import { ThreadAvatar } from './ThreadAvatar';
 
 export const ThreadTitle = ({ thread, onPress }) => {
+    const styles = useStyles();
     const subtitle = useTypingLabel(thread) ?? (thread.partner ? null : formatCount(thread.memberCount, 'member'));
     return (
         <Touchable onPress={onPress} style={styles.button}>
-            <ThreadAvatar thread={thread} size={40} />
+            <View style={styles.ring}>
+                <ThreadAvatar thread={thread} size={37} />
+            </View>
             <Column gap={0} fills>
                 <AppText variant={subtitle ? 'body' : 'subtitle'} color="onGradient" isBold numberOfLines={1}>
                     {thread.title}
@@ -26,6 +30,7 @@ export const ThreadTitle = ({ thread, onPress }) => {
     );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
     button: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: MIN_TOUCH_SIZE },
-});
+    ring: { borderWidth: 1.5, borderRadius: 20, borderColor: colors.onGradient },
+}));

@@ -42,8 +42,7 @@ export class ChatEngine {
         this.#unsubscribers.splice(0).forEach((unsubscribe) => unsubscribe());
         this.outbox.stop();
         this.typing.clearTypists();
-        clearTimeout(this.#saveTimer);
-        this.#saveTimer = null;
+        this.#cancelCacheSave();
     }
 
     /** Fetches the thread list, and then the changes of each cached thread that is behind it. */
@@ -57,6 +56,15 @@ export class ChatEngine {
         this.timelines.receiveMessage(message);
         this.threadList.receiveMessage(message);
         this.#confirmSent(message);
+    }
+
+    /** Writes a pending change of the offline cache now, as timers stop when the app leaves the foreground. */
+    saveCache() {
+        if (this.#saveTimer) {
+            this.#cancelCacheSave();
+            const cache = { threads: this.threadList.state.threads, timelines: this.timelines.listLoaded() };
+            saveOfflineCache(this.#parts.storage, cache).catch(this.#parts.reportError);
+        }
     }
 
     async #restoreState() {
@@ -108,15 +116,14 @@ export class ChatEngine {
         this.#scheduleCacheSave();
     }
 
-    #scheduleCacheSave() {
-        if (!this.#isStopped && this.threadList.state.threads) {
-            this.#saveTimer ??= setTimeout(() => this.#saveCache(), CACHE_SAVE_DELAY_MS);
-        }
+    #cancelCacheSave() {
+        clearTimeout(this.#saveTimer);
+        this.#saveTimer = null;
     }
 
-    #saveCache() {
-        this.#saveTimer = null;
-        const cache = { threads: this.threadList.state.threads, timelines: this.timelines.listLoaded() };
-        saveOfflineCache(this.#parts.storage, cache).catch(this.#parts.reportError);
+    #scheduleCacheSave() {
+        if (!this.#isStopped && this.threadList.state.threads) {
+            this.#saveTimer ??= setTimeout(() => this.saveCache(), CACHE_SAVE_DELAY_MS);
+        }
     }
 }

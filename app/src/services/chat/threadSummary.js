@@ -1,3 +1,5 @@
+import { MAX_UNREAD_COUNT } from '@sevenish/core/chat/schemas';
+
 // Pure updates of a threadSchema record. A null result means that only the server can work out the new state.
 
 function applyNewMessage(thread, message, userId) {
@@ -14,7 +16,7 @@ function applyNewMessage(thread, message, userId) {
         lastSeq: message.seq,
         lastMessage: message,
         lastMessageAt: message.sentAt,
-        unreadCount: thread.unreadCount + (isUnread ? 1 : 0),
+        unreadCount: Math.min(thread.unreadCount + (isUnread ? 1 : 0), MAX_UNREAD_COUNT),
         hasUnreadMention: thread.hasUnreadMention || isUnreadMention,
     };
 }
