@@ -39,7 +39,10 @@ const createPhoneProject = (platform) => ({
 
 const unitProject = { ...createProject('ios', ['<rootDir>/test/unit/**/*.test.js']), displayName: 'unit' };
 
+/** Runs the chat engine against a real server. */
+const syncProject = { ...createProject('ios', ['<rootDir>/test/sync/*.test.js']), displayName: 'sync' };
+
 module.exports = {
     testTimeout: 60_000,
-    projects: [unitProject, createPhoneProject('ios'), createPhoneProject('android')],
+    projects: [unitProject, syncProject, createPhoneProject('ios'), createPhoneProject('android')],
 };
