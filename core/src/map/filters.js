@@ -14,6 +14,17 @@ export const DEFAULT_MAP_FILTERS = {
 
 const KIND_LABELS = { group: 'Groups only', event: 'Events only' };
 
+/** Returns `filters` with one value changed. Only groups have a type, so `kind` and `groupType` change together. */
+export function setFilter(filters, name, value) {
+    if (name === 'groupType' && value !== null) {
+        return { ...filters, groupType: value, kind: 'group' };
+    }
+    if (name === 'kind' && value !== 'group') {
+        return { ...filters, groupType: null, kind: value };
+    }
+    return { ...filters, [name]: value };
+}
+
 /** Returns a label for each filter that narrows the results, apart from the radius, which always applies. */
 export function listActiveFilterLabels(filters) {
     const hasAgeFilter = filters.minAge > MIN_AGE || filters.maxAge < MAX_AGE;

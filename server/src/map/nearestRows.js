@@ -3,10 +3,9 @@ import { buildProximity } from '../platform/database/proximity.js';
 /** Selects the rows of `tableName` (groups or events) that match the filters both share, nearest first. */
 export function selectNearestRows(context, tableName, { center, radiusKm, hobbyId, minAge, maxAge, rowLimit }) {
     const { chordLength, isWithinKm } = buildProximity(tableName, center);
-    const hobbyName = context.db.selectFrom('hobbies').select('name').whereRef('id', '=', `${tableName}.hobbyId`);
     return context.db
         .selectFrom(tableName)
-        .select(['id', 'lat', 'lng', hobbyName.as('hobbyName'), chordLength.as('chordLength')])
+        .select(['id', 'lat', 'lng', 'hobbyId', chordLength.as('chordLength')])
         .where(isWithinKm(radiusKm))
         .where('minAge', '<=', maxAge)
         .where('maxAge', '>=', minAge)

@@ -1,6 +1,6 @@
 import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '@sevenish/core/common/schemas';
 import { GROUP_TYPE_LABELS } from '@sevenish/core/groups/labels';
-import { DEFAULT_MAP_FILTERS } from '@sevenish/core/map/filters';
+import { DEFAULT_MAP_FILTERS, setFilter } from '@sevenish/core/map/filters';
 import { formatDistance } from '@sevenish/core/places/distance';
 import { AgeRangeField } from '../common/AgeRangeField';
 import { ChipsField } from '../common/ChipsField';
@@ -22,7 +22,7 @@ const GROUP_TYPE_OPTIONS = [
 export const MapFilterSheet = ({ filters, onChange, ...sheetProps }) => {
     const bindFilter = (name) => ({
         value: filters[name],
-        onChange: (value) => onChange({ ...filters, [name]: value }),
+        onChange: (value) => onChange(setFilter(filters, name, value)),
     });
     return (
         <FilterSheet onReset={() => onChange(DEFAULT_MAP_FILTERS)} {...sheetProps}>
