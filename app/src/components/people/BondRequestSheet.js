@@ -10,6 +10,7 @@ import { Column } from '../common/Column';
 import { FormField } from '../common/FormField';
 import { Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
+import { Slot } from '../common/Slot';
 import { TextField } from '../common/TextField';
 
 /** Sends `member` (memberSchema) a request with an optional note. The note is kept while the sheet is closed. */
@@ -57,6 +58,7 @@ export const BondRequestSheet = ({ member, isOpen, onClose }) => {
                 counterLimit={MAX_BOND_NOTE_LENGTH}
                 multiline
             />
+            <Slot name="bondRequest.extras" member={member} getNote={() => form.getValues('note')} onClose={onClose} />
         </Sheet>
     );
 };

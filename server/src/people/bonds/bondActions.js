@@ -4,7 +4,6 @@ import { commonRefusals } from '@sevenish/core/common/refusals';
 import { peopleRefusals } from '@sevenish/core/people/refusals';
 import { isBlockedWith } from '../../accounts/blockConditions.js';
 import { consumeQuota } from '../../platform/quotas.js';
-import { runHooks } from '../../platform/registry.js';
 import { assertAcceptableText } from '../../platform/wordFilter.js';
 import { involvesUser, selectOpenBondsWith } from './bondQueries.js';
 import { createPendingBond, getMemberIds, lockMemberPair, markBondAccepted, markBondEnded } from './bondTransitions.js';
@@ -46,9 +45,11 @@ async function lockPendingBond(tx, userId, bondId, userColumn) {
     return bond;
 }
 
-/** A request to someone whose own request is pending accepts theirs, as both have then agreed. */
-export async function requestBond(tx, user, input) {
-    const { addresseeId, note } = input;
+/**
+ * A request to someone whose own request is pending accepts theirs, as both have then agreed.
+ * `notice` (`{ kind, data }`) replaces the standard notice to the addressee.
+ */
+export async function requestBond(tx, user, { addresseeId, note }, { notice } = {}) {
     assertAcceptableText(note);
     await consumeQuota(tx, BOND_REQUEST_QUOTA, user.id);
     await lockMemberPair(tx, [user.id, addresseeId]);
@@ -66,21 +67,19 @@ export async function requestBond(tx, user, input) {
         throw refusal;
     }
     if (openBond) {
-        return markBondAccepted(tx, openBond, input);
+        return markBondAccepted(tx, openBond, note);
     }
-    const bond = await createPendingBond(tx, { requesterId: user.id, addresseeId, note });
-    await runHooks(tx, 'bond.requested', { bond, input });
-    return bond;
+    return createPendingBond(tx, { requesterId: user.id, addresseeId, note, notice });
 }
 
-export async function acceptRequest(tx, user, bondId, input) {
+export async function acceptRequest(tx, user, bondId) {
     const bond = await lockPendingBond(tx, user.id, bondId, 'addresseeId');
     const requester = await loadReachableUser(tx, user.id, bond.requesterId);
     // One of the two can have turned 18 since the request was sent.
     if (!isSameAgeGroup(requester, user, tx.clock.getNow())) {
         throw peopleRefusals.requestNotAllowed();
     }
-    return markBondAccepted(tx, bond, input);
+    return markBondAccepted(tx, bond);
 }
 
 export const declineRequest = async (tx, user, bondId) =>

@@ -1,4 +1,4 @@
-import { createPageSchema, emptySchema, idParamsSchema } from '@sevenish/core/common/schemas';
+import { createPageSchema, idParamsSchema } from '@sevenish/core/common/schemas';
 import { bondCountsSchema, bondRequestSchema, bondSchema, bondsQuerySchema } from '@sevenish/core/people/schemas';
 import { runInTransaction } from '../../platform/database/transactions.js';
 import { acceptRequest, cancelRequest, declineRequest, removeBond, requestBond } from './bondActions.js';
@@ -7,9 +7,9 @@ import { countBonds, listBonds, presentBonds } from './bondLists.js';
 const response = { 200: bondSchema };
 
 /** Runs one of bondActions in a transaction and returns its bond as the caller sees it. */
-const runBondAction = ({ context, user }, action, ...args) =>
+const runBondAction = ({ context, user }, action, input) =>
     runInTransaction(context, async (tx) => {
-        const [bond] = await presentBonds(tx, user.id, [await action(tx, user, ...args)]);
+        const [bond] = await presentBonds(tx, user.id, [await action(tx, user, input)]);
         return bond;
     });
 
@@ -38,8 +38,8 @@ export function registerBondRoutes(app) {
 
     app.post(
         '/bonds/:id/accept',
-        { schema: { summary: 'Accept a bond request', params: idParamsSchema, body: emptySchema, response } },
-        (request) => runBondAction(request, acceptRequest, request.params.id, request.body),
+        { schema: { summary: 'Accept a bond request', params: idParamsSchema, response } },
+        (request) => runBondAction(request, acceptRequest, request.params.id),
     );
 
     app.post(

@@ -44,27 +44,26 @@ async function openPrivateThread(tx, bond) {
     return thread.id;
 }
 
-export async function createPendingBond(tx, { requesterId, addresseeId, note }) {
+export async function createPendingBond(tx, { requesterId, addresseeId, note, notice }) {
     const bond = await tx.db
         .insertInto('bonds')
         .values({ requesterId, addresseeId, note, status: 'pending', createdAt: tx.clock.getNow() })
         .returningAll()
         .executeTakeFirstOrThrow();
-    await sendNotice(tx, { ...getRequestNoticeKey(bond), kind: 'bond.requested', actorId: requesterId });
+    await sendNotice(tx, { ...getRequestNoticeKey(bond), kind: 'bond.requested', actorId: requesterId, ...notice });
     await invalidatePeopleReads(tx, getMemberIds(bond));
     return bond;
 }
 
-/** The request's note opens the conversation. `input` is the HTTP body, which the hook passes on to later features. */
-export async function markBondAccepted(tx, pendingBond, input) {
+/** The request's note opens the conversation, followed by `replyNote` if the addressee's own request had one. */
+export async function markBondAccepted(tx, pendingBond, replyNote = '') {
     const threadId = await openPrivateThread(tx, pendingBond);
     const bond = await updateBond(tx, pendingBond, { status: 'accepted', threadId });
     if (bond.note) {
         await appendMessage(tx, { threadId, senderId: bond.requesterId, body: bond.note });
     }
-    // When two requests cross, the second one accepts the first and can have a note too.
-    if (input.note) {
-        await appendMessage(tx, { threadId, senderId: bond.addresseeId, body: input.note });
+    if (replyNote) {
+        await appendMessage(tx, { threadId, senderId: bond.addresseeId, body: replyNote });
     }
     await sendNotice(tx, {
         userIds: [bond.requesterId],
@@ -72,7 +71,7 @@ export async function markBondAccepted(tx, pendingBond, input) {
         actorId: bond.addresseeId,
         data: { threadId },
     });
-    await runHooks(tx, 'bond.accepted', { bond, threadId, input });
+    await runHooks(tx, 'bond.accepted', { bond, threadId });
     return bond;
 }
 
