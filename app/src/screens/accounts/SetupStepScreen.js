@@ -1,4 +1,5 @@
 import { isMinor } from '@sevenish/core/accounts/age';
+import { useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { SetupProgress } from '../../components/accounts/setup/SetupProgress';
 import { SETUP_STEPS } from '../../components/accounts/setup/setupSteps';
@@ -12,12 +13,16 @@ import { useConfirmSignOut } from '../../hooks/accounts/useConfirmSignOut';
 import { useMeMutation } from '../../hooks/accounts/useMeMutation';
 import { saveProfile } from '../../services/accountService';
 
+// Leaves room for search results between the focused field and the keyboard.
+const KEYBOARD_CLEARANCE = 240;
+
 /** Only an under-18 is asked about `discoverable`. An adult gets the server's default. */
 const saveNewProfile = ({ discoverable, ...profile }) =>
     saveProfile(isMinor(profile.birthDate, new Date()) ? { ...profile, discoverable } : profile);
 
 export const SetupStepScreen = ({ navigation, route }) => {
     const form = useFormContext();
+    const scrollRef = useRef(null);
     const confirmSignOut = useConfirmSignOut("Your profile isn't finished, and what you've entered won't be kept.");
     const profileSave = useMeMutation(saveNewProfile);
     const stepIndex = SETUP_STEPS.findIndex(({ name }) => name === route.name);
@@ -28,6 +33,10 @@ export const SetupStepScreen = ({ navigation, route }) => {
         // A touched field is validated on each change, so its error clears as soon as it is corrected.
         step.fieldNames.forEach((name) => form.setValue(name, form.getValues(name), { shouldTouch: true }));
         if (!(await form.trigger(step.fieldNames))) {
+            // The terms are the last field, which a small phone does not show without scrolling.
+            if (form.getFieldState('acceptedTerms').invalid) {
+                requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+            }
             return;
         }
         if (nextStep) {
@@ -41,7 +50,7 @@ export const SetupStepScreen = ({ navigation, route }) => {
 
     return (
         <Screen title={step.title} background="card" leadingActions={stepIndex === 0 ? [signOutAction] : undefined}>
-            <ScrollContent>
+            <ScrollContent ref={scrollRef} bottomOffset={KEYBOARD_CLEARANCE}>
                 <SetupProgress stepIndex={stepIndex} stepCount={SETUP_STEPS.length} />
                 <Column gap={4}>
                     <AppText role="heading" aria-level={2} variant="display">

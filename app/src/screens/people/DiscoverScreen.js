@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { QueryList } from '../../components/common/QueryList';
 import { Slot } from '../../components/common/Slot';
@@ -23,6 +23,10 @@ export const DiscoverScreen = ({ navigation }) => {
     const requestSheet = useDisclosure();
     const [addressee, setAddressee] = useState(null);
 
+    // A tab stays mounted, and other members' profile changes send no live update.
+    const { refetch } = membersQuery;
+    useEffect(() => navigation.addListener('tabPress', () => refetch()), [navigation, refetch]);
+
     const startRequest = (member) => {
         setAddressee(member);
         requestSheet.open();
@@ -38,6 +42,8 @@ export const DiscoverScreen = ({ navigation }) => {
         <TabScreen title="Discover" leadingActions={[requestsAction]}>
             <DiscoverFilterBar filters={filters} onChange={setFilters} onOpenSheet={filterSheet.open} />
             <QueryList
+                // A new search starts at the top of the list.
+                key={JSON.stringify(filters)}
                 query={membersQuery}
                 header={
                     <>

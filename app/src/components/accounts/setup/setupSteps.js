@@ -11,7 +11,7 @@ export const SETUP_STEPS = [
         name: 'you',
         title: 'About you',
         heading: 'Welcome to Sevenish',
-        description: 'A name and a friendly photo help people say yes.',
+        description: 'A photo is optional, but helps people say yes to you.',
         fieldNames: ['displayName', 'birthDate', 'acceptedTerms'],
         content: <AboutStep />,
     },
