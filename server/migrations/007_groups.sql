@@ -28,7 +28,8 @@ CREATE TABLE groups (
     CHECK (member_count <= max_members)
 );
 CREATE INDEX groups_point ON groups USING gist (to_unit_vector(lat, lng)) WHERE closed_at IS NULL;
-CREATE INDEX groups_search ON groups USING gin (search_text gin_trgm_ops) WHERE closed_at IS NULL;
+-- Not partial, because the planner reads an expression's statistics only from a complete index.
+CREATE INDEX groups_search ON groups USING gin ((' ' || search_text) gin_trgm_ops);
 CREATE INDEX groups_hobby ON groups (hobby_id) WHERE closed_at IS NULL;
 CREATE INDEX groups_leader ON groups (leader_id);
 CREATE INDEX groups_cover ON groups (cover_file_id) WHERE cover_file_id IS NOT NULL;

@@ -9,10 +9,11 @@ import {
 } from '@sevenish/core/groups/schemas';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { lockGroup } from './groupAccess.js';
-import { listNearbyGroups, listOwnGroups } from './groupLists.js';
 import { closeGroup, createGroup, updateGroup } from './groups.js';
 import { joinGroup } from './joining.js';
 import { leaveGroup } from './leaving.js';
+import { listNearbyGroups } from './nearbyGroups.js';
+import { listOwnGroups } from './ownGroups.js';
 import { loadPresentedGroup } from './presentGroups.js';
 
 const PAGE_RESPONSE = { 200: createPageSchema(groupSchema) };

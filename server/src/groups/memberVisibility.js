@@ -8,17 +8,17 @@ import { isBlockedWith } from '../accounts/blockConditions.js';
  * Organisers see everyone, other members see listed members, and outsiders see the adults of a public group.
  */
 export function isMemberVisibleTo(context, viewerId) {
-    const viewerRole = sql`(
-        SELECT viewer.role FROM memberships viewer
-        WHERE viewer.group_id = groups.id AND viewer.user_id = ${viewerId} AND viewer.status = 'active'
+    const hasViewerPermission = (permission) => sql`groups.id IN (
+        SELECT group_id FROM memberships
+        WHERE user_id = ${viewerId} AND status = 'active' AND role = ANY(${ROLES_BY_PERMISSION[permission]})
     )`;
     const isAdult = sql`users.birth_date <= ${getLatestBirthDate(ADULT_AGE, context.clock.getNow())}`;
     return sql`(users.is_active AND (
         users.id = ${viewerId}
-        OR ${viewerRole} = ANY(${ROLES_BY_PERMISSION.viewAllMembers})
+        OR ${hasViewerPermission('viewAllMembers')}
         OR (
             memberships.is_listed
-            AND (${viewerRole} IS NOT NULL OR (groups.type = 'public' AND ${isAdult}))
+            AND (${hasViewerPermission('participate')} OR (groups.type = 'public' AND ${isAdult}))
             AND NOT ${isBlockedWith(viewerId, 'users.id')}
         )
     ))`;

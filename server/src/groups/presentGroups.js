@@ -20,11 +20,14 @@ const PREVIEW_MEMBERSHIPS = sql`(
         WHERE group_id = groups.id AND status = 'active' ORDER BY joined_at LIMIT ${PREVIEW_MEMBER_COUNT})
 )`.as('memberships');
 
+// LIMIT keeps this an index lookup. With a plain join, the planner hashes all of `users` for one page.
+const PREVIEW_USER = sql`(SELECT * FROM users WHERE id = memberships.user_id LIMIT 1)`.as('users');
+
 const listPreviewMembers = (context, viewerId, groupIds) =>
     context.db
         .selectFrom('groups')
         .crossJoinLateral(PREVIEW_MEMBERSHIPS)
-        .innerJoin('users', 'users.id', 'memberships.userId')
+        .crossJoinLateral(PREVIEW_USER)
         .select(['groups.id as groupId', ...PERSON_COLUMNS])
         .where(isAnyOf('groups.id', groupIds))
         .where(isMemberVisibleTo(context, viewerId))

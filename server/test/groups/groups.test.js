@@ -126,3 +126,22 @@ test('search reads LIKE wildcards as text', async () => {
     const viewer = await createArea({ lat: 40, lng: 40 }, [{ name: '100% Padel' }, { name: 'Aces' }]);
     assert.deepEqual(await listNames(viewer, '/groups/nearby', { query: '%' }), ['100% Padel']);
 });
+
+test('search finds a match that is behind more than a thousand nearer groups', async () => {
+    const homePoint = { lat: -30, lng: -60 };
+    const viewer = await createArea(homePoint, [{ name: 'Zither Circle', distanceKm: 20 }]);
+    const { hobbyId } = await createGroup(adult);
+    const nearerGroup = {
+        ...homePoint,
+        hobbyId,
+        name: 'Nearer',
+        type: 'public',
+        areaLabel: 'Square',
+        minAge: 18,
+        maxAge: 99,
+        maxMembers: 2,
+        createdAt: new Date(),
+    };
+    await server.context.db.insertInto('groups').values(Array(1100).fill(nearerGroup)).execute();
+    assert.deepEqual(await listNames(viewer, '/groups/nearby', { query: 'zi' }), ['Zither Circle']);
+});
