@@ -1,3 +1,5 @@
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+
 CREATE TABLE event_series (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     frequency text NOT NULL CHECK (frequency IN ('weekly', 'fortnightly', 'monthly')),
@@ -63,7 +65,9 @@ CREATE INDEX events_creator ON events (creator_id);
 CREATE INDEX events_thread ON events (thread_id);
 CREATE INDEX events_repeat ON events (repeat_event_id) WHERE repeat_event_id IS NOT NULL;
 CREATE INDEX events_next_notice ON events (next_notice_at) WHERE next_notice_at IS NOT NULL;
-CREATE INDEX events_point ON events USING gist (to_unit_vector(lat, lng)) WHERE cancelled_at IS NULL;
+-- The further columns let the map skip finished and filtered-out events inside the index.
+CREATE INDEX events_point ON events USING gist (to_unit_vector(lat, lng), ends_at, hobby_id, min_age, max_age)
+    WHERE cancelled_at IS NULL;
 
 -- The creator and the co-hosts. A series copies rows with is_recurring to its next occurrence.
 CREATE TABLE event_hosts (

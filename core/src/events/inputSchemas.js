@@ -16,7 +16,6 @@ import { answerSchema, formatSchema, teamColorSchema, visibilitySchema } from '.
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_DESCRIPTION_LENGTH = 2000;
-export const MAX_VENUE_LABEL_LENGTH = 120;
 export const MAX_REASON_LENGTH = 200;
 export const MAX_CAPACITY = 10_000;
 export const MAX_GUEST_COUNT = 5;
@@ -24,6 +23,7 @@ export const MIN_TEAM_COUNT = 2;
 export const MAX_TEAM_COUNT = 8;
 export const MAX_SCORE = 9999;
 
+const MAX_VENUE_LABEL_LENGTH = 120;
 const MAX_TEAM_MATCH_CAPACITY = 200;
 const MAX_CO_HOST_COUNT = 10;
 const MAX_INVITEE_COUNT = 200;
@@ -108,7 +108,9 @@ export const eventInputSchema = editableFieldsSchema
         ),
     );
 
-export const eventChangesSchema = editableFieldsSchema.partial().extend({ scope: scopeSchema });
+export const eventDraftSchema = editableFieldsSchema.partial();
+
+export const eventChangesSchema = eventDraftSchema.extend({ scope: scopeSchema });
 
 export const cancellationSchema = z.object({
     scope: scopeSchema,
@@ -117,12 +119,15 @@ export const cancellationSchema = z.object({
 
 export const removalSchema = z.object({ scope: scopeSchema });
 
-export const guestNameSchema = createLineSchema({ label: "A guest's name", min: 1, max: 40 });
+const guestNamesSchema = z
+    .array(createLineSchema({ label: "A guest's name", max: 40 }))
+    .max(MAX_GUEST_COUNT)
+    .overwrite((names) => names.filter((name) => name !== ''));
 
 /** "waiting" takes a place if one is free. Without `guestNames`, the member's current guests are kept. */
 export const rsvpInputSchema = z.object({
     answer: answerSchema,
-    guestNames: z.array(guestNameSchema).max(MAX_GUEST_COUNT).optional(),
+    guestNames: guestNamesSchema.optional(),
 });
 
 export const inviteesInputSchema = z.object({ userIds: inviteeIdsSchema });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { personSchema } from '../accounts/schemas.js';
-import { idSchema, pointSchema, timestampSchema } from '../common/schemas.js';
+import { createPageSchema, idSchema, pointSchema, timestampSchema } from '../common/schemas.js';
 import { groupTypeSchema } from '../groups/schemas.js';
 import { hobbySchema, levelSchema } from '../hobbies/schemas.js';
 import { ANSWER_LABELS, FORMAT_LABELS, TEAM_COLOR_LABELS, VISIBILITY_LABELS } from './labels.js';
@@ -45,6 +45,9 @@ export const attendeeSchema = z.object({
     teamId: idSchema.nullable(),
     isCheckedIn: z.boolean(),
 });
+
+/** `checkedInCount` includes guests, and is null unless the viewer is a host. */
+export const attendeePageSchema = createPageSchema(attendeeSchema).extend({ checkedInCount: z.number().nullable() });
 
 /** `playerCount` includes guests and players whom the viewer may not see. */
 const teamSchema = z.object({

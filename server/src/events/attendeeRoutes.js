@@ -1,7 +1,7 @@
 import { personSchema } from '@sevenish/core/accounts/schemas';
 import { createPageSchema } from '@sevenish/core/common/schemas';
 import { attendeeQuerySchema, checkInSchema, removalSchema } from '@sevenish/core/events/inputSchemas';
-import { attendeeSchema, notifiedCountSchema } from '@sevenish/core/events/schemas';
+import { attendeePageSchema, notifiedCountSchema } from '@sevenish/core/events/schemas';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { listAttendees, nudgeUnanswered, setCheckIn } from './attendees.js';
 import { listBondSuggestions } from './followUp.js';
@@ -14,7 +14,7 @@ export function registerAttendeeRoutes(app) {
         '/events/:id/attendees',
         buildEventRouteOptions('List the people who gave one answer, or none', {
             querystring: attendeeQuerySchema,
-            response: { 200: createPageSchema(attendeeSchema) },
+            response: { 200: attendeePageSchema },
         }),
         ({ context, user, params, query }) => listAttendees(context, user, params.id, query),
     );

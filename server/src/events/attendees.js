@@ -53,6 +53,16 @@ function buildAttendeeSource(context, event, answer) {
     return { usersQuery, sortColumn: 'rsvps.answerNumber', positionSchema: z.int() };
 }
 
+async function countCheckedIn(context, eventId) {
+    const { total } = await context.db
+        .selectFrom('rsvps')
+        .select((eb) => eb.fn.sum('partySize').as('total'))
+        .where('eventId', '=', eventId)
+        .where('checkedInAt', 'is not', null)
+        .executeTakeFirstOrThrow();
+    return total ?? 0;
+}
+
 /** Lists people in the order they answered. Only hosts list those who declined or have not answered. */
 export async function listAttendees(context, viewer, eventId, { answer, query, cursor, limit }) {
     const event = await loadEvent(context, viewer, eventId);
@@ -69,7 +79,11 @@ export async function listAttendees(context, viewer, eventId, { answer, query, c
         .limit(limit + 1)
         .execute();
     const page = createPage(rows, limit, (row) => row.position);
-    return { ...page, items: page.items.map((row) => presentAttendee(event, row)) };
+    return {
+        ...page,
+        items: page.items.map((row) => presentAttendee(event, row)),
+        checkedInCount: event.isHost ? await countCheckedIn(context, eventId) : null,
+    };
 }
 
 /** Lists everyone going to a team match at once, which its capacity limit keeps small. */

@@ -82,10 +82,11 @@ export async function announceEvent(tx, event, exceptIds) {
 }
 
 /**
- * Creates an event that `user` hosts from an eventInputSchema value, and returns its row. With `skipCard`,
- * no card is posted. With `privateThreadId`, the event uses that thread and gets none of its own.
+ * Creates an event that `user` hosts from an eventInputSchema value, and returns its row. `options` may hold
+ * `skipCard` and `skipAnnouncement`. With `privateThreadId`, the event uses that thread and gets none of its own.
  */
-export async function createEvent(tx, user, input, { skipCard = false, privateThreadId } = {}) {
+export async function createEvent(tx, user, input, options = {}) {
+    const { skipCard = false, skipAnnouncement = false, privateThreadId } = options;
     const { coHostIds = [], inviteeIds = [] } = input;
     await consumeQuota(tx, CREATION_QUOTA, user.id);
     const insertedEvent = await insertEvent(tx, user, input, privateThreadId);
@@ -109,6 +110,8 @@ export async function createEvent(tx, user, input, { skipCard = false, privateTh
     if (!skipCard) {
         await postEventCard(tx, event);
     }
-    await announceEvent(tx, event, [user.id, ...coHostIds, ...inviteeIds]);
+    if (!skipAnnouncement) {
+        await announceEvent(tx, event, [user.id, ...coHostIds, ...inviteeIds]);
+    }
     return event;
 }

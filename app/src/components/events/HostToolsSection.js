@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@sevenish/core/common/text';
+import { canOfferPlaces } from '@sevenish/core/events/rules';
+import { getFreePlaceCount } from '@sevenish/core/events/status';
+import { useMe } from '../../contexts/MeContext';
+import { useEventMutation } from '../../hooks/events/useEventMutation';
+import { useNudge } from '../../hooks/events/useNudge';
+import { offerFreePlaces } from '../../services/eventService';
+import { showSuccessToast } from '../../utils/toasts';
+import { Column } from '../common/Column';
+import { Section } from '../common/Section';
+import { SettingsRow } from '../common/SettingsRow';
+
+const describeOffer = (count) =>
+    count > 0
+        ? `Asked ${formatCount(count, 'person', 'people')} nearby. The first to accept gets a place.`
+        : 'Nobody else nearby fits right now. Try inviting someone.';
+
+export const HostToolsSection = ({ event }) => {
+    const me = useMe();
+    const navigation = useNavigation();
+    const params = { eventId: event.id };
+    const nudge = useNudge(event.id);
+    const offer = useEventMutation(offerFreePlaces, {
+        onSuccess: ({ notifiedCount }) => showSuccessToast(describeOffer(notifiedCount)),
+    });
+    return (
+        <Section
+            title="You're hosting"
+            action={{ label: 'Edit', onPress: () => navigation.navigate('EditEvent', params) }}
+        >
+            <Column gap={0}>
+                <SettingsRow
+                    icon="person-add-outline"
+                    title="Invite people"
+                    description="Bonds, group members or anyone by link"
+                    onPress={() => navigation.navigate('EventInvite', params)}
+                />
+                <SettingsRow
+                    icon="checkbox-outline"
+                    title="Check people in"
+                    description="Tick off arrivals, or remove someone"
+                    onPress={() => navigation.navigate('EventAttendees', params)}
+                />
+                <SettingsRow
+                    icon="hand-left-outline"
+                    title="Nudge"
+                    description="Remind those who haven't answered"
+                    trailing={null}
+                    disabled={nudge.isPending}
+                    onPress={() => nudge.mutate()}
+                />
+                {canOfferPlaces(event, me.isMinor) ? (
+                    <SettingsRow
+                        icon="flash-outline"
+                        title="One short?"
+                        description={`Offer ${formatCount(getFreePlaceCount(event), 'free place')} to people nearby who fit`}
+                        trailing={null}
+                        disabled={offer.isPending}
+                        onPress={() => offer.mutate(event.id)}
+                    />
+                ) : null}
+            </Column>
+        </Section>
+    );
+};

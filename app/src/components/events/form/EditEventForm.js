@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useEventMutation } from '../../../hooks/events/useEventMutation';
+import { updateEvent } from '../../../services/eventService';
+import { Banner } from '../../common/Banner';
+import { ChipsField } from '../../common/ChipsField';
+import { SCOPE_OPTIONS } from '../eventDisplay';
+import { EventForm } from './EventForm';
+import { buildEditedEventValues, pickChangedValues } from './eventFormValues';
+
+export const EditEventForm = ({ event }) => {
+    const navigation = useNavigation();
+    const [initialValues] = useState(() => buildEditedEventValues(event));
+    const [scope, setScope] = useState('single');
+    const update = useEventMutation(
+        (values) => updateEvent(event.id, { ...pickChangedValues(values, initialValues), scope }),
+        { successMessage: 'Event saved.', onSuccess: () => navigation.popTo('Event', { eventId: event.id }) },
+    );
+    return (
+        <EventForm title="Edit event" defaultValues={initialValues} isEditing mutation={update}>
+            {event.series ? (
+                <ChipsField label="Change" options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
+            ) : null}
+            <Banner
+                icon="notifications-outline"
+                message="If the time or place changes, everyone going, maybe or waiting is told."
+            />
+        </EventForm>
+    );
+};

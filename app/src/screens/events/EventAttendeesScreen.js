@@ -1,0 +1,55 @@
+import { MAX_DISPLAY_NAME_LENGTH } from '@sevenish/core/accounts/schemas';
+import { ANSWER_LABELS } from '@sevenish/core/events/labels';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { PillTabs } from '../../components/common/PillTabs';
+import { QueryView } from '../../components/common/QueryView';
+import { Screen } from '../../components/common/Screen';
+import { SearchField } from '../../components/common/SearchField';
+import { AttendeeList } from '../../components/events/AttendeeList';
+import { GUTTER } from '../../constants/theme';
+import { useEvent } from '../../hooks/events/useEvent';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+
+function listTabs({ goingCount, maybeCount, waitingCount, isHost }) {
+    const hostTabs = [
+        { value: 'none', label: 'No answer' },
+        { value: 'no', label: ANSWER_LABELS.no },
+    ];
+    return [
+        { value: 'going', label: `${ANSWER_LABELS.going} (${goingCount})` },
+        { value: 'waiting', label: `${ANSWER_LABELS.waiting} (${waitingCount})` },
+        { value: 'maybe', label: `${ANSWER_LABELS.maybe} (${maybeCount})` },
+        ...(isHost ? hostTabs : []),
+    ];
+}
+
+export const EventAttendeesScreen = ({ route }) => {
+    const eventQuery = useEvent(route.params.eventId);
+    const [answer, setAnswer] = useState('going');
+    const [searchText, setSearchText] = useState('');
+    const searchQuery = useDebouncedValue(searchText);
+    return (
+        <Screen title="Attendees">
+            <QueryView query={eventQuery}>
+                {(event) => (
+                    <>
+                        <PillTabs tabs={listTabs(event)} value={answer} onChange={setAnswer} />
+                        <SearchField
+                            label="Search by name"
+                            maxLength={MAX_DISPLAY_NAME_LENGTH}
+                            value={searchText}
+                            onChange={setSearchText}
+                            style={styles.search}
+                        />
+                        <AttendeeList key={answer} event={event} answer={answer} searchQuery={searchQuery} />
+                    </>
+                )}
+            </QueryView>
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    search: { paddingHorizontal: GUTTER, paddingTop: 12 },
+});
