@@ -1,0 +1,68 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { isBlockedWith } from '../accounts/blockConditions.js';
+import { PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
+import { isVisibleMember } from '../chat/conditions.js';
+import { isAnyOf } from '../platform/database/expressions.js';
+import { createPage, decodeCursor } from '../platform/database/pagination.js';
+
+const PREVIEW_VOTER_COUNT = 3;
+
+/** Selects from `thread_members` and `users` the members of a thread whose accounts are active. */
+export const selectActiveMembers = (context, threadId) =>
+    context.db
+        .selectFrom('threadMembers')
+        .innerJoin('users', 'users.id', 'threadMembers.userId')
+        .where('threadMembers.threadId', '=', threadId)
+        .where('users.isActive', '=', true);
+
+/** Adds the members' `votes`. A vote counts only while its voter is an active member of the thread. */
+export const selectCountedVotes = (context, threadId, optionIds) =>
+    selectActiveMembers(context, threadId)
+        .innerJoin('proposalVotes as votes', 'votes.userId', 'users.id')
+        .where(isAnyOf('votes.optionId', optionIds));
+
+/** A SQL condition on the rows of selectActiveMembers. `thread` is the viewer's row of loadMemberThread. */
+export const isMemberShownTo = (thread) =>
+    sql`(${isVisibleMember(thread)} AND NOT ${isBlockedWith(thread.userId, 'users.id')})`;
+
+const countAnswers = (answer) => sql`count(*) FILTER (WHERE votes.answer = ${answer})`.as(answer);
+
+/** Adds `counts`, and the viewer's `myAnswer` and `previewVoterIds`, to `options` of proposals in `thread`. */
+export async function addTallies(context, thread, options) {
+    const optionIds = options.map((option) => option.id);
+    const tallies = await selectCountedVotes(context, thread.id, optionIds)
+        .select(['votes.optionId', countAnswers('yes'), countAnswers('maybe'), countAnswers('no')])
+        .select(sql`min(votes.answer) FILTER (WHERE users.id = ${thread.userId})`.as('myAnswer'))
+        .select(
+            sql`(array_agg(users.id ORDER BY votes.vote_number)
+                FILTER (WHERE votes.answer = 'yes' AND ${isMemberShownTo(thread)})
+            )[1:${PREVIEW_VOTER_COUNT}]`.as('previewVoterIds'),
+        )
+        .groupBy('votes.optionId')
+        .execute();
+    return options.map((option) => {
+        const tally = tallies.find(({ optionId }) => optionId === option.id) ?? { yes: 0, maybe: 0, no: 0 };
+        return {
+            ...option,
+            counts: { yes: tally.yes, maybe: tally.maybe, no: tally.no },
+            myAnswer: tally.myAnswer ?? null,
+            previewVoterIds: tally.previewVoterIds ?? [],
+        };
+    });
+}
+
+/** Lists the visible members who gave `answer` to an option, in the order in which they voted. */
+export async function listVotes(context, thread, optionId, { answer, cursor, limit }) {
+    const lastVoteNumber = decodeCursor(cursor, z.int());
+    const rows = await selectCountedVotes(context, thread.id, [optionId])
+        .select([...PERSON_COLUMNS, 'votes.answer', 'votes.voteNumber'])
+        .where('votes.answer', '=', answer)
+        .where('votes.voteNumber', '>', lastVoteNumber ?? 0)
+        .where(isMemberShownTo(thread))
+        .orderBy('votes.voteNumber')
+        .limit(limit + 1)
+        .execute();
+    const votes = rows.map((row) => ({ ...row, person: presentPerson(row) }));
+    return createPage(votes, limit, (vote) => vote.voteNumber);
+}

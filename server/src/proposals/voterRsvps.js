@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+import { invalidateEvent } from '../events/audience.js';
+import { excludesUser, isHostedBy, isUserWithinAgeRange, USER_ID_COLUMN } from '../events/conditions.js';
+import { syncThreadMembers } from '../events/eventThread.js';
+import { runHooks } from '../platform/registry.js';
+import { selectActiveMembers, selectCountedVotes } from './tallies.js';
+
+/** A SQL condition on `users`: the rules of `event` on ages, bans and blocks let the user attend. */
+const canAttend = (context, event) => sql`EXISTS (
+    SELECT FROM events WHERE events.id = ${event.id} AND (
+        ${isHostedBy(USER_ID_COLUMN)}
+        OR (${isUserWithinAgeRange(context, event)} AND NOT ${excludesUser(USER_ID_COLUMN)})
+    )
+)`;
+
+export async function listEligibleMemberIds(context, event, threadId) {
+    const users = await selectActiveMembers(context, threadId)
+        .select('users.id')
+        .where(canAttend(context, event))
+        .execute();
+    return users.map((user) => user.id);
+}
+
+function toRsvps(votes, capacity) {
+    const yesRsvps = votes
+        .filter((vote) => vote.answer === 'yes')
+        .map(({ userId }, index) => ({ userId, answer: index < capacity ? 'going' : 'waiting' }));
+    return [...yesRsvps, ...votes.filter((vote) => vote.answer !== 'yes')];
+}
+
+/**
+ * Gives the voters of an option their RSVPs at a new `event` that has none, and returns `{ userId, answer }` for
+ * each. Rows are inserted in voting order, which sets the order of the attendees and the waitlist.
+ */
+export async function convertVotesToRsvps(tx, event, { threadId, optionId }) {
+    const votes = await selectCountedVotes(tx, threadId, [optionId])
+        .select(['votes.userId', 'votes.answer'])
+        .where(canAttend(tx, event))
+        .orderBy('votes.voteNumber')
+        .execute();
+    if (votes.length === 0) {
+        return [];
+    }
+    const rsvps = toRsvps(votes, event.capacity).map((rsvp) => ({ ...rsvp, eventId: event.id }));
+    await tx.db.insertInto('rsvps').values(rsvps).execute();
+
+    const participantIds = rsvps.filter((rsvp) => rsvp.answer !== 'no').map((rsvp) => rsvp.userId);
+    await syncThreadMembers(tx, event, participantIds);
+    for (const rsvp of rsvps) {
+        await runHooks(tx, 'rsvp.changed', rsvp);
+    }
+    await invalidateEvent(tx, event, participantIds);
+    return rsvps;
+}
