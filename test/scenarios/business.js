@@ -1,4 +1,6 @@
+import { HOUR_MS, MINUTE_MS } from '@sevenish/core/common/durations';
 import { setUpBusiness } from '@sevenish/dev/client/business';
+import { answerEventForAll, createEvent } from './events.js';
 import { addMembers, createGroup, manageMember } from './groups.js';
 import { createMember } from './members.js';
 
@@ -83,4 +85,14 @@ export async function getLedger(customer) {
 export async function listLogEntries(viewer, group, filters) {
     const { items } = await viewer.get(`/groups/${group.id}/log`, { limit: 100, ...filters });
     return items.reverse();
+}
+
+/** Creates an event of the school that began a minute ago, with `attendees` Going. */
+export async function startEventWith(server, { owner, group }, attendees) {
+    const startsAt = server.clock.getNowPlus(-MINUTE_MS).toISOString();
+    server.clock.advanceBy(-HOUR_MS);
+    const event = await createEvent(owner, { groupId: group.id, title: 'Group lesson', startsAt });
+    await answerEventForAll(attendees, event, 'going');
+    server.clock.advanceBy(HOUR_MS);
+    return event;
 }
