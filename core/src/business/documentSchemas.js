@@ -3,7 +3,9 @@ import { personSchema } from '../accounts/schemas.js';
 import { idSchema, timestampSchema } from '../common/schemas.js';
 import { fileSchema } from '../files/schemas.js';
 
-const visibleTo = z.enum(['all', 'staff']);
+export const DOCUMENT_AUDIENCE_LABELS = { all: 'Everyone', staff: 'Staff only' };
+
+const visibleTo = z.enum(Object.keys(DOCUMENT_AUDIENCE_LABELS));
 
 export const documentInputSchema = z.object({ fileId: idSchema, visibleTo });
 

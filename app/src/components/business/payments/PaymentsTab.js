@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { CHARGE_STATUSES } from '@sevenish/core/business/chargeSchemas';
+import { useState } from 'react';
+import { useSearchableList } from '../../../hooks/business/useSearchableList';
+import { useSelectedItem } from '../../../hooks/business/useSelectedItem';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { paymentQueries } from '../../../services/paymentService';
+import { Avatar } from '../../common/Avatar';
+import { Column } from '../../common/Column';
+import { EmptyState } from '../../common/EmptyState';
+import { FloatingButton } from '../../common/FloatingButton';
+import { QueryList } from '../../common/QueryList';
+import { Row } from '../../common/Row';
+import { SearchField } from '../../common/SearchField';
+import { BusinessStatusBanner } from '../BusinessStatusBanner';
+import { ChipScroller } from '../ChipScroller';
+import { ExportButton } from '../ExportButton';
+import { Toolbar } from '../Toolbar';
+import { ChargeCard } from './ChargeCard';
+import { ChargeSheet } from './ChargeSheet';
+import { CHARGE_STATUS_PROPS } from './chargeStatuses';
+import { ChargeTotals } from './ChargeTotals';
+
+const STATUS_OPTIONS = [
+    { value: undefined, label: 'All' },
+    ...CHARGE_STATUSES.map((status) => ({ value: status, label: CHARGE_STATUS_PROPS[status].label })),
+];
+
+export const PaymentsTab = ({ dashboard }) => {
+    const { groupId, business } = dashboard;
+    const navigation = useNavigation();
+    const [status, setStatus] = useState(undefined);
+    const { query, isSearching, searchProps } = useSearchableList((text) =>
+        paymentQueries.groupCharges(groupId, { status, query: text }),
+    );
+    const totals = useApiQuery(paymentQueries.chargeTotals(groupId)).data?.items ?? [];
+    const selection = useSelectedItem();
+    const isFiltered = isSearching || status !== undefined;
+
+    const summary = (
+        <>
+            <BusinessStatusBanner business={business} />
+            {totals.length > 0 ? <ChargeTotals totals={totals} /> : null}
+        </>
+    );
+
+    const emptyState = isFiltered ? (
+        <EmptyState icon="search-outline" title="No charges match" message="Try another name or status." />
+    ) : (
+        <EmptyState
+            icon="card-outline"
+            title="No charges yet"
+            message="Tap + to send a customer a request. What they pay becomes their credit."
+        />
+    );
+
+    const renderCharge = (charge) => (
+        <ChargeCard
+            charge={charge}
+            title={charge.customer.displayName}
+            leading={<Avatar person={charge.customer} />}
+            onPress={() => selection.select(charge)}
+        />
+    );
+
+    return (
+        <>
+            <Toolbar>
+                <Row>
+                    <Column fills>
+                        <SearchField label="Search by customer" {...searchProps} />
+                    </Column>
+                    <ExportButton dashboard={dashboard} listName="charges" />
+                </Row>
+                <ChipScroller label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+            </Toolbar>
+            <QueryList
+                key={status}
+                query={query}
+                header={isFiltered ? null : summary}
+                renderItem={renderCharge}
+                empty={emptyState}
+                hasFloatingButton
+            />
+            <FloatingButton
+                label="Charge customer"
+                onPress={() => navigation.navigate('ChargeCustomer', { groupId })}
+            />
+            {selection.item ? (
+                <ChargeSheet charge={selection.item} isOpen={selection.isOpen} onClose={selection.close} />
+            ) : null}
+        </>
+    );
+};

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { findCountry } from '@sevenish/core/business/countries';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../common/AppText';
+import { Button } from '../../common/Button';
+import { Card } from '../../common/Card';
+import { Column } from '../../common/Column';
+import { HobbyCover } from '../../common/HobbyCover';
+import { Icon } from '../../common/Icon';
+import { Row } from '../../common/Row';
+import { ScrollContent } from '../../common/ScrollContent';
+import { HeroCard } from '../HeroCard';
+import { PayoutCard } from './PayoutCard';
+
+export const BusinessOverview = ({ business }) => {
+    const navigation = useNavigation();
+
+    const renderGroup = (group) => (
+        <Card key={group.id} onPress={() => navigation.navigate('BusinessDashboard', { groupId: group.id })}>
+            <Row gap={12}>
+                <HobbyCover hobbyName={group.hobbyName} height={56} style={styles.cover} />
+                <Column gap={0} fills>
+                    <AppText isBold numberOfLines={2}>
+                        {group.name}
+                    </AppText>
+                    <AppText variant="small" color="quiet">
+                        Open the dashboard
+                    </AppText>
+                </Column>
+                <Icon name="chevron-forward" color="quiet" />
+            </Row>
+        </Card>
+    );
+
+    return (
+        <ScrollContent>
+            <HeroCard
+                icon="briefcase"
+                label={business.category}
+                value={business.name}
+                caption={findCountry(business.country).name}
+            />
+            <PayoutCard business={business} />
+            <AppText role="heading" aria-level={2} variant="subtitle">
+                Business groups
+            </AppText>
+            {business.groups.map(renderGroup)}
+            {business.groups.length === 0 ? (
+                <AppText variant="small" color="quiet">
+                    Customers join a business group. Each one has its own chat, events and dashboard.
+                </AppText>
+            ) : null}
+            {business.status === 'suspended' ? null : (
+                <Button
+                    label="New business group"
+                    icon="add"
+                    variant="outlined"
+                    onPress={() => navigation.navigate('CreateGroup', { type: 'business' })}
+                />
+            )}
+        </ScrollContent>
+    );
+};
+
+const styles = StyleSheet.create({
+    cover: { width: 56, borderRadius: 12 },
+});
