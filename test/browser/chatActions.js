@@ -9,7 +9,11 @@ export async function sendText(page, text) {
 export const findDeliveryMarks = (page, label) =>
     page.getByRole('button', { name: new RegExp(`^Message options: .*, ${label}$`) });
 
-export const openMessageMenu = (page, text) => findText(page, text, { exact: true }).last().click();
+export async function openMessageMenu(page, text) {
+    // A menu that is still closing shows the same text.
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    await findText(page, text, { exact: true }).last().click();
+}
 
 export async function chooseMessageAction(page, text, actionTitle) {
     await openMessageMenu(page, text);
