@@ -26,7 +26,7 @@ export const counterSchema = z.int32().min(0);
 
 export const messageBodySchema = createTextSchema({ label: 'A message', max: MAX_MESSAGE_LENGTH });
 
-const meetupInputSchema = z.object({
+export const meetupInputSchema = z.object({
     point: pointSchema,
     label: createLineSchema({ label: 'The place', min: 1, max: 120 }),
     at: instantSchema,
