@@ -44,7 +44,9 @@ export const MessageBubble = ({ message, isOwn, isQuoteBlocked, deliveryMark, on
                         />
                     ) : null}
                     {attachment ? <Attachment file={attachment} onOpenMenu={onOpenMenu} /> : null}
-                    {outboxEntry?.file ? <UploadProgress fraction={outboxEntry.uploadProgress} /> : null}
+                    {outboxEntry?.file && !outboxEntry.errorMessage ? (
+                        <UploadProgress fraction={outboxEntry.uploadProgress} />
+                    ) : null}
                     {message.body ? <MessageText message={message} isOwn={isOwn} /> : null}
                     {meetup ? (
                         <AppText color={isOwn ? 'onGradient' : 'text'} isBold>

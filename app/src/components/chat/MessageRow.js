@@ -84,7 +84,7 @@ const MessageRowContent = ({
             ) : null}
             {outboxEntry?.errorMessage ? (
                 <AppText role="alert" variant="caption" color="bad" style={styles.error}>
-                    {`Not sent. ${outboxEntry.errorMessage}`}
+                    {`Not sent. ${outboxEntry.errorMessage} Tap the message to try again or delete it.`}
                 </AppText>
             ) : null}
         </View>

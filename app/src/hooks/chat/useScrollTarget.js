@@ -41,7 +41,9 @@ export function useScrollTarget(thread, sync) {
 
     const showFirstUnread = useCallback(
         (nextSeq) =>
-            setTarget((current) => (current.seq === nextSeq ? current : { key: current.key + 1, seq: nextSeq })),
+            setTarget((current) =>
+                current.seq === nextSeq || current.isHighlighted ? current : { key: current.key + 1, seq: nextSeq },
+            ),
         [],
     );
 
