@@ -18,6 +18,9 @@ export function findDeadlineRefusal(deadlineAt, options, now) {
 export function getDefaultDeadline(options, now) {
     const startsMs = options.map((option) => Date.parse(option.at));
     const firstStartMs = startsMs.length > 0 ? Math.min(...startsMs) : now.getTime() + 2 * DAY_MS;
-    const previousEvening = fromWallClock({ date: toWallClock(firstStartMs - DAY_MS).date, time: DEFAULT_DEADLINE_TIME });
+    const previousEvening = fromWallClock({
+        date: toWallClock(firstStartMs - DAY_MS).date,
+        time: DEFAULT_DEADLINE_TIME,
+    });
     return previousEvening - now >= HOUR_MS ? previousEvening : new Date(firstStartMs);
 }
