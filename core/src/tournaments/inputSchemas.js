@@ -7,8 +7,8 @@ import { TIE_BREAK_KEYS, TIE_BREAK_LABELS } from './tieBreaks.js';
 
 export const MAX_ENTRANT_COUNT = 512;
 export const MAX_ENTRANT_NAME_LENGTH = 60;
+export const MAX_PASTED_LENGTH = 100_000;
 export const MAX_TEAM_SIZE = 50;
-export const MAX_SCORER_COUNT = 100;
 export const MIN_POOL_SIZE = 3;
 export const MAX_POOL_SIZE = 64;
 export const MAX_SWISS_ROUND_COUNT = 20;
@@ -97,6 +97,10 @@ export const pastedEntrantsInputSchema = z.object({
     venueId: venueIdSchema.optional(),
     isNamePublic: z.boolean().optional(),
 });
+
+export const pasteFormSchema = pastedEntrantsInputSchema
+    .omit({ names: true })
+    .extend({ text: z.string().max(MAX_PASTED_LENGTH, 'That is too much text. Paste only the names.') });
 
 export const entrantChangeSchema = entrantFieldsSchema.extend({
     captainId: idSchema.optional(),

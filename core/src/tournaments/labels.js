@@ -14,6 +14,9 @@ export const COURT_PLURALS = { pitch: 'pitches', court: 'courts', table: 'tables
 
 export const ENTRANT_NOUNS = { team: 'team', individual: 'player' };
 
+/** By side index. */
+export const CHESS_COLOURS = ['White', 'Black'];
+
 const LAST_ROUND_LABELS = ['Final', 'Semi-finals', 'Quarter-finals'];
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 

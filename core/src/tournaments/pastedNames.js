@@ -2,14 +2,14 @@ import { collapseWhitespace, foldText } from '../common/text.js';
 import { MAX_ENTRANT_NAME_LENGTH } from './inputSchemas.js';
 import { isNameHeading, readPastedTable } from './pastedTable.js';
 
-export const MAX_PASTED_LENGTH = 100_000;
-
 const LINE_BREAKS = /\r\n?|[\u2028\u2029]/g;
 // Messaging apps put these around list numbers and mentions. U+200C and U+200D stay, as names and emoji need them.
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const MESSAGE_PREFIX = /^\[[^\]]{0,40}\d:\d\d[^\]]{0,40}\] [^:]{1,60}: /;
 const LIST_MARKER = /^(#?\d{1,3}[.):](?!\d)|\d{1,3} [-–] |#\d{1,3} |[-–—*] |[•·▪◦✅☑✔]\ufe0f?) ?/;
 const LIST_INTRODUCTION = /^[^,;:]*: /;
+const QUOTED_CELLS = /^"[^"]*"$/gm;
+const CODE_FENCES = /^```.*$/gm;
 const LIST_SEPARATOR = /[,;\t]/;
 
 const removeQuotes = (text) => (/^".*"$/.test(text) ? text.slice(1, -1).replace(/""/g, '"') : text);
@@ -30,6 +30,8 @@ function splitLine(line, isOnlyLine) {
 
 function readPastedList(text) {
     const lines = text
+        .replace(CODE_FENCES, '')
+        .replace(QUOTED_CELLS, collapseWhitespace)
         .split('\n')
         .map((line) => line.trim().replace(MESSAGE_PREFIX, ''))
         .filter(Boolean);

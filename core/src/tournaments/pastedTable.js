@@ -23,7 +23,11 @@ function findHeadedColumns(cells) {
 
 const readColumns = (rows, columnIndexes) => rows.map((cells) => columnIndexes.map((index) => cells[index]).join(' '));
 
-function readHeadedTable(rows, headerIndex) {
+function readHeadedTable(rows) {
+    const headerIndex = rows.findIndex((cells) => cells.length > 1 && findHeadedColumns(cells));
+    if (headerIndex < 0) {
+        return null;
+    }
     const header = rows[headerIndex];
     const dataRows = rows.slice(headerIndex + 1).filter((cells) => cells.join() !== header.join());
     return {
@@ -34,7 +38,7 @@ function readHeadedTable(rows, headerIndex) {
 }
 
 function readPlainTable(rows, delimiter) {
-    const columnCount = Math.max(...rows.map((cells) => cells.length));
+    const columnCount = Math.max(0, ...rows.map((cells) => cells.length));
     const isMajority = (predicate) => rows.filter(predicate).length > rows.length / 2;
     const nameColumns = [...Array(columnCount).keys()].filter((index) =>
         isMajority((cells) => isNameCell(cells[index])),
@@ -44,23 +48,22 @@ function readPlainTable(rows, delimiter) {
     if (rows.length < 2 || columnCount < 2 || nameColumns.length === 0 || !isTable) {
         return null;
     }
-    return { names: readColumns(rows, [nameColumns[0]]), skippedLines: [], hasIgnoredColumns: nameColumns.length > 1 };
+    return {
+        names: readColumns(rows, [nameColumns[0]]).filter((name) => !isNameHeading(name)),
+        skippedLines: [],
+        hasIgnoredColumns: nameColumns.length > 1,
+    };
 }
+
+const parseRows = (text, delimiter) =>
+    Papa.parse(text, { delimiter, newline: '\n', skipEmptyLines: 'greedy', transform: (cell) => cell.trim() }).data;
 
 /** Returns `{ names, skippedLines, hasIgnoredColumns }` if `text` has several columns, otherwise null. */
 export function readPastedTable(text) {
-    for (const delimiter of ['\t', ';', ',']) {
-        const { data } = Papa.parse(text, {
-            delimiter,
-            newline: '\n',
-            skipEmptyLines: 'greedy',
-            transform: (cell) => cell.trim(),
-        });
-        const headerIndex = data.findIndex((cells) => cells.length > 1 && findHeadedColumns(cells));
-        const table = headerIndex < 0 ? readPlainTable(data, delimiter) : readHeadedTable(data, headerIndex);
-        if (table) {
-            return table;
-        }
-    }
-    return null;
+    const readings = ['\t', ';', ','].map((delimiter) => ({ delimiter, rows: parseRows(text, delimiter) }));
+    const tables = [
+        ...readings.map(({ rows }) => readHeadedTable(rows)),
+        ...readings.map(({ rows, delimiter }) => readPlainTable(rows, delimiter)),
+    ];
+    return tables.find(Boolean) ?? null;
 }

@@ -18,6 +18,7 @@ const EQUIVALENT_TEXTS = {
     'columns without a header': '1\tAnn Lee\t1500\n2\tBob Day\t1410\n3\tZoë Fox\t1320',
     'columns with a header': 'Club\tName\nBath\tAnn Lee\nWells\tBob Day\n\t\nFrome\tZoë Fox',
     'first and last name columns': 'Surname,First name\nLee,Ann\nDay,Bob\nFox,Zoë',
+    'a cell with a line break': '"Ann\nLee"\nBob Day\nZoë Fox',
     'quoted cells': '"Name"\n"Ann Lee"\n"Bob Day"\n"Zoë Fox"',
 };
 
@@ -49,4 +50,8 @@ test('a name above the length limit is marked', () => {
 
 test('several text columns without a header are reported as ambiguous', () => {
     assert.equal(parsePastedNames('Ann\tLee\nBob\tDay').hasIgnoredColumns, true);
+});
+
+test('empty text has no names', () => {
+    assert.deepEqual(parseNames(''), []);
 });

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../common/AppText';
+import { Row } from '../../common/Row';
+import { EntrantAvatar } from '../EntrantAvatar';
+import { formatSideScore } from './matchTexts';
+
+// The bracket's boxes have a fixed height.
+const COMPACT_TEXT_PROPS = { variant: 'small', maxFontSizeMultiplier: 1.15 };
+
+export const MatchSideRow = ({ tournament, match, sideIndex, isCompact = false }) => {
+    const { entrant, label } = match.sides[sideIndex];
+    const isWinner = entrant !== null && entrant.id === match.winnerId;
+    const isOwn = entrant !== null && entrant.id === tournament.myEntrant?.id;
+    const color = entrant === null || (match.winnerId !== null && !isWinner) ? 'quiet' : 'text';
+    const textProps = isCompact ? COMPACT_TEXT_PROPS : null;
+    return (
+        <Row gap={isCompact ? 6 : 8}>
+            <EntrantAvatar entrant={entrant} size={isCompact ? 20 : 28} />
+            <AppText
+                {...textProps}
+                color={isOwn ? 'brandText' : color}
+                isBold={isWinner || isOwn}
+                numberOfLines={1}
+                style={styles.name}
+            >
+                {label}
+            </AppText>
+            <AppText {...textProps} color={color} isBold>
+                {formatSideScore(match, sideIndex, tournament.scoring)}
+            </AppText>
+        </Row>
+    );
+};
+
+const styles = StyleSheet.create({
+    name: { flex: 1, textAlign: 'left' },
+});

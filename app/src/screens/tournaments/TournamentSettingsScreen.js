@@ -1,0 +1,8 @@
+import { SettingsForm } from '../../components/tournaments/setup/SettingsForm';
+import { TournamentQueryScreen } from '../../components/tournaments/TournamentQueryScreen';
+
+export const TournamentSettingsScreen = ({ route }) => (
+    <TournamentQueryScreen title="Entries and scoring" route={route} isHostOnly>
+        {(tournament) => <SettingsForm tournament={tournament} />}
+    </TournamentQueryScreen>
+);
