@@ -11,8 +11,11 @@ CREATE TABLE event_series (
     until_date date,
     -- The settings of occurrences that do not exist yet. An edit of a single occurrence leaves it unchanged.
     template jsonb NOT NULL,
+    -- The creator, if they are Going to every new occurrence by default.
+    going_host_id uuid REFERENCES users ON DELETE SET NULL,
     is_ended boolean NOT NULL DEFAULT false
 );
+CREATE INDEX event_series_going_host ON event_series (going_host_id);
 
 -- The status is not stored: it follows from cancelled_at, starts_at, ends_at and the clock.
 CREATE TABLE events (

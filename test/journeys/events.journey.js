@@ -104,7 +104,7 @@ test('weekly five-a-side', async ({ server, openApp }) => {
     await test.step("next week's cancellation reaches those going", async () => {
         await answerEvent(waiter, nextWeek);
         await hostPage.getByRole('radiogroup', { name: 'Dates' }).getByRole('radio').first().click();
-        await expect(findText(hostPage, '1 of 10 going')).toBeVisible();
+        await expect(findText(hostPage, '2 of 10 going')).toBeVisible();
         await pressButton(hostPage, 'Event options');
         await pressButton(hostPage, 'Cancel event');
         await findField(hostPage, 'Reason (optional)').fill('Frozen pitch');

@@ -71,6 +71,6 @@ export const scenes = [
     {
         name: 'thread-card',
         getPath: (demo) => `/threads/${demo.events.doubles.threadId}`,
-        expectedText: 'Floodlit doubles',
+        expectedText: 'Not going',
     },
 ];

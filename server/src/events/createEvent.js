@@ -33,14 +33,16 @@ async function lockHostGroup(tx, user, groupId) {
     return group;
 }
 
-async function buildSeriesColumns(tx, { frequency, untilDate }, times, template) {
+async function buildSeriesColumns(tx, user, { frequency, untilDate, isHostGoing }, times, template) {
     if (!frequency) {
         return {};
     }
     if (untilDate && untilDate < toWallClock(times.startsAt, template.timeZone).date) {
         throw commonRefusals.invalidInput("The last date can't be before the first.");
     }
-    return { seriesId: await createSeries(tx, { frequency, untilDate, ...times, template }), seriesIndex: 0 };
+    const goingHostId = isHostGoing ? user.id : null;
+    const seriesId = await createSeries(tx, { frequency, untilDate, goingHostId, ...times, template });
+    return { seriesId, seriesIndex: 0 };
 }
 
 async function insertEvent(tx, user, input, privateThreadId) {
@@ -59,7 +61,7 @@ async function insertEvent(tx, user, input, privateThreadId) {
         .values({
             ...settings,
             ...times,
-            ...(await buildSeriesColumns(tx, input, times, { ...settings, teams })),
+            ...(await buildSeriesColumns(tx, user, input, times, { ...settings, teams })),
             groupId: group?.id,
             creatorId: user.id,
             threadId: privateThreadId ?? group?.threadId,

@@ -1,5 +1,5 @@
 import { eventRefusals } from '@sevenish/core/events/refusals';
-import { formatAgeRange, isWithinAgeRange } from '@sevenish/core/groups/ageRange';
+import { formatAgeRange, isOnlyForMinors, isWithinAgeRange } from '@sevenish/core/groups/ageRange';
 import { sql } from 'kysely';
 import { isBlockedWith } from '../accounts/blockConditions.js';
 import { findMembership } from '../groups/memberships.js';
@@ -37,17 +37,19 @@ async function loadSummary(context, eventId) {
     if (!event) {
         return null;
     }
-    return {
-        title: event.title,
-        description: event.description,
-        hobbyName: event.hobbyName,
-        facts: [
-            { icon: 'calendar', label: 'When', value: formatEventStart(event) },
-            { icon: 'location', label: 'Where', value: event.venueLabel },
-            { icon: 'people', label: 'Going', value: `${event.goingCount} of ${event.capacity}` },
-            { icon: 'person', label: 'Ages', value: formatAgeRange(event) },
-        ],
-    };
+    const { title, description, hobbyName } = event;
+    const ageFact = { icon: 'person', label: 'Ages', value: formatAgeRange(event) };
+    // Anyone with the link reads this, so it must not say when and where under-18s meet.
+    if (isOnlyForMinors(event)) {
+        return { title, description: '', hobbyName, facts: [ageFact] };
+    }
+    const facts = [
+        { icon: 'calendar', label: 'When', value: formatEventStart(event) },
+        { icon: 'location', label: 'Where', value: event.venueLabel },
+        { icon: 'people', label: 'Going', value: `${event.goingCount} of ${event.capacity}` },
+        ageFact,
+    ];
+    return { title, description, hobbyName, facts };
 }
 
 async function hasJoined(context, userId, eventId) {

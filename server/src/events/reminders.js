@@ -2,14 +2,15 @@ import { DAY_MS } from '@sevenish/core/common/durations';
 import { canRepeatEvent } from '@sevenish/core/events/rules';
 import { getEventStatus } from '@sevenish/core/events/status';
 import { updateThread } from '../chat/threads.js';
-import { runInTransaction } from '../platform/database/transactions.js';
-import { lockEvent, selectEventRows } from './access.js';
+import { selectEventRows } from './access.js';
 import { invalidateEvent, listHostIds } from './audience.js';
+import { processRows } from './batchJobs.js';
 import { announceEvent } from './createEvent.js';
 import { sendEventNotice } from './eventNotices.js';
 import { isPrivateMeetup, postEventCard } from './eventThread.js';
 import { selectGoingUsers } from './followUp.js';
 import { getNextNoticeAt } from './noticeSchedule.js';
+import { lockOccurrences } from './series.js';
 
 // After a long outage, a follow-up would be about an event that nobody remembers.
 const MAX_FOLLOW_UP_DELAY_MS = 2 * DAY_MS;
@@ -59,8 +60,8 @@ async function announceNextOccurrence(tx, { seriesId, seriesIndex }) {
     await announceEvent(tx, next, []);
 }
 
-async function sendDueNotice(tx, eventId) {
-    const event = await lockEvent(tx, eventId);
+async function sendDueNotice(tx, dueEvent) {
+    const [event] = await lockOccurrences(tx, dueEvent, 'single');
     const now = tx.clock.getNow();
     // Another process may have sent it, or a host may have moved the event.
     if (!event.nextNoticeAt || event.nextNoticeAt > now) {
@@ -68,7 +69,7 @@ async function sendDueNotice(tx, eventId) {
     }
     const hasEnded = now >= event.endsAt;
     const nextNoticeAt = hasEnded ? null : getNextNoticeAt(event, now);
-    await tx.db.updateTable('events').set({ nextNoticeAt }).where('id', '=', eventId).execute();
+    await tx.db.updateTable('events').set({ nextNoticeAt }).where('id', '=', event.id).execute();
 
     const status = getEventStatus(event, now);
     if (status === 'scheduled') {
@@ -85,11 +86,9 @@ async function sendDueNotice(tx, eventId) {
 export async function sendDueEventNotices(context) {
     const dueEvents = await context.db
         .selectFrom('events')
-        .select('id')
+        .select(['id', 'groupId', 'seriesId'])
         .where('nextNoticeAt', '<=', context.clock.getNow())
         .orderBy('nextNoticeAt')
         .execute();
-    for (const { id } of dueEvents) {
-        await runInTransaction(context, (tx) => sendDueNotice(tx, id));
-    }
+    await processRows(context, dueEvents, sendDueNotice);
 }

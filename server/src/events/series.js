@@ -1,10 +1,12 @@
 import { eventRefusals } from '@sevenish/core/events/refusals';
 import { sql } from 'kysely';
-import { runInTransaction } from '../platform/database/transactions.js';
+import { findUser } from '../accounts/users.js';
 import { runHooks } from '../platform/registry.js';
 import { loadHostedEvent, lockEvent, selectEventRows } from './access.js';
 import { invalidateEvent, listHostIds } from './audience.js';
+import { processRows } from './batchJobs.js';
 import { getNextNoticeAt } from './noticeSchedule.js';
+import { setRsvp } from './rsvps.js';
 import { buildAnchor, getOccurrenceDate, getOccurrenceTimes } from './seriesSchedule.js';
 import { saveTeams } from './teams.js';
 
@@ -15,9 +17,12 @@ export const lockSeries = (tx, seriesId) =>
 
 /**
  * Locks and returns an event and, with the scope "following", the later occurrences of its series.
- * The series is locked first and its occurrences in order, so that two edits cannot deadlock.
+ * To prevent deadlocks, the lock order is always: group, series, occurrences by index, threads.
  */
-export async function lockOccurrences(tx, { id, seriesId, seriesIndex }, scope) {
+export async function lockOccurrences(tx, { id, groupId, seriesId, seriesIndex }, scope) {
+    if (groupId) {
+        await tx.db.selectFrom('groups').select('id').where('id', '=', groupId).forNoKeyUpdate().execute();
+    }
     if (seriesId) {
         await lockSeries(tx, seriesId);
     }
@@ -43,11 +48,11 @@ export async function lockHostedOccurrences(tx, user, eventId, scope) {
 }
 
 /** `template` holds the settings columns of `events`, and `teams`. Returns the id of the series. */
-export async function createSeries(tx, { frequency, untilDate, startsAt, endsAt, template }) {
+export async function createSeries(tx, { frequency, untilDate, goingHostId, startsAt, endsAt, template }) {
     const anchor = buildAnchor({ seriesIndex: 0, startsAt, endsAt, timeZone: template.timeZone });
     const { id } = await tx.db
         .insertInto('eventSeries')
-        .values({ frequency, untilDate, template, ...anchor })
+        .values({ frequency, untilDate, goingHostId, template, ...anchor })
         .returning('id')
         .executeTakeFirstOrThrow();
     return id;
@@ -81,6 +86,9 @@ async function insertOccurrence(tx, series, previous, { seriesIndex, times }) {
     }
     await saveTeams(tx, event.id, teams);
     await runHooks(tx, 'event.created', { eventId: event.id, format: event.format });
+    if (creatorId && creatorId === series.goingHostId) {
+        await setRsvp(tx, { eventId: event.id, user: await findUser(tx, creatorId), answer: 'going' });
+    }
     await invalidateEvent(tx, event, await listHostIds(tx, event.id));
     return event;
 }
@@ -129,7 +137,5 @@ export async function extendAllSeries(context) {
         .where('isEnded', '=', false)
         .where(upcomingCount, '<', UPCOMING_OCCURRENCE_COUNT)
         .execute();
-    for (const { id } of incompleteSeries) {
-        await runInTransaction(context, (tx) => extendSeries(tx, id));
-    }
+    await processRows(context, incompleteSeries, (tx, { id }) => extendSeries(tx, id));
 }

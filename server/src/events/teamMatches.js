@@ -6,6 +6,7 @@ import { assertEventOpen, loadEvent, lockEvent, lockHostedEvent } from './access
 import { invalidateEvent } from './audience.js';
 import { sendEventNotice } from './eventNotices.js';
 import { postEventLine } from './eventThread.js';
+import { lockHostedOccurrences } from './series.js';
 import { listTeams } from './teams.js';
 
 function loadMatchTeams(tx, event) {
@@ -92,7 +93,7 @@ export async function balanceMatch(tx, host, eventId) {
 
 /** Records or corrects the result. `scores` must cover exactly the event's teams. */
 export async function recordResult(tx, host, eventId, scores) {
-    const event = await lockHostedEvent(tx, host, eventId);
+    const [event] = await lockHostedOccurrences(tx, host, eventId, 'single');
     const teams = await loadMatchTeams(tx, event);
     if (getEventStatus(event, tx.clock.getNow()) === 'scheduled') {
         throw eventRefusals.notStarted();

@@ -36,7 +36,9 @@ async function transferEvent(tx, event, successorId) {
         .set({ isRecurring: true })
         .where((eb) => eb.and({ eventId: event.id, userId: successorId }))
         .execute();
-    await sendHostNotice(tx, event, [successorId]);
+    if (!event.cancelledAt) {
+        await sendHostNotice(tx, event, [successorId]);
+    }
     await invalidateEvent(tx, event, [successorId]);
 }
 
@@ -53,7 +55,7 @@ async function withdrawHost(tx, event, userId) {
     const successorId = hostIds.find((hostId) => hostId !== userId);
     if (!successorId) {
         await cancelEvent(tx, event, { scope: 'following' });
-    } else if (event.creatorId === userId && !event.cancelledAt) {
+    } else if (event.creatorId === userId) {
         await transferEvent(tx, event, successorId);
     }
 }

@@ -123,6 +123,16 @@ test('a co-host of one date cannot cancel the rest of the series', async () => {
     await assert.rejects(cancelEvent(ana, event, { scope: 'following' }), { status: 403 });
 });
 
+test('simultaneous departures from a group and a cancellation all succeed', async () => {
+    const club = await createGroupWithMembers(server, 4);
+    const event = await createEvent(club.leader, { groupId: club.group.id, frequency: 'weekly' });
+    await answerEventForAll(club.members, event, 'going');
+    const departures = club.members.map((member) => member.post(`/groups/${club.group.id}/leave`));
+    await Promise.all([...departures, cancelEvent(club.leader, event, { scope: 'following' })]);
+    const { status, goingCount } = await getEvent(club.leader, event);
+    assert.deepEqual({ status, goingCount }, { status: 'cancelled', goingCount: 0 });
+});
+
 test('a team match needs two teams', async () => {
     await assert.rejects(createMatch({ teams: [{ name: 'Bibs' }] }), {
         message: 'A team match needs at least 2 teams.',

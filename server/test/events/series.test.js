@@ -123,6 +123,13 @@ test('an edit of only the last date does not carry over to new dates', async () 
     assert.equal((await getEvent(host, newest)).venueLabel, 'Harbour courts');
 });
 
+test('a host who is going too has a place at each new date', async () => {
+    const event = await createSeries({ isHostGoing: true });
+    await extendSeriesAfterDays(7);
+    const newest = (await listOccurrences(event)).at(-1);
+    assert.equal((await getEvent(host, newest)).myAnswer, 'going');
+});
+
 test('cancelling one date leaves the others', async () => {
     const event = await createSeries();
     await cancelEvent(host, event.series.occurrences[1]);

@@ -85,6 +85,13 @@ test('a member removed from the group loses their place and their access', async
     assert.equal((await getEvent(leader, event)).goingCount, 0);
 });
 
+test("a change to a group's ages reaches its events", async () => {
+    const group = await createGroup(host);
+    const event = await createEvent(host, { groupId: group.id, frequency: 'weekly' });
+    await host.patch(`/groups/${group.id}`, { minAge: 25 });
+    assert.equal((await getEvent(host, event.series.occurrences.at(-1))).minAge, 25);
+});
+
 test('closing a group cancels its events', async () => {
     const group = await createGroup(host);
     const event = await createEvent(host, { groupId: group.id });
@@ -129,6 +136,13 @@ test('an adult cannot host an event only for under-18s', async () => {
 
 test('a public event only for under-18s is hidden from adults', async () => {
     await assertHidden(stranger, await createEvent(teen));
+});
+
+test('an invite link does not tell its reader when or where under-18s meet', async () => {
+    const { code } = await createInviteLink(teen, await createEvent(teen));
+    const page = await (await server.anonymous.fetchResponse(`/i/${code}`)).text();
+    assert.match(page, /Evening doubles/);
+    assert.doesNotMatch(page, /Harbour courts/);
 });
 
 test('an under-18 is listed to the host but not to a stranger who also attends', async () => {

@@ -20,6 +20,14 @@ export const AttendeeCard = ({ attendee, teams, onToggleCheckIn, onOpenMenu }) =
         <Card style={styles.card}>
             <PersonRow person={person} avatarSize={48} subtitle={describeAttendee(attendee, teams)}>
                 <Row gap={0}>
+                    {onOpenMenu ? (
+                        <IconButton
+                            label={`Manage ${person.displayName}`}
+                            icon="ellipsis-vertical"
+                            color="quiet"
+                            onPress={onOpenMenu}
+                        />
+                    ) : null}
                     {onToggleCheckIn ? (
                         <IconButton
                             role="checkbox"
@@ -31,14 +39,6 @@ export const AttendeeCard = ({ attendee, teams, onToggleCheckIn, onOpenMenu }) =
                             onPress={onToggleCheckIn}
                         />
                     ) : null}
-                    {onOpenMenu ? (
-                        <IconButton
-                            label={`Manage ${person.displayName}`}
-                            icon="ellipsis-vertical"
-                            color="quiet"
-                            onPress={onOpenMenu}
-                        />
-                    ) : null}
                 </Row>
             </PersonRow>
         </Card>
@@ -46,5 +46,5 @@ export const AttendeeCard = ({ attendee, teams, onToggleCheckIn, onOpenMenu }) =
 };
 
 const styles = StyleSheet.create({
-    card: { padding: 12, paddingRight: 4 },
+    card: { padding: 12 },
 });

@@ -19,11 +19,14 @@ import { TeamsSection } from './TeamsSection';
 export const EventDetails = ({ event }) => {
     const navigation = useNavigation();
     const { group, status } = event;
+    const isOpen = isOpenStatus(status);
+    const seriesSection = event.series?.occurrences.length > 0 ? <SeriesSection event={event} /> : null;
     return (
         <ScrollContent isFlush>
             <EventOverview event={event} />
+            {isOpen ? null : seriesSection}
             {event.isHost && canRepeatEvent(event) ? <RepeatSection event={event} /> : null}
-            {event.isHost && isOpenStatus(status) ? <HostToolsSection event={event} /> : null}
+            {event.isHost && isOpen ? <HostToolsSection event={event} /> : null}
             {event.format === 'team_match' && status !== 'cancelled' ? <TeamsSection event={event} /> : null}
             {status === 'finished' ? <BondSuggestionsSection event={event} /> : null}
             {status === 'cancelled' ? null : <AttendeesSection event={event} />}
@@ -40,7 +43,7 @@ export const EventDetails = ({ event }) => {
                     ) : null}
                 </Section>
             ) : null}
-            {event.series?.occurrences.length > 0 ? <SeriesSection event={event} /> : null}
+            {isOpen ? seriesSection : null}
             <Slot name="event.sections" event={event} />
             <Section title="Where">
                 <MapPreview point={event.point} hobbyName={event.hobby.name} />

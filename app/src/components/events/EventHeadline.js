@@ -4,16 +4,16 @@ import { Column } from '../common/Column';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { EventDateTile } from './EventDateTile';
-import { formatStart } from './eventDisplay';
+import { formatStart, formatTimeRange } from './eventDisplay';
 
 /** The date tile, time, title and venue of an eventSummarySchema value. */
-export const EventHeadline = ({ event }) => (
+export const EventHeadline = ({ event, showsDay = true }) => (
     <Row gap={12}>
         <EventDateTile event={event} />
         <Column gap={2} fills>
             <Row gap={4}>
                 <AppText variant="small" color="brandText" isBold style={styles.time}>
-                    {formatStart(event)}
+                    {showsDay ? formatStart(event) : formatTimeRange(event)}
                 </AppText>
                 {event.seriesId ? <Icon name="repeat" size={16} color="brandText" /> : null}
             </Row>

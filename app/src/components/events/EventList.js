@@ -22,7 +22,7 @@ export const EventList = ({ query, ...listProps }) => {
                     {heading}
                 </AppText>
             ) : null}
-            <EventCard event={event} />
+            <EventCard event={event} showsDay={false} />
         </Column>
     );
 

@@ -28,7 +28,7 @@ function describeHosts(hosts) {
 
 function describePlaces(event) {
     if (!isOpenStatus(event.status)) {
-        return 'Places';
+        return 'People';
     }
     const freePlaceCount = getFreePlaceCount(event);
     if (freePlaceCount > 0) {
@@ -48,6 +48,7 @@ export const EventOverview = ({ event }) => (
                 {event.status === 'scheduled' ? null : <EventStatusTag event={event} />}
                 <HobbyTag hobbyName={event.hobby.name} />
                 <Tag label={FORMAT_LABELS[event.format]} icon={FORMAT_ICONS[event.format]} />
+                {event.series ? <Tag label={event.series.description} icon="repeat" /> : null}
                 <Tag label={VISIBILITY_LABELS[event.visibility]} icon={VISIBILITY_ICONS[event.visibility]} />
             </Row>
             {event.hosts.length > 0 ? (

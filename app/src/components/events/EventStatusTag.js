@@ -1,3 +1,4 @@
+import { formatCount } from '@sevenish/core/common/text';
 import { ANSWER_LABELS } from '@sevenish/core/events/labels';
 import { getFreePlaceCount } from '@sevenish/core/events/status';
 import { Tag } from '../common/Tag';
@@ -22,7 +23,7 @@ function getTagProps(event) {
     }
     return getFreePlaceCount(event) === 0
         ? { label: 'Full', color: 'caution' }
-        : { label: 'Are you in?', color: 'brandText' };
+        : { label: `${formatCount(getFreePlaceCount(event), 'place')} left`, color: 'brandText' };
 }
 
 /** The one thing that the viewer most needs to know about where they stand with `event`. */

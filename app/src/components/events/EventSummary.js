@@ -16,9 +16,9 @@ const describeAttendance = (event) =>
         ? `${event.goingCount} going, ${event.waitingCount} waiting`
         : formatGoingCount(event);
 
-export const EventSummary = ({ event }) => (
+export const EventSummary = ({ event, showsDay }) => (
     <Column gap={12}>
-        <EventHeadline event={event} />
+        <EventHeadline event={event} showsDay={showsDay} />
         <Row>
             {event.previewAttendees.length > 0 ? (
                 <AvatarStack people={event.previewAttendees.slice(0, MAX_AVATAR_COUNT)} size={30} />

@@ -4,6 +4,7 @@ import { getFreePlaceCount } from '@sevenish/core/events/status';
 import { isWithinAgeRange } from '@sevenish/core/groups/ageRange';
 import { useMe } from '../../contexts/MeContext';
 import { useRsvp } from '../../hooks/events/useRsvp';
+import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Column } from '../common/Column';
@@ -28,13 +29,13 @@ export const RsvpPanel = ({ event }) => {
     const clashes = myAnswer === 'no' ? [] : event.clashes;
     return (
         <Column>
+            {myAnswer ? null : <AppText isBold>Are you going?</AppText>}
             <Row role="radiogroup" aria-label="Your answer">
                 {ANSWERS.map((answer) => (
                     <AnswerButton
                         key={answer}
                         answer={answer}
                         isSelected={answer === (pendingAnswer ?? myAnswer)}
-                        isSuggested={answer === 'going' && !myAnswer && !isFull}
                         disabled={pendingAnswer !== null}
                         onPress={() => submitAnswer(answer)}
                     />

@@ -6,6 +6,8 @@ import { Icon } from '../common/Icon';
 export const TeamShirt = ({ color, size = 28 }) => (
     <View>
         <Icon name="shirt" size={size} color={TEAM_COLORS[color]} />
-        <Icon name="shirt-outline" size={size} color="quiet" style={StyleSheet.absoluteFill} />
+        <View style={StyleSheet.absoluteFill}>
+            <Icon name="shirt-outline" size={size} color="text" />
+        </View>
     </View>
 );

@@ -24,7 +24,10 @@ export const PlansScreen = ({ navigation }) => {
     const plansQuery = useApiList(eventQueries.plans(view));
     const feedSheet = useDisclosure();
     return (
-        <Screen title="My plans" actions={[{ icon: 'sync', label: 'Calendar feed', onPress: feedSheet.open }]}>
+        <Screen
+            title="My plans"
+            actions={[{ icon: 'calendar-outline', label: 'Calendar feed', onPress: feedSheet.open }]}
+        >
             <Tabs tabs={TABS} value={view} onChange={setView} />
             <EventList
                 key={view}

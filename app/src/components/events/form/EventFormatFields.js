@@ -28,6 +28,7 @@ export const EventFormatFields = ({ savedFormat }) => {
         setValue('format', nextFormat, { shouldDirty: true });
         if (nextFormat === 'tournament') {
             setValue('frequency', null);
+            setValue('untilDate', null);
         }
     };
 

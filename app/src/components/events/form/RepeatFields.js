@@ -23,6 +23,13 @@ export const RepeatFields = () => {
     const timeZone = useTimeZone(point);
     const startDate = startsAt ? toWallClock(startsAt, timeZone).date : null;
 
+    const selectFrequency = (nextFrequency) => {
+        setValue('frequency', nextFrequency, { shouldDirty: true });
+        if (!nextFrequency) {
+            setValue('untilDate', null);
+        }
+    };
+
     const toggleLastDate = (hasLastDate) => {
         const { date } = toWallClock(Date.parse(startsAt) + DEFAULT_SERIES_LENGTH_MS, timeZone);
         setValue('untilDate', hasLastDate ? date : null);
@@ -35,6 +42,7 @@ export const RepeatFields = () => {
                 name="frequency"
                 label="Repeat"
                 options={FREQUENCY_OPTIONS}
+                onChange={selectFrequency}
                 hint={frequency && startDate ? describeRecurrence(frequency, startDate) : null}
             />
             {frequency && startDate ? (
