@@ -89,5 +89,6 @@ test('a point can be picked and moved by keyboard', async ({ server, openApp }) 
     await findButton(page, 'Adjust').press('Enter');
     await findButton(page, 'Move the pin 500 m north').press('Enter');
 
-    await expect(findText(page, '500 m north of Bristol')).toBeVisible();
+    // Leaflet rounds the map's centre to a whole pixel, which is about 30 m at this zoom.
+    await expect(findText(page, /(4[7-9]|5[0-3])0 m north of Bristol/)).toBeVisible();
 });
