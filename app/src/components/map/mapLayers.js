@@ -17,8 +17,8 @@ const OUTSKIRTS_SCALE = 1.45;
 const MIN_CITY_POPULATION = 80_000;
 const MAX_TOWN_LABEL_COUNT = 20;
 const TOWN_OFFSETS_Y = [0, 14, -14];
-// Pins gather in a city's centre, so its name may move further to avoid them.
-const CITY_OFFSETS_Y = [0, 18, -18, 36, -36, 54, -54, 72, -72];
+// Pins and the search's centre dot gather in a city's centre, so its name is always offset.
+const CITY_OFFSETS_Y = [18, -18, 36, -36, 54, -54, 72, -72];
 const CAPTION_OFFSETS_Y = [16, -59];
 
 const buildCircle = (circle) => ({ fillColor: 'transparent', strokeColor: 'transparent', strokeWidth: 0, ...circle });
