@@ -1,3 +1,4 @@
+CREATE EXTENSION IF NOT EXISTS btree_gist;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 CREATE TABLE groups (
@@ -27,7 +28,9 @@ CREATE TABLE groups (
     CHECK (min_age <= max_age),
     CHECK (member_count <= max_members)
 );
-CREATE INDEX groups_point ON groups USING gist (to_unit_vector(lat, lng)) WHERE closed_at IS NULL;
+-- The other columns let the map's filters be checked inside the index.
+CREATE INDEX groups_point ON groups USING gist (to_unit_vector(lat, lng), hobby_id, type, min_age, max_age)
+    WHERE closed_at IS NULL;
 -- Not partial, because the planner reads an expression's statistics only from a complete index.
 CREATE INDEX groups_search ON groups USING gin ((' ' || search_text) gin_trgm_ops);
 CREATE INDEX groups_hobby ON groups (hobby_id) WHERE closed_at IS NULL;

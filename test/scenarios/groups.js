@@ -1,7 +1,7 @@
 import { CITY_CENTER, createMember, createMembers } from './members.js';
 
 /** Returns a valid body for POST /groups. `hobby` is a name. */
-export const buildGroupInput = ({ hobby = 'Tennis', ...overrides } = {}) => ({
+const buildGroupInput = ({ hobby = 'Tennis', ...overrides } = {}) => ({
     name: 'Harbour Tennis',
     description: 'Friendly doubles after work.',
     hobby: { name: hobby },
