@@ -7,12 +7,13 @@ const CHECKOUT_LIFETIME_MS = HOUR_MS;
 
 /** The processor's side of the payment stand-in: accounts, orders and signed confirmations, kept in memory. */
 export class StandInProcessor {
-    #signingKey = randomBytes(32);
+    #signingKey;
     #accountsByRef = new Map();
     #ordersByAttemptId = new Map();
 
     /** `confirmationUrl` receives the signed calls, like a webhook address in a real processor's settings. */
-    constructor(confirmationUrl) {
+    constructor(confirmationUrl, signingKey = randomBytes(32)) {
+        this.#signingKey = signingKey;
         this.confirmationUrl = confirmationUrl;
     }
 
