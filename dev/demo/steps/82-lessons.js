@@ -63,7 +63,7 @@ async function seedLiveLesson({ server, school, random }) {
         await sendPosition(
             sharer,
             lesson,
-            getDestinationPoint(lesson.point, 0.2 + 0.15 * random.nextFraction(), 20 + index * 72),
+            getDestinationPoint(lesson.point, 0.26 + 0.12 * random.nextFraction(), 20 + index * 72),
         );
     }
     return lesson;

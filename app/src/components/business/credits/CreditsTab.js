@@ -4,13 +4,12 @@ import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { paymentQueries } from '../../../services/paymentService';
 import { Button } from '../../common/Button';
-import { Column } from '../../common/Column';
 import { EmptyState } from '../../common/EmptyState';
 import { QueryList } from '../../common/QueryList';
 import { Row } from '../../common/Row';
 import { SearchField } from '../../common/SearchField';
 import { CustomerPickerSheet } from '../customers/CustomerPickerSheet';
-import { ExportButton } from '../ExportButton';
+import { ExportRow } from '../ExportRow';
 import { Toolbar } from '../Toolbar';
 import { BalanceCard } from './BalanceCard';
 import { CreditTotalsCard } from './CreditTotalsCard';
@@ -67,12 +66,9 @@ export const CreditsTab = ({ dashboard }) => {
     return (
         <>
             <Toolbar>
-                <Row>
-                    <Column fills>
-                        <SearchField label="Search by customer" {...searchProps} />
-                    </Column>
-                    <ExportButton dashboard={dashboard} listName="credits" />
-                </Row>
+                <ExportRow dashboard={dashboard} listName="credits">
+                    <SearchField label="Search by customer" {...searchProps} />
+                </ExportRow>
             </Toolbar>
             <QueryList
                 query={query}

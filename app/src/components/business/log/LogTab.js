@@ -11,7 +11,7 @@ import { QueryList } from '../../common/QueryList';
 import { Row } from '../../common/Row';
 import { ChipScroller } from '../ChipScroller';
 import { CustomerPickerSheet } from '../customers/CustomerPickerSheet';
-import { ExportButton } from '../ExportButton';
+import { ExportRow } from '../ExportRow';
 import { SelectBox } from '../SelectBox';
 import { Toolbar } from '../Toolbar';
 import { LogEntryCard } from './LogEntryCard';
@@ -40,25 +40,26 @@ export const LogTab = ({ dashboard }) => {
     return (
         <>
             <Toolbar>
-                <Row>
-                    <Column fills>
-                        <SelectBox
-                            label="Person"
-                            icon="person-outline"
-                            text={`About ${person?.displayName ?? 'anyone'}`}
-                            onPress={picker.open}
-                        />
-                    </Column>
-                    {person ? (
-                        <IconButton
-                            icon="close-circle"
-                            label="Show everyone"
-                            color="quiet"
-                            onPress={() => setPerson(null)}
-                        />
-                    ) : null}
-                    <ExportButton dashboard={dashboard} listName="log" filters={filters} />
-                </Row>
+                <ExportRow dashboard={dashboard} listName="log" filters={filters}>
+                    <Row>
+                        <Column fills>
+                            <SelectBox
+                                label="Person"
+                                icon="person-outline"
+                                text={`About ${person?.displayName ?? 'anyone'}`}
+                                onPress={picker.open}
+                            />
+                        </Column>
+                        {person ? (
+                            <IconButton
+                                icon="close-circle"
+                                label="Show everyone"
+                                color="quiet"
+                                onPress={() => setPerson(null)}
+                            />
+                        ) : null}
+                    </Row>
+                </ExportRow>
                 <ChipScroller label="Kind" options={kindOptions} value={kind} onChange={setKind} />
             </Toolbar>
             <QueryList

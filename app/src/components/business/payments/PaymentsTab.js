@@ -6,15 +6,13 @@ import { useSelectedItem } from '../../../hooks/business/useSelectedItem';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { paymentQueries } from '../../../services/paymentService';
 import { Avatar } from '../../common/Avatar';
-import { Column } from '../../common/Column';
 import { EmptyState } from '../../common/EmptyState';
 import { FloatingButton } from '../../common/FloatingButton';
 import { QueryList } from '../../common/QueryList';
-import { Row } from '../../common/Row';
 import { SearchField } from '../../common/SearchField';
 import { BusinessStatusBanner } from '../BusinessStatusBanner';
 import { ChipScroller } from '../ChipScroller';
-import { ExportButton } from '../ExportButton';
+import { ExportRow } from '../ExportRow';
 import { Toolbar } from '../Toolbar';
 import { ChargeCard } from './ChargeCard';
 import { ChargeSheet } from './ChargeSheet';
@@ -66,12 +64,9 @@ export const PaymentsTab = ({ dashboard }) => {
     return (
         <>
             <Toolbar>
-                <Row>
-                    <Column fills>
-                        <SearchField label="Search by customer" {...searchProps} />
-                    </Column>
-                    <ExportButton dashboard={dashboard} listName="charges" />
-                </Row>
+                <ExportRow dashboard={dashboard} listName="charges">
+                    <SearchField label="Search by customer" {...searchProps} />
+                </ExportRow>
                 <ChipScroller label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
             </Toolbar>
             <QueryList

@@ -73,34 +73,36 @@ export const LiveEventMap = ({ event, hobbyName }) => {
                 pins={pins}
                 selectedPinId={selectedPinId}
                 onPinsPress={([pin]) => setSelectedPinId(pin.id)}
-                style={styles.half}
+                style={styles.map}
             />
-            <ScrollContent style={styles.half}>
-                <Card>
-                    <Row>
-                        <Column gap={0} fills>
-                            <AppText role="heading" aria-level={2} variant="subtitle">
-                                {event.title}
-                            </AppText>
-                            <AppText variant="small" color="quiet">
-                                {positions.length} sharing · until {formatTime(event.endsAt)}
-                            </AppText>
-                        </Column>
-                        <Tag icon="radio" label="Live" color="brandText" />
-                    </Row>
-                    {positions.map(renderPosition)}
-                    {positions.length === 0 ? (
-                        <Banner
-                            color="quiet"
-                            message="Members who are going can switch sharing on from the event's page."
-                        />
-                    ) : null}
-                </Card>
-            </ScrollContent>
+            <Column fills>
+                <ScrollContent>
+                    <Card>
+                        <Row>
+                            <Column gap={0} fills>
+                                <AppText role="heading" aria-level={2} variant="subtitle">
+                                    {event.title}
+                                </AppText>
+                                <AppText variant="small" color="quiet">
+                                    {positions.length} sharing · until {formatTime(event.endsAt)}
+                                </AppText>
+                            </Column>
+                            <Tag icon="radio" label="Live" color="brandText" />
+                        </Row>
+                        {positions.map(renderPosition)}
+                        {positions.length === 0 ? (
+                            <Banner
+                                color="quiet"
+                                message="Members who are going can switch sharing on from the event's page."
+                            />
+                        ) : null}
+                    </Card>
+                </ScrollContent>
+            </Column>
         </>
     );
 };
 
 const styles = StyleSheet.create({
-    half: { flex: 1 },
+    map: { flex: 1.2 },
 });

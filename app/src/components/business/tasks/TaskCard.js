@@ -41,8 +41,10 @@ export const TaskCard = ({ task, onToggle, onOpen }) => {
                         {status === 'doing' ? (
                             <Tag icon="play" label={TASK_STATUS_LABELS.doing} color="brandText" />
                         ) : null}
-                        {isOverdue ? <Tag icon="alert-circle" label="Overdue" color="bad" /> : null}
-                        {dueAt ? <Tag icon="calendar-outline" label={formatDay(dueAt)} /> : null}
+                        {isOverdue ? (
+                            <Tag icon="alert-circle" label={`Overdue · ${formatDay(dueAt)}`} color="bad" />
+                        ) : null}
+                        {dueAt && !isOverdue ? <Tag icon="calendar-outline" label={formatDay(dueAt)} /> : null}
                     </Row>
                 </Column>
                 {assignee ? <Avatar person={assignee} size={36} /> : null}
