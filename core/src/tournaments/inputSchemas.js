@@ -35,9 +35,9 @@ const hasUniqueValues = (values) => new Set(values).size === values.length;
 const venueIdSchema = createParameterSchema(1, MAX_VENUE_ID);
 const timeSchema = z.iso.time({ precision: -1, error: 'Choose a time.' });
 
-export const entrantNameSchema = createLineSchema({ label: 'The name', min: 1, max: MAX_ENTRANT_NAME_LENGTH });
+const entrantNameSchema = createLineSchema({ label: 'The name', min: 1, max: MAX_ENTRANT_NAME_LENGTH });
 
-export const scoringSchema = z
+const scoringSchema = z
     .object({
         preset: z.enum(Object.keys(SCORING_PRESETS)),
         setsToWin: createRangeSchema(1, MAX_SETS_TO_WIN),

@@ -48,15 +48,21 @@ async function removeUserFromTournaments(tx, { userId }) {
 }
 
 /** Default playing hours follow the event's times. Hours that a host set move with the event's start. */
+function getUpdatedDays(days, previous, event) {
+    if (isDeepStrictEqual(days, getDefaultDays(previous))) {
+        return getDefaultDays(event);
+    }
+    const offsetMs = event.startsAt - previous.startsAt;
+    return offsetMs === 0 ? days : shiftDays(days, offsetMs, event.timeZone);
+}
+
 async function followEventChange(tx, { eventId, previous }) {
     const tournament = await lockTournament(tx, eventId);
     if (!tournament) {
         return;
     }
     const { event, timetable } = tournament;
-    const days = isDeepStrictEqual(timetable.days, getDefaultDays(previous))
-        ? getDefaultDays(event)
-        : shiftDays(timetable.days, event.startsAt - previous.startsAt, event.timeZone);
+    const days = getUpdatedDays(timetable.days, previous, event);
     const venues = timetable.venues.map((venue) =>
         venue.name === previous.venueLabel ? { ...venue, name: event.venueLabel } : venue,
     );

@@ -189,6 +189,12 @@ describe('Swiss', () => {
         await assert.rejects(tournament.post('/rounds'), { code: 'round_unfinished' });
     });
 
+    test('the bye is listed with the pairings of its round', async () => {
+        const tournament = await createPastedDraw(5, { kind: 'swiss' });
+        const matches = await tournament.listItems('/matches', { state: 'unplayed' });
+        assert.deepEqual(listSideLabels(matches.at(-1)), ['Side 5', 'Bye']);
+    });
+
     test('a late entry plays in the next round instead of getting the bye', async () => {
         const tournament = await createPastedDraw(4, { kind: 'swiss' });
         await tournament.playMatches();

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { getNodePosition, NODE_WIDTH } from '../../components/tournaments/bracket/bracketGeometry';
+import { GUTTER, MAX_APP_WIDTH } from '../../constants/theme';
 
 // Scrolling renders again only once per step, and matches this far outside the window stay mounted.
 const SCROLL_STEP = 400;
@@ -12,11 +13,12 @@ export function useBracketViewport(focusNode) {
     const verticalRef = useRef(null);
     const hasFocusedRef = useRef(false);
     const [scrollY, setScrollY] = useState(0);
-    const { height: windowHeight } = useWindowDimensions();
+    const { width: windowWidth, height: windowHeight } = useWindowDimensions();
 
     const scrollToFocus = ({ animated }) => {
         const { left, top } = getNodePosition(focusNode);
-        horizontalRef.current.scrollTo({ x: Math.max(0, left - NODE_WIDTH / 2), animated });
+        const visibleWidth = Math.min(windowWidth, MAX_APP_WIDTH);
+        horizontalRef.current.scrollTo({ x: Math.max(0, left + NODE_WIDTH + GUTTER - visibleWidth), animated });
         verticalRef.current.scrollTo({ y: Math.max(0, top - windowHeight / 4), animated });
     };
 

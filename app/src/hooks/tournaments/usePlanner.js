@@ -7,9 +7,12 @@ import { useDebouncedValue } from '../useDebouncedValue';
 
 const INITIAL_OPTIONS = formatOptionsSchema.parse({});
 
-/** Of the formats that fit, the one that guarantees the most games; otherwise the quickest. */
-function findRecommendedKind(formats) {
-    const fittingFormats = formats.filter(({ plan }) => plan?.overrunMinutes === 0);
+/** Of the customary formats that fit, the one that guarantees the most games; otherwise the quickest. */
+function findRecommendedKind(formats, scoring) {
+    const customaryKinds = ['knockout', 'groups', 'round_robin', scoring.preset === 'chess' && 'swiss'];
+    const fittingFormats = formats.filter(
+        ({ kind, plan }) => customaryKinds.includes(kind) && plan?.overrunMinutes === 0,
+    );
     fittingFormats.sort((first, second) => second.plan.minGameCount - first.plan.minGameCount);
     return fittingFormats[0]?.kind ?? 'knockout';
 }
@@ -23,9 +26,8 @@ export function usePlanner({ eventId, scoring }) {
         placeholderData: keepPreviousData,
         meta: { isPersisted: false },
     });
-    // Swiss is the custom only in chess.
-    const customaryFormats = query.data?.formats.filter(({ kind }) => kind !== 'swiss' || scoring.preset === 'chess');
-    const kind = chosenKind ?? findRecommendedKind(customaryFormats ?? []);
+    const formats = query.data?.formats ?? [];
+    const kind = chosenKind ?? findRecommendedKind(formats, scoring);
 
     const changeOptions = (changes) => {
         setChosenKind(kind);

@@ -4,7 +4,7 @@ import { MAX_ENTRANT_COUNT, namedEntrantSchema } from '@sevenish/core/tournament
 import { tournamentRefusals } from '@sevenish/core/tournaments/refusals';
 import { setRsvp } from '../../events/rsvps.js';
 import { parseInput } from '../../platform/http/input.js';
-import { assertAcceptableText } from '../../platform/wordFilter.js';
+import { isOffensive } from '../../platform/wordFilter.js';
 import { acceptsEntries, assertHost } from '../access.js';
 import { recordHistory } from '../history.js';
 import { notifyPlayers } from '../notices.js';
@@ -14,20 +14,13 @@ import { insertPlayer } from './players.js';
 
 const MAX_WAITLIST_LENGTH = MAX_ENTRANT_COUNT;
 
-/** The word filter's own refusal would not say which of many pasted names it means. */
-function assertAcceptableName(name) {
-    try {
-        assertAcceptableText(name);
-    } catch {
-        throw tournamentRefusals.unacceptableName(name);
-    }
-}
-
 /** Refuses any of `names` that is offensive, repeated, or used by one of `entrants`. */
 export function assertNamesAvailable(names, entrants) {
     const takenKeys = new Set(entrants.flatMap(({ name }) => (name === null ? [] : foldText(name))));
     for (const name of names) {
-        assertAcceptableName(name);
+        if (isOffensive(name)) {
+            throw tournamentRefusals.unacceptableName(name);
+        }
         if (takenKeys.has(foldText(name))) {
             throw tournamentRefusals.nameTaken(name);
         }

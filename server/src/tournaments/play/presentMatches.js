@@ -12,10 +12,16 @@ import { listEntrantIds } from './progress.js';
 
 const MAX_LISTED_CLASH_COUNT = 10;
 
+// A Swiss bye is listed with the pairings of its round, for as long as that round is being played.
+const IS_CURRENT_BYE = sql`(stage = 'swiss' AND status = 'walkover' AND EXISTS (
+    SELECT FROM matches AS other
+    WHERE other.event_id = matches.event_id AND other.round = matches.round AND other.status = 'ready'
+))`;
+
 const STATE_CONDITIONS = {
     all: sql`status <> 'unneeded'`,
-    unplayed: isAnyOf('status', UNPLAYED_STATUSES),
-    played: isAnyOf('status', ['played', 'walkover']),
+    unplayed: sql`(${isAnyOf('status', UNPLAYED_STATUSES)} OR ${IS_CURRENT_BYE})`,
+    played: sql`status = 'played'`,
     reported: HAS_REPORT,
 };
 

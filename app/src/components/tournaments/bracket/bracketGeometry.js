@@ -1,8 +1,9 @@
 import { GUTTER } from '../../../constants/theme';
 
-export const NODE_WIDTH = 196;
+// Two rounds fit side by side on a 390-point screen.
+export const NODE_WIDTH = 168;
 export const NODE_HEIGHT = 84;
-export const COLUMN_GAP = 32;
+export const COLUMN_GAP = 22;
 
 const ROW_GAP = 12;
 

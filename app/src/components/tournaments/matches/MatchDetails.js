@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import { useScoreForm } from '../../../hooks/tournaments/useScoreForm';
 import { AppText } from '../../common/AppText';
+import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
 import { Footer } from '../../common/Footer';
 import { Row } from '../../common/Row';
@@ -27,6 +28,9 @@ export const MatchDetails = ({ tournament, match }) => {
                 <Scoreboard tournament={tournament} match={match}>
                     {hasForm ? <ScoreFields scoring={tournament.scoring} sides={match.sides} form={form} /> : null}
                 </Scoreboard>
+                {reportingIndex >= 0 && !match.sides.some((side) => side.report) ? (
+                    <Banner message="After the match, report the score. It counts once the other side or a host confirms it." />
+                ) : null}
                 <ReportsCard tournament={tournament} match={match} reportingIndex={reportingIndex} form={form} />
                 <MatchSlotCard tournament={tournament} match={match} />
                 {canScore && !hasForm ? <CorrectionCard form={form} /> : null}

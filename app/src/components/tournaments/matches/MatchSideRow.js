@@ -14,8 +14,8 @@ export const MatchSideRow = ({ tournament, match, sideIndex, isCompact = false }
     const color = entrant === null || (match.winnerId !== null && !isWinner) ? 'quiet' : 'text';
     const textProps = isCompact ? COMPACT_TEXT_PROPS : null;
     return (
-        <Row gap={isCompact ? 6 : 8}>
-            <EntrantAvatar entrant={entrant} size={isCompact ? 20 : 28} />
+        <Row gap={isCompact ? 4 : 8}>
+            {isCompact ? null : <EntrantAvatar entrant={entrant} size={28} />}
             <AppText
                 {...textProps}
                 color={isOwn ? 'brandText' : color}

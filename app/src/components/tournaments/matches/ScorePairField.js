@@ -24,6 +24,8 @@ export const ScorePairField = ({ label, sides, value, onChange }) => {
                 }}
                 onFocus={() => setFocusedIndex(sideIndex)}
                 onBlur={() => setFocusedIndex((index) => (index === sideIndex ? null : index))}
+                placeholder="–"
+                placeholderTextColor={colors.quiet}
                 inputMode="numeric"
                 maxLength={MAX_DIGIT_COUNT}
                 maxFontSizeMultiplier={1.2}

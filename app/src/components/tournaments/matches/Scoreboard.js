@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     tags: { justifyContent: 'center' },
     sides: { alignItems: 'flex-start' },
     side: { flex: 1, alignItems: 'center', gap: 4 },
-    name: { alignSelf: 'stretch' },
+    // The name is below the score, so it can use part of that column's width.
+    name: { alignSelf: 'stretch', marginHorizontal: -10 },
     score: { minWidth: 64, marginTop: 12 },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@sevenish/core/common/text';
+import { FORMAT_LABELS } from '@sevenish/core/tournaments/labels';
 import { StyleSheet } from 'react-native';
 import { useOpenTournamentScreen } from '../../../hooks/tournaments/useOpenTournamentScreen';
 import { usePlanner } from '../../../hooks/tournaments/usePlanner';
@@ -80,9 +81,9 @@ export const Planner = ({ tournament }) => {
             <Footer>
                 <AppText variant="caption" color={canDraw && absentCount > 0 ? 'caution' : 'quiet'} isCentered>
                     {canDraw
-                        ? `${formatEntrantCount(tournament, counts.checkedIn)} checked in`
+                        ? `${FORMAT_LABELS[kind]} for ${formatEntrantCount(tournament, counts.checkedIn)}`
                         : 'The draw follows check-in.'}
-                    {canDraw && absentCount > 0 ? `. ${absentCount} will be left out.` : ''}
+                    {canDraw && absentCount > 0 ? `. ${absentCount} not checked in.` : ''}
                 </AppText>
                 <Button
                     label="Make the draw"
