@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import { ApiClient } from '@sevenish/dev/client/ApiClient';
 import { sendMessage } from '@sevenish/dev/client/messages';
 import { startLocalServer } from '@sevenish/dev/server/localServer';
+import { createBond } from '@sevenish/test/scenarios/bonds';
 import {
     createConnectedMembers,
     createGroupThread,
@@ -113,7 +115,7 @@ test('a locked thread does not hold up other threads', async () => {
 });
 
 test('a message keeps its meetup', async () => {
-    const threadId = await createActiveThread();
+    const { threadId } = await createBond(ana, ben);
     const meetup = { point: CITY_CENTER, label: 'Redland Green', at: new Date(Date.now() + 1e8).toISOString() };
     const { message } = await waitForMessage(ben.socket, await sendMessage(ana.socket, threadId, '', { meetup }));
     assert.deepEqual(message.meetup, meetup);
@@ -179,6 +181,25 @@ test('a socket that floods is refused and dropped, and others carry on', async (
     assert.equal((await sendMessage(ana.socket, threadId, 'Unaffected')).seq, 2);
     assert.equal(await floodingSocket.closed, FLOOD_CLOSE_CODE);
     assert.equal(floodingSocket.listEvents('error').at(-1).code, 'rate_limited');
+});
+
+test('an oversized frame closes only its own socket', async () => {
+    const socket = await ben.openSocket();
+    socket.send({ type: 'ping', padding: 'x'.repeat(100_000) });
+    await socket.closed;
+    await assert.doesNotReject(ben.socket.waitForRoundTrip());
+});
+
+test('a socket that stops reading is dropped', async () => {
+    const [member] = await createConnectedMembers(server, ['Stalled']);
+    member.socket.webSocket.pause();
+    const [connection] = server.context.connections.getByUserId(member.id);
+    for (let sentMegabytes = 0; sentMegabytes < 64 && connection.isOpen; sentMegabytes += 1) {
+        connection.sendEvent({ type: 'pong', padding: 'x'.repeat(1024 * 1024) });
+        await setImmediate();
+    }
+    assert.equal(connection.isOpen, false);
+    member.socket.webSocket.terminate();
 });
 
 test('a socket that waits for its acks may send any number of messages', async () => {

@@ -34,9 +34,9 @@ export class Connection {
                 this.webSocket.terminate();
                 return;
             }
-            // Corking lets all the frames of one tick, such as a batch of messages, leave in one system call.
+            // Corking lets the frames of one event loop turn, such as a batch of messages, leave in one system call.
             this.tcpSocket.cork();
-            process.nextTick(uncorkSocket, this.tcpSocket);
+            setImmediate(uncorkSocket, this.tcpSocket);
         }
         this.webSocket.send(json, TEXT_FRAME);
     }
