@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { enqueueMessageNotices } from './messageNotices.js';
+import { enqueueMentionNotices, enqueueMessageNotices } from './messageNotices.js';
 import { lockThread } from './threadAccess.js';
 
 const toDraftColumns = (draft) => ({
@@ -35,7 +35,9 @@ export async function appendMessage(tx, { clientId, body = '', ...fields }) {
     await lockThread(tx, fields.threadId);
     const draft = { ...fields, id: randomUUID(), clientId: clientId ?? randomUUID(), body };
     const [{ afterSeq, needsNoticeJob }] = await appendMessages(tx, [draft], { sentAt: tx.clock.getNow() });
-    if (needsNoticeJob) {
+    if (draft.mentionedIds?.length > 0) {
+        await enqueueMentionNotices(tx, draft.threadId);
+    } else if (needsNoticeJob) {
         await enqueueMessageNotices(tx, draft.threadId);
     }
     return { id: draft.id, seq: afterSeq + 1 };

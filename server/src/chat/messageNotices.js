@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@sevenish/core/common/durations';
+import { MINUTE_MS, SECOND_MS } from '@sevenish/core/common/durations';
 import { sql } from 'kysely';
 import { sendNotice, withdrawNotices } from '../notices/sendNotice.js';
 import { runInTransaction } from '../platform/database/transactions.js';
@@ -9,19 +9,23 @@ import { IS_UNREAD_FOR_VIEWER, MENTIONS_VIEWER } from './conditions.js';
 
 // Lets a member who has the thread open read the message first, and merges a burst into one notice.
 const NOTICE_DELAY_MS = SECOND_MS;
-// With more recipients than this, each is alerted once until they read the thread.
-const MAX_REPEAT_ALERT_RECIPIENTS = 10;
+// In a larger thread, each member is alerted once until they read it, and only mentions skip the interval.
+const MAX_SMALL_THREAD_RECIPIENTS = 10;
+const LARGE_THREAD_INTERVAL_MS = MINUTE_MS;
 
 const getMessageKey = (threadId) => `thread:${threadId}`;
 const getMentionKey = (threadId) => `thread-mention:${threadId}`;
 
-export const enqueueMessageNotices = (context, threadId) =>
-    enqueueJob(
-        context,
-        'sendMessageNotices',
-        { threadId },
-        { runAt: context.clock.getNowPlus(NOTICE_DELAY_MS), jobKey: `message-notices:${threadId}` },
-    );
+function enqueueNoticeJob(context, threadId, { delayMs = NOTICE_DELAY_MS, jobKeyMode = 'preserve_run_at' } = {}) {
+    const options = { runAt: context.clock.getNowPlus(delayMs), jobKey: `message-notices:${threadId}`, jobKeyMode };
+    return enqueueJob(context, 'sendMessageNotices', { threadId }, options);
+}
+
+/** Makes sure that the thread has a notice job. One that is already waiting keeps its time. */
+export const enqueueMessageNotices = (context, threadId) => enqueueNoticeJob(context, threadId);
+
+export const enqueueMentionNotices = (context, threadId) =>
+    enqueueNoticeJob(context, threadId, { jobKeyMode: 'replace' });
 
 /** Finds each member's newest unread message that needs a notice and meets `condition`, grouped by message. */
 async function listRecipients(tx, thread, condition) {
@@ -37,6 +41,7 @@ async function listRecipients(tx, thread, condition) {
     return rows;
 }
 
+/** Returns `{ isLargeThread }`. */
 async function sendThreadNotices(tx, thread) {
     const sendAbout = ({ messageId, senderId, userIds }, options) =>
         sendNotice(tx, { userIds, actorId: senderId, data: { threadId: thread.id, messageId }, ...options });
@@ -47,10 +52,16 @@ async function sendThreadNotices(tx, thread) {
     }
     const mentionedIds = mentions.flatMap((mention) => mention.userIds);
     const needsMessageNotice = sql`NOT viewer.is_muted AND viewer.user_id <> ALL(${mentionedIds})`;
-    for (const message of await listRecipients(tx, thread, needsMessageNotice)) {
-        const skipIfUnread = message.userIds.length > MAX_REPEAT_ALERT_RECIPIENTS;
-        await sendAbout(message, { kind: 'chat.message', collapseKey: getMessageKey(thread.id), skipIfUnread });
+    const messages = await listRecipients(tx, thread, needsMessageNotice);
+    const isLargeThread = messages.some(({ userIds }) => userIds.length > MAX_SMALL_THREAD_RECIPIENTS);
+    for (const message of messages) {
+        await sendAbout(message, {
+            kind: 'chat.message',
+            collapseKey: getMessageKey(thread.id),
+            skipIfUnread: isLargeThread,
+        });
     }
+    return { isLargeThread };
 }
 
 export async function sendMessageNotices(context, { threadId }) {
@@ -58,9 +69,9 @@ export async function sendMessageNotices(context, { threadId }) {
     if (!thread) {
         return;
     }
-    if (!thread.closedAt) {
-        await runInTransaction(context, (tx) => sendThreadNotices(tx, thread));
-    }
+    const { isLargeThread } = thread.closedAt
+        ? {}
+        : await runInTransaction(context, (tx) => sendThreadNotices(tx, thread));
     // Outside the transaction, so that senders never wait for the notices to be written.
     const { lastSeq } = await context.db
         .updateTable('threads')
@@ -68,7 +79,9 @@ export async function sendMessageNotices(context, { threadId }) {
         .where('id', '=', threadId)
         .returning('lastSeq')
         .executeTakeFirstOrThrow();
-    if (lastSeq > thread.lastSeq) {
+    if (isLargeThread) {
+        await enqueueNoticeJob(context, threadId, { delayMs: LARGE_THREAD_INTERVAL_MS });
+    } else if (lastSeq > thread.lastSeq) {
         await enqueueMessageNotices(context, threadId);
     }
 }

@@ -3,11 +3,12 @@ import { sql } from 'kysely';
 
 const JOB_CONCURRENCY = 3;
 
-/** Adds a job in the caller's transaction. A pending job with the same `jobKey` is replaced. */
-export async function enqueueJob(context, name, payload, { runAt = null, jobKey = null } = {}) {
+/** Adds a job in the caller's transaction. `jobKeyMode` says how it replaces a pending job with the same `jobKey`. */
+export async function enqueueJob(context, name, payload, { runAt = null, jobKey = null, jobKeyMode = 'replace' } = {}) {
     await sql`
         SELECT 1 FROM graphile_worker.add_job(
-            ${name}, ${JSON.stringify(payload)}::json, run_at => ${runAt}, job_key => ${jobKey}
+            ${name}, ${JSON.stringify(payload)}::json,
+            run_at => ${runAt}, job_key => ${jobKey}, job_key_mode => ${jobKeyMode}
         )`.execute(context.db);
 }
 

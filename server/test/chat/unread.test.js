@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { toMentionToken } from '@sevenish/core/chat/mentions';
-import { HOUR_MS, SECOND_MS } from '@sevenish/core/common/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@sevenish/core/common/durations';
 import { markThreadRead, sendMessage } from '@sevenish/dev/client/messages';
 import {
     createConnectedMembers,
@@ -10,6 +10,7 @@ import {
     listMessages,
     sendNumberedMessages,
 } from '@sevenish/test/scenarios/chat';
+import { createMembers } from '@sevenish/test/scenarios/members';
 import { listNotices } from '@sevenish/test/scenarios/notices';
 import { startSuiteServer } from '@sevenish/test/support/suiteServer';
 import { sql } from 'kysely';
@@ -100,6 +101,33 @@ test('a burst of messages leaves one notice, with the newest text', async () => 
     const { ana, ben, threadId } = await createClub();
     await sendNumberedMessages(ana.socket, threadId, 3);
     assert.deepEqual(await listNoticeTexts(ben), ['Ana in Redland Tennis: 3']);
+});
+
+/** Returns a thread of twelve in which `ben` was notified of a message and has read it. */
+async function createLargeClub() {
+    const [ana, ben] = await createConnectedMembers(server, ['Ana', 'Ben']);
+    const threadId = await createGroupThread(server, {
+        moderator: ana,
+        members: [ben, ...(await createMembers(server, 10))],
+    });
+    await sendMessage(ana.socket, threadId, 'First');
+    await runNoticeJobs();
+    await markThreadRead(ben.socket, threadId);
+    return { ana, ben, threadId };
+}
+
+test('a large thread notifies at most once a minute', async () => {
+    const { ana, ben, threadId } = await createLargeClub();
+    await sendMessage(ana.socket, threadId, 'Second');
+    assert.deepEqual(await listNoticeTexts(ben), []);
+    server.clock.advanceBy(MINUTE_MS);
+    assert.deepEqual(await listNoticeTexts(ben), ['Ana in Redland Tennis: Second']);
+});
+
+test('a mention in a large thread does not wait for that minute', async () => {
+    const { ana, ben, threadId } = await createLargeClub();
+    await sendMessage(ana.socket, threadId, toMentionToken(ben.id));
+    assert.deepEqual(await listNoticeTexts(ben), ['Ana mentioned you in Redland Tennis: @Ben']);
 });
 
 test('a message whose notice job was lost still gets its notice', async () => {
