@@ -63,7 +63,8 @@ CREATE TABLE messages (
     edited_at timestamptz,
     deleted_at timestamptz,
     pinned_at timestamptz,
-    UNIQUE (thread_id, seq),
+    -- The included columns let unread messages be counted from the index alone.
+    UNIQUE (thread_id, seq) INCLUDE (sender_id, line_kind, deleted_at),
     UNIQUE (sender_id, client_id, thread_id)
 );
 CREATE INDEX messages_changes ON messages (thread_id, change_number);

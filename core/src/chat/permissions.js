@@ -1,7 +1,7 @@
 import { chatRefusals } from './refusals.js';
 
 /** Returns the refusal that a member's post would get, or null. `hasPartner` matters in private threads only. */
-export function getPostingRefusal({ kind, hasPartner, isAnnouncementsOnly }, { isModerator, isSilenced }) {
+export function getPostingRefusal({ kind, isAnnouncementsOnly }, { isModerator, isSilenced }, hasPartner) {
     if (kind === 'private' && !hasPartner) {
         return chatRefusals.partnerGone();
     }

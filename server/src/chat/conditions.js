@@ -11,6 +11,11 @@ export const IS_UNREAD_FOR_VIEWER = sql`(
 /** A SQL condition on the same two rows. Its first term lets PostgreSQL use the partial index of mentions. */
 export const MENTIONS_VIEWER = sql`(messages.mentioned_ids <> '{}' AND viewer.user_id = ANY(messages.mentioned_ids))`;
 
-/** canSeeMember from core as a SQL condition on `thread_members`. The arguments are values or SQL expressions. */
-export const isVisibleMember = ({ userId, isModerator }) =>
-    sql`(thread_members.is_listed OR ${isModerator} OR thread_members.user_id = ${userId})`;
+/**
+ * A SQL condition on `thread_members`: canSeeMember from core, which here also hides members who have blocked the
+ * viewer. `isModerator` is a value or a SQL expression.
+ */
+export const isVisibleMember = ({ userId, isModerator }) => sql`(
+    ${isModerator} OR thread_members.user_id = ${userId} OR thread_members.is_listed
+        AND thread_members.user_id NOT IN (SELECT blocker_id FROM blocks WHERE blocked_id = ${userId})
+)`;

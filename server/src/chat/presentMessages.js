@@ -8,6 +8,26 @@ import { loadPersonLookup } from '../accounts/users.js';
 import { presentFile } from '../files/files.js';
 import { isAnyOf } from '../platform/database/expressions.js';
 
+const MESSAGE_COLUMNS = [
+    'id',
+    'threadId',
+    'seq',
+    'changeNumber',
+    'senderId',
+    'clientId',
+    'body',
+    'mentionedIds',
+    'meetup',
+    'cardKind',
+    'cardId',
+    'lineKind',
+    'lineData',
+    'sentAt',
+    'editedAt',
+    'deletedAt',
+    'pinnedAt',
+].map((name) => `messages.${name}`);
+
 const FILE = sql`(SELECT to_json(files) FROM files WHERE files.id = messages.file_id)`;
 
 const ORIGINAL = sql`(
@@ -27,7 +47,7 @@ const REACTIONS = sql`(
 export const selectMessages = (context) =>
     context.db
         .selectFrom('messages')
-        .selectAll('messages')
+        .select(MESSAGE_COLUMNS)
         .select([FILE.as('file'), ORIGINAL.as('original'), REACTIONS.as('reactions')]);
 
 /** Returns the messageSchema record of a message that has text only. */
@@ -85,9 +105,7 @@ function presentReactions(row, { isVisible }) {
 function presentMemberMessage(row, people) {
     // Socket events pass through no response schema, so the file's private columns are dropped here.
     const attachment = row.file && fileSchema.parse(presentFile(row.file));
-    return {
-        ...presentTextMessage(row, people.getPerson(row.senderId)),
-        ...presentQuote(row, people),
+    return Object.assign(presentTextMessage(row, people.getPerson(row.senderId)), presentQuote(row, people), {
         attachmentUrl: attachment?.url ?? null,
         attachment,
         meetup: row.meetup,
@@ -96,7 +114,7 @@ function presentMemberMessage(row, people) {
         reactions: presentReactions(row, people),
         editedAt: row.editedAt,
         pinnedAt: row.pinnedAt,
-    };
+    });
 }
 
 function presentLine(context, row, { getPerson, isVisible }) {

@@ -18,8 +18,11 @@ export function selectMemberThreads(context, userId) {
         .where('threads.closedAt', 'is', null);
 }
 
+/** Returns the refusal that a post by the member of `row` (from selectMemberThreads) would get, or null. */
+export const findPostingRefusal = (row) => getPostingRefusal(row, row, row.partnerId !== null);
+
 export function addPostingRights(row) {
-    const postingRefusal = getPostingRefusal({ ...row, hasPartner: row.partnerId !== null }, row);
+    const postingRefusal = findPostingRefusal(row);
     return { ...row, postingRefusal, canPost: postingRefusal === null };
 }
 

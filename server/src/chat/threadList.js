@@ -9,7 +9,7 @@ import { isAnyOf } from '../platform/database/expressions.js';
 import { createPage, decodeCursor } from '../platform/database/pagination.js';
 import { IS_UNREAD_FOR_VIEWER, isVisibleMember, MENTIONS_VIEWER } from './conditions.js';
 import { createMessagePresenter, selectMessages } from './presentMessages.js';
-import { addPostingRights, selectMemberThreads } from './threadAccess.js';
+import { findPostingRefusal, selectMemberThreads } from './threadAccess.js';
 
 const positionSchema = z.tuple([instantSchema, idSchema]);
 
@@ -22,17 +22,54 @@ const SUMMARY_COLUMNS = [
         FROM (SELECT FROM messages WHERE ${IS_UNREAD_FOR_VIEWER} ORDER BY seq LIMIT ${MAX_UNREAD_COUNT}) AS unread
     ) END`.as('unreadCount'),
     sql`EXISTS (SELECT FROM messages WHERE ${IS_UNREAD_FOR_VIEWER} AND ${MENTIONS_VIEWER})`.as('hasUnreadMention'),
-    sql`(SELECT count(*) FROM thread_members WHERE thread_id = threads.id)`.as('memberCount'),
-    sql`(
-        SELECT coalesce(max(last_read_seq), 0) FROM thread_members
-        WHERE thread_id = threads.id AND user_id <> viewer.user_id AND last_read_at IS NOT NULL
-            AND ${isVisibleMember({ userId: sql`viewer.user_id`, isModerator: sql`viewer.is_moderator` })}
-    )`.as('othersReadSeq'),
+    'totals.memberCount',
+    'totals.othersReadSeq',
     sql`ARRAY(
         SELECT blocked_id FROM blocks JOIN thread_memberships ON user_id = blocked_id AND thread_id = threads.id
         WHERE blocker_id = viewer.user_id ORDER BY blocked_id
     )`.as('blockedUserIds'),
 ];
+
+function selectThreadSummaries(context, userId) {
+    const memberTotals = sql`(
+        SELECT count(*) AS member_count, max(last_read_seq) FILTER (
+            WHERE user_id <> ${userId} AND last_read_at IS NOT NULL
+                AND ${isVisibleMember({ userId, isModerator: sql`viewer.is_moderator` })}
+        ) AS others_read_seq
+        FROM thread_members WHERE thread_id = threads.id
+    )`;
+    return selectMemberThreads(context, userId).crossJoinLateral(memberTotals.as('totals')).select(SUMMARY_COLUMNS);
+}
+
+function presentThread(row, { partner, lastMessage }) {
+    const postingRefusal = findPostingRefusal(row);
+    return {
+        id: row.id,
+        kind: row.kind,
+        groupId: row.groupId,
+        eventId: row.eventId,
+        title: partner ? partner.displayName : (row.title ?? ''),
+        hobbyName: row.hobbyName,
+        photoUrl: partner ? partner.photoUrl : getFileUrl(row.photoFileId),
+        partner,
+        memberCount: row.memberCount,
+        blockedUserIds: row.blockedUserIds,
+        lastMessage,
+        lastMessageAt: row.lastMessageAt,
+        lastSeq: row.lastSeq,
+        changeNumber: row.changeNumber,
+        audienceVersion: row.audienceVersion,
+        lastReadSeq: row.lastReadSeq,
+        othersReadSeq: row.othersReadSeq ?? 0,
+        unreadCount: row.unreadCount,
+        hasUnreadMention: row.hasUnreadMention,
+        isMuted: row.isMuted,
+        isModerator: row.isModerator,
+        isAnnouncementsOnly: row.isAnnouncementsOnly,
+        canPost: postingRefusal === null,
+        postingRestriction: postingRefusal?.message ?? null,
+    };
+}
 
 async function presentThreads(context, rows) {
     const lastMessageIds = rows.map((row) => row.lastMessageId).filter(Boolean);
@@ -41,24 +78,18 @@ async function presentThreads(context, rows) {
     const { present } = await createMessagePresenter(context, messageRows);
     const getPerson = await loadPersonLookup(context, rows.map((row) => row.partnerId).filter(Boolean));
 
-    return rows.map(addPostingRights).map((thread) => {
-        const partner = thread.kind === 'private' ? getPerson(thread.partnerId) : null;
-        return {
-            ...thread,
-            partner,
-            title: partner ? partner.displayName : (thread.title ?? ''),
-            photoUrl: partner ? partner.photoUrl : getFileUrl(thread.photoFileId),
-            lastMessage: thread.lastMessageId && present(messageRowsById.get(thread.lastMessageId), thread),
-            postingRestriction: thread.postingRefusal?.message ?? null,
-        };
-    });
+    return rows.map((row) =>
+        presentThread(row, {
+            partner: row.kind === 'private' ? getPerson(row.partnerId) : null,
+            lastMessage: row.lastMessageId && present(messageRowsById.get(row.lastMessageId), row),
+        }),
+    );
 }
 
 /** Returns a page of threadSchema records, the most recently active first. */
 export async function listThreads(context, userId, { cursor, limit }) {
     const position = decodeCursor(cursor, positionSchema);
-    const rows = await selectMemberThreads(context, userId)
-        .select(SUMMARY_COLUMNS)
+    const rows = await selectThreadSummaries(context, userId)
         .$if(position !== null, (query) =>
             query.where(sql`(threads.last_message_at, threads.id) < (${position[0]}, ${position[1]})`),
         )
@@ -71,10 +102,7 @@ export async function listThreads(context, userId, { cursor, limit }) {
 }
 
 export async function loadThreadSummary(context, userId, threadId) {
-    const rows = await selectMemberThreads(context, userId)
-        .select(SUMMARY_COLUMNS)
-        .where('threads.id', '=', threadId)
-        .execute();
+    const rows = await selectThreadSummaries(context, userId).where('threads.id', '=', threadId).execute();
     if (rows.length === 0) {
         throw chatRefusals.threadNotFound();
     }

@@ -106,6 +106,13 @@ test('only moderators see an unlisted member in the member list', async () => {
     assert.deepEqual(getNames(await leader.get(`/threads/${threadId}/members`)), ['Lena', 'Cora', 'Max']);
 });
 
+test('the member list leaves out someone who has blocked the viewer', async () => {
+    const [blocker] = await createConnectedMembers(server, ['Blocker']);
+    const threadId = await createGroupThread(server, { moderator: leader, members: [member, blocker] });
+    await blocker.post('/blocks', { blockedId: member.id });
+    assert.deepEqual(getNames(await member.get(`/threads/${threadId}/members`)), ['Lena', 'Max']);
+});
+
 test('the member list continues on the next page', async () => {
     const { threadId } = await createClub();
     const { nextCursor } = await leader.get(`/threads/${threadId}/members`, { limit: 2 });

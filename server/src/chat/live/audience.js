@@ -20,13 +20,13 @@ export async function loadAudience(context, threadId, cachedAudience) {
         .where('threadId', '=', threadId)
         .where('users.isActive', '=', true)
         .execute();
-    const threadRules = { ...thread, hasPartner: rows.length > 1 };
+    const hasPartner = rows.length > 1;
     const toMember = (row) => ({
         userId: row.id,
         person: presentPerson(row),
         isModerator: row.isModerator,
         isListed: row.isListed,
-        canPost: getPostingRefusal(threadRules, row) === null,
+        canPost: getPostingRefusal(thread, row, hasPartner) === null,
     });
     return { version: thread.audienceVersion, membersById: new Map(rows.map((row) => [row.id, toMember(row)])) };
 }
