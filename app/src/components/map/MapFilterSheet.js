@@ -1,12 +1,10 @@
-import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '@sevenish/core/common/schemas';
 import { GROUP_TYPE_LABELS } from '@sevenish/core/groups/labels';
 import { DEFAULT_MAP_FILTERS, setFilter } from '@sevenish/core/map/filters';
-import { formatDistance } from '@sevenish/core/places/distance';
 import { AgeRangeField } from '../common/AgeRangeField';
 import { ChipsField } from '../common/ChipsField';
 import { FilterSheet } from '../common/FilterSheet';
 import { HobbyField } from '../common/HobbyField';
-import { SliderField } from '../common/SliderField';
+import { RadiusField } from '../common/RadiusField';
 
 const KIND_OPTIONS = [
     { value: null, label: 'Both' },
@@ -26,13 +24,7 @@ export const MapFilterSheet = ({ filters, onChange, ...sheetProps }) => {
     });
     return (
         <FilterSheet onReset={() => onChange(DEFAULT_MAP_FILTERS)} {...sheetProps}>
-            <SliderField
-                label="Radius"
-                min={MIN_RADIUS_KM}
-                max={MAX_RADIUS_KM}
-                formatValue={formatDistance}
-                {...bindFilter('radiusKm')}
-            />
+            <RadiusField {...bindFilter('radiusKm')} />
             <ChipsField label="Show" options={KIND_OPTIONS} {...bindFilter('kind')} />
             <HobbyField anyLabel="Any hobby" {...bindFilter('hobby')} />
             <ChipsField label="Group type" options={GROUP_TYPE_OPTIONS} {...bindFilter('groupType')} />

@@ -1,13 +1,12 @@
-import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM, MIN_RADIUS_KM } from '@sevenish/core/common/schemas';
+import { DEFAULT_RADIUS_KM } from '@sevenish/core/common/schemas';
 import { LEVEL_LABELS, LEVELS } from '@sevenish/core/hobbies/schemas';
-import { formatDistance } from '@sevenish/core/places/distance';
 import { useState } from 'react';
 import { useMe } from '../../contexts/MeContext';
 import { EMPTY_CRITERIA } from '../../hooks/people/useDiscoverFilters';
 import { FreeTimesField } from '../accounts/FreeTimesField';
 import { ChipsField } from '../common/ChipsField';
 import { FilterSheet } from '../common/FilterSheet';
-import { SliderField } from '../common/SliderField';
+import { RadiusField } from '../common/RadiusField';
 
 const LEVEL_OPTIONS = LEVELS.map((level) => ({ value: level, label: LEVEL_LABELS[level] }));
 
@@ -42,13 +41,7 @@ export const DiscoverFilterSheet = ({ filters, onApply, isOpen, onClose }) => {
             onReset={() => setEdits({ ...EMPTY_CRITERIA, radiusKm: DEFAULT_RADIUS_KM })}
             onApply={applyDraft}
         >
-            <SliderField
-                label="Radius"
-                min={MIN_RADIUS_KM}
-                max={MAX_RADIUS_KM}
-                formatValue={formatDistance}
-                {...bindFilter('radiusKm')}
-            />
+            <RadiusField {...bindFilter('radiusKm')} />
             <ChipsField label="Hobby" options={hobbyOptions} {...bindFilter('hobby')} />
             <ChipsField label="Level" options={LEVEL_OPTIONS} isMultiple {...bindFilter('levels')} />
             <FreeTimesField label="Usually free" presets={timePresets} {...bindFilter('freeTimes')} />

@@ -12,8 +12,7 @@ export const lockMemberPair = (tx, userIds) => acquireLock(tx, `memberPair:${use
 
 export const getMemberIds = (bond) => [bond.requesterId, bond.addresseeId];
 
-export const invalidatePeopleReads = (tx, userIds) =>
-    invalidateForUsers(tx, userIds, ['/bonds', '/discover', '/members']);
+const invalidatePeopleReads = (tx, userIds) => invalidateForUsers(tx, userIds, ['/bonds', '/discover', '/members']);
 
 const getRequestNoticeKey = (bond) => ({ userIds: [bond.addresseeId], collapseKey: `bond:${bond.id}` });
 
