@@ -11,7 +11,7 @@ import {
 } from '../common/schemas.js';
 import { fileSchema } from '../files/schemas.js';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_PINNED_COUNT = 20;
 export const MAX_UNREAD_COUNT = 100;
 export const MIN_SEARCH_LENGTH = 2;

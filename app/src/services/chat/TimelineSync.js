@@ -12,7 +12,7 @@ import {
 } from './timeline';
 
 // Further behind than this, loading the latest page is quicker than catching up.
-export const MAX_CATCH_UP_PAGE_COUNT = 6;
+const MAX_CATCH_UP_PAGE_COUNT = 6;
 
 /**
  * Keeps one thread's timeline equal to the server's. Its state is `{ timeline, error }`, each of which may be null.

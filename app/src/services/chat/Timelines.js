@@ -1,6 +1,6 @@
 import { TimelineSync } from './TimelineSync';
 
-export const MAX_TIMELINE_COUNT = 20;
+const MAX_TIMELINE_COUNT = 20;
 
 /** The timelines of the most recently opened threads. Those that no screen shows are kept to one page. */
 export class Timelines {

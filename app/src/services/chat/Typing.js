@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@sevenish/core/common/durations';
 import { Store } from './Store';
 
-export const TYPING_INTERVAL_MS = 4 * SECOND_MS;
+const TYPING_INTERVAL_MS = 4 * SECOND_MS;
 export const TYPING_TIMEOUT_MS = 6 * SECOND_MS;
 
 /** Who is typing. Its state is a list of `{ threadId, person, timer }`. */
