@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createLineSchema, idSchema } from '../common/schemas.js';
+import { createLineSchema, idSchema, timestampSchema } from '../common/schemas.js';
 import { findCountry } from './countries.js';
 
 export const businessInputSchema = z.object({
@@ -22,7 +22,9 @@ export const businessSchema = businessSummarySchema.extend({
     defaultCurrency: z.string(),
     payoutAccountRef: z.string().nullable(),
     hasPaymentService: z.boolean(),
-    groups: z.array(z.object({ id: idSchema, name: z.string(), hobbyName: z.string() })),
+    groups: z.array(
+        z.object({ id: idSchema, name: z.string(), hobbyName: z.string(), closedAt: timestampSchema.nullable() }),
+    ),
 });
 
 /** `client` decides where the payment service's page sends the member afterwards. */

@@ -22,6 +22,19 @@ export const loadBusinessGroup = async (context, userId, groupId, permission) =>
 export const lockBusinessGroup = async (tx, userId, groupId, permission) =>
     attachBusiness(tx, await lockGroup(tx, userId, groupId, permission));
 
+/** Like loadBusinessGroup, and also admits the owner of a closed group, who still needs its records. */
+export async function loadExportableGroup(context, userId, groupId, permission) {
+    const closedGroup = await context.db
+        .selectFrom('groups')
+        .innerJoin('businesses', 'businesses.id', 'groups.businessId')
+        .select(['groups.id', 'groups.businessId'])
+        .where('groups.id', '=', groupId)
+        .where('groups.closedAt', 'is not', null)
+        .where('businesses.ownerId', '=', userId)
+        .executeTakeFirst();
+    return closedGroup ? { ...closedGroup, role: 'leader' } : loadBusinessGroup(context, userId, groupId, permission);
+}
+
 export function assertNotSuspended(business) {
     if (business.status === 'suspended') {
         throw businessRefusals.suspended();

@@ -28,9 +28,9 @@ export async function presentOwnBusiness(context, business) {
     const groups = await context.db
         .selectFrom('groups')
         .innerJoin('hobbies', 'hobbies.id', 'groups.hobbyId')
-        .select(['groups.id', 'groups.name', 'hobbies.name as hobbyName'])
+        .select(['groups.id', 'groups.name', 'groups.closedAt', 'hobbies.name as hobbyName'])
         .where('groups.businessId', '=', business.id)
-        .where('groups.closedAt', 'is', null)
+        .orderBy('groups.closedAt', (order) => order.desc().nullsFirst())
         .orderBy('groups.createdAt')
         .execute();
     return { ...presentBusiness(context, business), groups };

@@ -186,4 +186,10 @@ describe('CSV exports', async () => {
     test('a log sentence that starts like a formula is escaped', async () => {
         assert.ok((await downloadLines('log.csv')).includes("TIME,member.requested,'=Zoë asked to join"));
     });
+
+    test("only the owner can export a closed group's charges", async () => {
+        await school.owner.post(`/groups/${school.group.id}/close`);
+        assert.match((await downloadLines('charges.csv'))[1], /500\.00,GBP,paid/);
+        assert.equal((await customer.fetchResponse(`/groups/${school.group.id}/charges.csv`)).status, 404);
+    });
 });

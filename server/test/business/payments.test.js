@@ -211,3 +211,9 @@ test('a receipt shows the description as text', async () => {
     assert.match(page, /Receipt for £500\.00[^]*Lessons/);
     assert.doesNotMatch(page, /<b>/);
 });
+
+test("a phone's checkout returns to a page that opens the app", async () => {
+    const { attempt } = await openCheckout();
+    const response = await fetch(attempt.order.returnUrl);
+    assert.match(await response.text(), /href="sevenish:\/\/app\/payments"/);
+});

@@ -1,7 +1,7 @@
 import { logEntrySchema, logFilterSchema } from '@sevenish/core/business/dashboardSchemas';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '@sevenish/core/common/schemas';
 import { timeZoneQuerySchema } from '@sevenish/core/time/schemas';
-import { loadBusinessGroup } from '../access.js';
+import { loadBusinessGroup, loadExportableGroup } from '../access.js';
 import { formatCsvTime, sendCsv } from '../csvExport.js';
 import { listLogEntries } from './log.js';
 
@@ -36,7 +36,7 @@ export function registerLogRoutes(app) {
             },
         },
         async ({ context, user, params, query: { timeZone, ...filters } }, reply) => {
-            const group = await loadBusinessGroup(context, user.id, params.id, 'viewLog');
+            const group = await loadExportableGroup(context, user.id, params.id, 'viewLog');
             return sendCsv(reply, {
                 name: 'log.csv',
                 columns: getCsvColumns(timeZone),

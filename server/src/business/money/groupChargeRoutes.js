@@ -3,7 +3,7 @@ import { createPageSchema, idParamsSchema } from '@sevenish/core/common/schemas'
 import { groupSearchSchema } from '@sevenish/core/groups/schemas';
 import { timeZoneQuerySchema } from '@sevenish/core/time/schemas';
 import { createSinglePage } from '../../platform/database/pagination.js';
-import { loadBusinessGroup } from '../access.js';
+import { loadBusinessGroup, loadExportableGroup } from '../access.js';
 import { formatCsvAmount, formatCsvTime, sendCsv } from '../csvExport.js';
 import { listChargeTotals, listGroupCharges } from './chargeLists.js';
 
@@ -62,7 +62,7 @@ export function registerGroupChargeRoutes(app) {
             },
         },
         async ({ context, user, params, query }, reply) => {
-            const group = await loadBusinessGroup(context, user.id, params.id, 'manageMoney');
+            const group = await loadExportableGroup(context, user.id, params.id, 'manageMoney');
             return sendCsv(reply, {
                 name: 'charges.csv',
                 columns: getCsvColumns(query.timeZone),

@@ -13,7 +13,7 @@ import { groupSearchSchema } from '@sevenish/core/groups/schemas';
 import { timeZoneQuerySchema } from '@sevenish/core/time/schemas';
 import { createSinglePage } from '../../platform/database/pagination.js';
 import { runInTransaction } from '../../platform/database/transactions.js';
-import { loadBusinessGroup } from '../access.js';
+import { loadBusinessGroup, loadExportableGroup } from '../access.js';
 import { formatCsvAmount, formatCsvTime, sendCsv } from '../csvExport.js';
 import { listBusinessBalances, listCreditEntries, listCreditTotals } from './creditLists.js';
 import { changeCredit } from './credits.js';
@@ -73,7 +73,7 @@ export function registerGroupCreditRoutes(app) {
             },
         },
         async ({ context, user, params, query }, reply) => {
-            const { businessId } = await loadBusinessGroup(context, user.id, params.id, 'manageMoney');
+            const { businessId } = await loadExportableGroup(context, user.id, params.id, 'manageMoney');
             return sendCsv(reply, {
                 name: 'credits.csv',
                 columns: getCsvColumns(query.timeZone),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { findCountry } from '@sevenish/core/business/countries';
 import { StyleSheet } from 'react-native';
+import { useSelectedItem } from '../../../hooks/business/useSelectedItem';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
@@ -10,13 +11,18 @@ import { Icon } from '../../common/Icon';
 import { Row } from '../../common/Row';
 import { ScrollContent } from '../../common/ScrollContent';
 import { HeroCard } from '../HeroCard';
+import { ClosedGroupSheet } from './ClosedGroupSheet';
 import { PayoutCard } from './PayoutCard';
 
 export const BusinessOverview = ({ business }) => {
     const navigation = useNavigation();
+    const selection = useSelectedItem();
+
+    const openGroup = (group) =>
+        group.closedAt ? selection.select(group) : navigation.navigate('BusinessDashboard', { groupId: group.id });
 
     const renderGroup = (group) => (
-        <Card key={group.id} onPress={() => navigation.navigate('BusinessDashboard', { groupId: group.id })}>
+        <Card key={group.id} onPress={() => openGroup(group)}>
             <Row gap={12}>
                 <HobbyCover hobbyName={group.hobbyName} height={56} style={styles.cover} />
                 <Column gap={0} fills>
@@ -24,7 +30,7 @@ export const BusinessOverview = ({ business }) => {
                         {group.name}
                     </AppText>
                     <AppText variant="small" color="quiet">
-                        Open the dashboard
+                        {group.closedAt ? 'Closed. Export its records' : 'Open the dashboard'}
                     </AppText>
                 </Column>
                 <Icon name="chevron-forward" color="quiet" />
@@ -58,6 +64,9 @@ export const BusinessOverview = ({ business }) => {
                     onPress={() => navigation.navigate('CreateGroup', { type: 'business' })}
                 />
             )}
+            {selection.item ? (
+                <ClosedGroupSheet group={selection.item} isOpen={selection.isOpen} onClose={selection.close} />
+            ) : null}
         </ScrollContent>
     );
 };
