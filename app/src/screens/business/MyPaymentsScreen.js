@@ -4,13 +4,13 @@ import { ChargeCard } from '../../components/business/payments/ChargeCard';
 import { ChargeSheet } from '../../components/business/payments/ChargeSheet';
 import { PaymentRequestCard } from '../../components/business/payments/PaymentRequestCard';
 import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Icon } from '../../components/common/Icon';
 import { IconDisc } from '../../components/common/IconDisc';
 import { QueryList } from '../../components/common/QueryList';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
+import { ShowMoreButton } from '../../components/common/ShowMoreButton';
 import { Touchable } from '../../components/common/Touchable';
 import { useSelectedItem } from '../../hooks/business/useSelectedItem';
 import { useApiList } from '../../hooks/useApiList';
@@ -50,9 +50,7 @@ export const MyPaymentsScreen = ({ navigation }) => {
             <QueryView query={unpaidQuery}>
                 {({ items }) => items.map((charge) => <PaymentRequestCard key={charge.id} charge={charge} />)}
             </QueryView>
-            {unpaidQuery.hasNextPage ? (
-                <Button label="Show more requests" variant="plain" onPress={() => unpaidQuery.fetchNextPage()} />
-            ) : null}
+            <ShowMoreButton query={unpaidQuery} label="Show more requests" />
             {historyQuery.data?.items.length > 0 ? renderHeading('History') : null}
         </>
     );

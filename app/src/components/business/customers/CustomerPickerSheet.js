@@ -9,6 +9,7 @@ import { QueryView } from '../../common/QueryView';
 import { Row } from '../../common/Row';
 import { SearchField } from '../../common/SearchField';
 import { Sheet } from '../../common/Sheet';
+import { ShowMoreButton } from '../../common/ShowMoreButton';
 
 /**
  * Lists a group's customers, or with `includesTeam` all its members, and calls `onSelect(person)`.
@@ -64,14 +65,7 @@ export const CustomerPickerSheet = ({
         <Sheet footer={selectedIds ? footer : null} {...sheetProps}>
             <SearchField label="Find a person" {...searchProps} />
             <QueryView query={query}>{renderPeople}</QueryView>
-            {query.hasNextPage ? (
-                <Button
-                    label="Show more"
-                    variant="plain"
-                    isBusy={query.isFetchingNextPage}
-                    onPress={() => query.fetchNextPage()}
-                />
-            ) : null}
+            <ShowMoreButton query={query} />
         </Sheet>
     );
 };

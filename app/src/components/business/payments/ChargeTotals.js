@@ -34,7 +34,7 @@ export const ChargeTotals = ({ totals }) => {
                 />
             ) : null}
             <HeroCard icon="trending-up" label="Paid in total" {...getFigureProps('paid')} />
-            <TakingsChart months={months} currency={currency} />
+            {statuses.paid.count > 0 ? <TakingsChart months={months} currency={currency} /> : null}
             <TileGrid>
                 {TILE_STATUSES.map((status) => (
                     <FigureTile key={status} {...CHARGE_STATUS_PROPS[status]} {...getFigureProps(status)} />

@@ -30,7 +30,7 @@ export const BusinessOverview = ({ business }) => {
                         {group.name}
                     </AppText>
                     <AppText variant="small" color="quiet">
-                        {group.closedAt ? 'Closed. Export its records' : 'Open the dashboard'}
+                        {group.closedAt ? 'Closed · Export records' : 'Open the dashboard'}
                     </AppText>
                 </Column>
                 <Icon name="chevron-forward" color="quiet" />
