@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { messageInputSchema } from '../chat/schemas.js';
+import { meetupInputSchema } from '../chat/schemas.js';
 import { createLineSchema, idSchema, instantSchema, pageQuerySchema } from '../common/schemas.js';
 import { MAX_CAPACITY, MAX_TITLE_LENGTH } from '../events/inputSchemas.js';
 import { hobbyInputSchema, hobbyNameSchema } from '../hobbies/schemas.js';
@@ -14,7 +14,7 @@ export const MAX_DURATION_MINUTES = 24 * 60;
 const createCountSchema = (min, max, message) => z.int(message).min(min, message).max(max, message);
 
 /** An option has the fields of a message's `meetup`. */
-export const optionInputSchema = messageInputSchema.shape.meetup.unwrap().unwrap();
+export const optionInputSchema = meetupInputSchema;
 
 const optionsSchema = z
     .array(optionInputSchema)

@@ -66,6 +66,7 @@ export const proposalDraftSchema = z.object({
     point: pointSchema,
     venueLabel: z.string(),
     capacity: z.number(),
+    isHostGoing: z.boolean(),
 });
 
 /** `freeCount` is how many of `memberCount` members are usually free at that time of the week. */

@@ -8,7 +8,7 @@ import { runInTransaction } from '../platform/database/transactions.js';
 import { loadProposal } from './access.js';
 import { addOption, editOption, removeOption } from './editing.js';
 import { getOption, listOptions } from './options.js';
-import { loadEventDraft, pickOption } from './publishEvent.js';
+import { loadEventDraft, pickOption } from './picking.js';
 import { buildProposalRouteOptions, createWriteHandler, proposalParamsSchema } from './routeHandlers.js';
 import { listVotes } from './tallies.js';
 import { castVote } from './voting.js';

@@ -35,7 +35,7 @@ function presentProposal(proposal, { options, canHost, getPerson, now }) {
             previewVoters: option.previewVoterIds.map(getPerson),
             canEdit: canWrite && canEditOption(proposal, option),
         })),
-        leadingOptionId: isOpen ? (findLeadingOption(options, now)?.id ?? null) : null,
+        leadingOptionId: isOpen && !isPrivate ? (findLeadingOption(options, now)?.id ?? null) : null,
         canEdit: canWrite && isProposer(proposal),
         canAddOption: canWrite && options.length < MAX_OPTION_COUNT,
         canPick: canManage && canHost && !isPrivate,

@@ -1,22 +1,12 @@
 import { MINUTE_MS } from '@sevenish/core/common/durations';
-import { commonRefusals } from '@sevenish/core/common/refusals';
-import { proposalRefusals } from '@sevenish/core/proposals/refusals';
+import { loadMemberThread } from '../chat/threadAccess.js';
 import { announceEvent, createEvent } from '../events/createEvent.js';
 import { describeEvent, getEventData } from '../events/eventTexts.js';
 import { addInvitees } from '../events/invitees.js';
-import {
-    assertProposalOpen,
-    canHostEvent,
-    canManageProposal,
-    isPrivateProposal,
-    loadProposal,
-    lockProposal,
-} from './access.js';
-import { loadUpcomingOption } from './options.js';
 import { updateProposal, updateProposalCard } from './proposalCard.js';
 import { sendProposalNotice, withdrawProposalNotices } from './proposalNotices.js';
 import { loadThreadScope } from './threadScope.js';
-import { convertVotesToRsvps, listEligibleMemberIds } from './voterRsvps.js';
+import { convertVotesToRsvps, listInviteeIds } from './voterRsvps.js';
 
 // The proposal's own message becomes the card, and voters are notified once they have their RSVPs.
 const CREATION_OPTIONS = { skipCard: true, skipAnnouncement: true };
@@ -41,7 +31,7 @@ export async function buildEventDraft(context, proposal, { host, option }) {
 async function markAgreed(tx, proposal, { option, event, card }) {
     const meetup = { point: { lat: event.lat, lng: event.lng }, label: event.venueLabel, at: event.startsAt };
     await updateProposal(tx, proposal.id, { outcome: 'agreed', chosenOptionId: option.id, eventId: event.id });
-    await updateProposalCard(tx, proposal, { card, meetup, summary: `It's on: ${describeEvent(event)}` });
+    await updateProposalCard(tx, proposal, { card, meetup, summary: describeEvent(event) });
     await withdrawProposalNotices(tx, proposal);
 }
 
@@ -49,9 +39,9 @@ async function markAgreed(tx, proposal, { option, event, card }) {
 export async function publishMeetup(tx, proposal, { host, option, input }) {
     const { id: threadId, userId: actorId, partnerId } = proposal.thread;
     const event = await createEvent(tx, host, input, { ...CREATION_OPTIONS, privateThreadId: threadId });
-    const coHostId = host.id === actorId ? partnerId : actorId;
-    await tx.db.insertInto('eventHosts').values({ eventId: event.id, userId: coHostId }).execute();
-    await convertVotesToRsvps(tx, event, { threadId, optionId: option.id });
+    const hostThread = await loadMemberThread(tx, host.id, threadId);
+    await tx.db.insertInto('eventHosts').values({ eventId: event.id, userId: hostThread.partnerId }).execute();
+    await convertVotesToRsvps(tx, event, { hostThread, optionId: option.id });
     await markAgreed(tx, proposal, { option, event });
     await sendProposalNotice(tx, proposal, {
         kind: 'proposal.accepted',
@@ -78,51 +68,15 @@ async function sendPublicationNotices(tx, proposal, { event, rsvps, pickerId }) 
 
 /** Creates the event of a locked proposal in a group's or an event's thread. `pickerId` is null for a threshold. */
 export async function publishEvent(tx, proposal, { host, option, input, pickerId = null }) {
-    const { threadId } = proposal;
+    const hostThread = await loadMemberThread(tx, host.id, proposal.threadId);
     const event = await createEvent(tx, host, input, CREATION_OPTIONS);
-    // Every member of the thread sees the card, so every member must be able to see its event.
+    // The thread's members see the card, so they must be able to see its event.
     if (event.visibility === 'invited') {
-        await addInvitees(tx, [event], await listEligibleMemberIds(tx, event, threadId));
+        await addInvitees(tx, [event], await listInviteeIds(tx, event, hostThread));
     }
-    const rsvps = await convertVotesToRsvps(tx, event, { threadId, optionId: option.id });
+    const rsvps = await convertVotesToRsvps(tx, event, { hostThread, optionId: option.id });
     await markAgreed(tx, proposal, { option, event, card: { kind: 'event', id: event.id } });
     await sendPublicationNotices(tx, proposal, { event, rsvps, pickerId });
     await announceEvent(tx, event, [host.id, ...(input.coHostIds ?? []), ...(input.inviteeIds ?? [])]);
     return event;
-}
-
-async function loadPickableOption(context, proposal, optionId) {
-    assertProposalOpen(proposal);
-    if (isPrivateProposal(proposal)) {
-        throw proposalRefusals.groupOnly();
-    }
-    if (!canManageProposal(proposal)) {
-        throw proposalRefusals.proposerOnly();
-    }
-    if (!(await canHostEvent(context, proposal.thread.userId, proposal.groupId))) {
-        throw proposalRefusals.organisersOnly();
-    }
-    return loadUpcomingOption(context, proposal.id, optionId);
-}
-
-export async function loadEventDraft(context, user, { proposalId, optionId }) {
-    const proposal = await loadProposal(context, user.id, proposalId);
-    const option = await loadPickableOption(context, proposal, optionId);
-    return buildEventDraft(context, proposal, { host: user, option });
-}
-
-/** Publishes the winning option as `input`, an eventInputSchema value, and returns the event's row. */
-export async function pickOption(tx, user, { proposalId, optionId }, input) {
-    const proposal = await lockProposal(tx, user.id, proposalId);
-    const option = await loadPickableOption(tx, proposal, optionId);
-    if ((input.groupId ?? null) !== proposal.groupId) {
-        throw commonRefusals.invalidInput(`groupId: expected ${proposal.groupId}, as in the draft.`);
-    }
-    // The host gets a place by voting, in the same order as everyone else.
-    return publishEvent(tx, proposal, {
-        host: user,
-        option,
-        input: { ...input, isHostGoing: false },
-        pickerId: user.id,
-    });
 }

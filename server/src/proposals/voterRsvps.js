@@ -3,7 +3,10 @@ import { invalidateEvent } from '../events/audience.js';
 import { excludesUser, isHostedBy, isUserWithinAgeRange, USER_ID_COLUMN } from '../events/conditions.js';
 import { syncThreadMembers } from '../events/eventThread.js';
 import { runHooks } from '../platform/registry.js';
-import { selectActiveMembers, selectCountedVotes } from './tallies.js';
+import { isMemberShownTo, selectActiveMembers, selectCountedVotes } from './tallies.js';
+
+// `hostThread` is the host's row of loadMemberThread. A host sees the event's invitees and RSVPs, so a member who is
+// hidden from the host in the thread is added only if they said yes or maybe.
 
 /** A SQL condition on `users`: the rules of `event` on ages, bans and blocks let the user attend. */
 const canAttend = (context, event) => sql`EXISTS (
@@ -13,10 +16,11 @@ const canAttend = (context, event) => sql`EXISTS (
     )
 )`;
 
-export async function listEligibleMemberIds(context, event, threadId) {
-    const users = await selectActiveMembers(context, threadId)
+export async function listInviteeIds(context, event, hostThread) {
+    const users = await selectActiveMembers(context, hostThread.id)
         .select('users.id')
         .where(canAttend(context, event))
+        .where(isMemberShownTo(hostThread))
         .execute();
     return users.map((user) => user.id);
 }
@@ -32,10 +36,11 @@ function toRsvps(votes, capacity) {
  * Gives the voters of an option their RSVPs at a new `event` that has none, and returns `{ userId, answer }` for
  * each. Rows are inserted in voting order, which sets the order of the attendees and the waitlist.
  */
-export async function convertVotesToRsvps(tx, event, { threadId, optionId }) {
-    const votes = await selectCountedVotes(tx, threadId, [optionId])
+export async function convertVotesToRsvps(tx, event, { hostThread, optionId }) {
+    const votes = await selectCountedVotes(tx, hostThread.id, [optionId])
         .select(['votes.userId', 'votes.answer'])
         .where(canAttend(tx, event))
+        .where(sql`(votes.answer <> 'no' OR ${isMemberShownTo(hostThread)})`)
         .orderBy('votes.voteNumber')
         .execute();
     if (votes.length === 0) {

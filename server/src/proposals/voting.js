@@ -44,7 +44,7 @@ export async function publishIfDecided(tx, proposal) {
 }
 
 /** Repeating an answer keeps the voter's position in the voting order. A null `answer` deletes the vote. */
-function saveVote(tx, { optionId, userId, answer }) {
+export function saveVote(tx, { optionId, userId, answer }) {
     if (answer === null) {
         return tx.db
             .deleteFrom('proposalVotes')

@@ -54,6 +54,7 @@ test('the draft is filled in from the option and the defaults', async () => {
         point,
         venueLabel: label,
         capacity: 10,
+        isHostGoing: true,
     });
 });
 
@@ -71,6 +72,17 @@ test('changing an answer to yes moves the voter to the end of the order', async 
     await castVotes([voters[1], voters[0]], proposal);
     const event = await pickOption(proposer, proposal);
     assert.deepEqual(await listAttendeeNames(proposer, event), ['Pia Proposer', 'Member 2', 'Member 1']);
+});
+
+test('a host who joins in the draft waits behind earlier voters', async () => {
+    const { proposal } = await createGroupProposal();
+    await castVote(voters[0], proposal);
+    assert.equal((await pickOption(leader, proposal, { capacity: 2, isHostGoing: true })).myAnswer, 'waiting');
+});
+
+test('a host who voted yes can give up their place in the draft', async () => {
+    const { proposal } = await createGroupProposal();
+    assert.equal((await pickOption(proposer, proposal, { isHostGoing: false })).goingCount, 0);
 });
 
 test('only the answers to the picked option carry over', async () => {
@@ -196,6 +208,17 @@ test('from an event’s thread, the new event is for the invited members of that
     const event = await getProposalEvent(voters[1], proposal);
     assert.equal(event.visibility, 'invited');
     await assert.rejects(voters[2].get(`/events/${event.id}`), { status: 404 });
+});
+
+test('hosting a proposal from an event’s thread does not reveal an under-18 who is hidden there', async () => {
+    const minor = await createMember(server, { displayName: 'Tess Teen', age: 15 });
+    const parentEvent = await createEvent(leader, { minAge: 13 });
+    await answerEventForAll([proposer, minor], parentEvent);
+    const proposal = await createProposal(proposer, parentEvent.threadId);
+    await castVote(minor, proposal, 'no');
+    const event = await pickOption(proposer, proposal);
+    assert.deepEqual(await listAttendeeNames(proposer, event, 'none'), ['Lena Leader']);
+    assert.deepEqual(await listAttendeeNames(proposer, event, 'no'), []);
 });
 
 test('a customer cannot become a host, and so see other customers, through a proposal', async () => {
