@@ -12,7 +12,7 @@ export const ThresholdProgress = ({ threshold, yesCount }) => {
     const missingCount = threshold.yesCount - yesCount;
     const percentage = Math.min(100, (100 * yesCount) / threshold.yesCount);
     return (
-        <Column gap={4}>
+        <Column gap={4} style={styles.progress}>
             <AppText variant="small" isBold>
                 {describeThreshold(threshold)}
             </AppText>
@@ -29,6 +29,7 @@ export const ThresholdProgress = ({ threshold, yesCount }) => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
+    progress: { marginBottom: 4 },
     track: { flex: 1, borderRadius: 4, backgroundColor: getTint(colors.brand) },
     fill: { height: 8, borderRadius: 4, backgroundColor: colors.brand },
 }));

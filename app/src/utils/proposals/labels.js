@@ -51,14 +51,14 @@ export function describeClosure({ status, threshold, options, closesAt }) {
     const yesCount = Math.max(...options.map((option) => option.counts.yes));
     return {
         title: 'Missed its deadline',
-        message: `It needed ${threshold.yesCount} to say yes by ${formatDeadline(closesAt)}, and got ${yesCount}.`,
+        message: `It needed ${threshold.yesCount} people, and ${yesCount} had said yes when voting closed (${formatDeadline(closesAt)}).`,
     };
 }
 
 /** Returns the one line that stands for an open proposal in the pinned bar. */
-export function describeStanding({ title, options, leadingOptionId, isPrivate }) {
+export function describeStanding({ title, options, leadingOptionId }) {
     const leadingOption = options.find(({ id }) => id === leadingOptionId);
-    if (leadingOption && !isPrivate) {
+    if (leadingOption) {
         return `${title}: ${formatOptionTime(leadingOption)} leads`;
     }
     return `${title}: ${options.length === 1 ? formatOptionTime(options[0]) : `${options.length} options`}`;

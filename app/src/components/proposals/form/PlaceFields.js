@@ -56,7 +56,7 @@ export const PlaceFields = ({ prefix = '', places, hobbyName }) => {
                 label="Spot on the map"
                 hobbyName={hobbyName}
                 center={mapCenter}
-                height={160}
+                height={180}
                 value={pointField.value}
                 onChange={pointField.onChange}
                 error={pointState.error?.message}

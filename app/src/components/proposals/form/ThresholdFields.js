@@ -24,8 +24,8 @@ export const ThresholdFields = ({ getOptions }) => {
         <>
             <SwitchRow
                 icon="people-outline"
-                title="On if enough say yes"
-                description={isComplete ? describeThreshold(threshold) : 'It becomes an event by itself'}
+                title="Set a minimum"
+                description={isComplete ? describeThreshold(threshold) : "It's on as soon as enough say yes"}
                 value={threshold !== null}
                 onChange={(isEnabled) => field.onChange(isEnabled ? buildDefaultThreshold() : null)}
             />
