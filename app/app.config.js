@@ -1,5 +1,6 @@
 const path = require('node:path');
 
+const API_URL = process.env.EXPO_PUBLIC_API_URL;
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
 const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
@@ -14,6 +15,15 @@ const getAssetPath = (name) => path.join(__dirname, 'src/assets', name);
 const hasFirebase = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
 const firebasePlugins = hasFirebase ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : [];
 
+// The server's /.well-known files name the same identifier and paths.
+const linkHosts = API_URL?.startsWith('https://') ? [new URL(API_URL).hostname] : [];
+const createIntentFilter = (host) => ({
+    action: 'VIEW',
+    autoVerify: true,
+    category: ['BROWSABLE', 'DEFAULT'],
+    data: ['/app/', '/i/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+});
+
 module.exports = {
     name: 'Sevenish',
     slug: 'sevenish',
@@ -22,10 +32,18 @@ module.exports = {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: getAssetPath('icon.png'),
-    ios: { bundleIdentifier: APP_ID, googleServicesFile: GOOGLE_SERVICES_PLIST },
+    ios: {
+        bundleIdentifier: APP_ID,
+        googleServicesFile: GOOGLE_SERVICES_PLIST,
+        associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+        config: { usesNonExemptEncryption: false },
+    },
     android: {
         package: APP_ID,
         googleServicesFile: GOOGLE_SERVICES_JSON,
+        intentFilters: linkHosts.map(createIntentFilter),
+        // The cache holds messages, which must not be copied to a cloud backup.
+        allowBackup: false,
         adaptiveIcon: { foregroundImage: getAssetPath('mark.png'), backgroundColor: BRAND_COLOR },
         blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
     },
@@ -35,7 +53,13 @@ module.exports = {
         ['expo-splash-screen', { image: getAssetPath('mark.png'), imageWidth: 220, backgroundColor: BRAND_COLOR }],
         [
             'expo-location',
-            { locationWhenInUsePermission: 'Sevenish uses your location to find people, groups and events nearby.' },
+            {
+                locationWhenInUsePermission:
+                    'Sevenish uses your location to find people and events nearby, and to show it to a coach during an event if you switch that on.',
+                locationAlwaysPermission: false,
+                locationAlwaysAndWhenInUsePermission: false,
+                motionUsagePermission: false,
+            },
         ],
         [
             'expo-image-picker',

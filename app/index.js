@@ -2,5 +2,8 @@ import { registerRootComponent } from 'expo';
 import { createApp } from './App';
 import { phonePlatform } from './src/platform/phone';
 import { crashReporter } from './src/platform/phone/crashReporter';
+import { parseReleaseApiUrl } from './src/platform/phone/releaseApiUrl';
 
-registerRootComponent(createApp({ ...phonePlatform, apiUrl: process.env.EXPO_PUBLIC_API_URL, crashReporter }));
+const apiUrl = parseReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+
+registerRootComponent(createApp({ ...phonePlatform, apiUrl, crashReporter }));

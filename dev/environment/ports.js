@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import net from 'node:net';
 import os from 'node:os';
@@ -5,22 +6,35 @@ import { SetupError } from './SetupError.js';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
-/** Binds `port` (0 picks a free one), releases it and returns its number. */
-export async function probePort(port, host = LOOPBACK_HOST) {
+// Below the range from which systems assign outgoing connections, which could take the port before it is used.
+const FREE_PORT_RANGE = [11_000, 32_000];
+
+async function bindAndRelease(port, host) {
     const server = net.createServer().listen(port, host);
     await once(server, 'listening');
-    const boundPort = server.address().port;
     await once(server.close(), 'close');
-    return boundPort;
+}
+
+export async function findFreePort() {
+    const port = randomInt(...FREE_PORT_RANGE);
+    try {
+        await bindAndRelease(port, LOOPBACK_HOST);
+        return port;
+    } catch (error) {
+        if (error.code !== 'EADDRINUSE') {
+            throw error;
+        }
+        return findFreePort();
+    }
 }
 
 export async function assertPortFree({ port, host, variableName }) {
     try {
-        await probePort(port, host);
+        await bindAndRelease(port, host);
     } catch (error) {
         throw new SetupError(
             `Port ${port} is not available (${error.code}). Stop the program that uses it, or put this in .env:\n` +
-                `  ${variableName}=${await probePort(0, host)}`,
+                `  ${variableName}=${await findFreePort()}`,
         );
     }
 }

@@ -2,7 +2,7 @@ import { createServer } from '@sevenish/server/createServer';
 import { createMailer } from '@sevenish/server/platform/mailer';
 import { parseSettings } from '@sevenish/server/platform/settings';
 import { DEMO_ACCOUNTS } from '../demo/accounts.js';
-import { LOOPBACK_HOST, probePort } from '../environment/ports.js';
+import { findFreePort, LOOPBACK_HOST } from '../environment/ports.js';
 import { startMailbox } from '../mail/mailbox.js';
 import { createAdjustableClock } from './adjustableClock.js';
 import { createStandIns } from './standIns.js';
@@ -20,7 +20,7 @@ const DEFAULT_VARIABLES = {
  */
 export async function startLocalServer({ variables, parts, onMail, extendServer }) {
     const mailbox = await startMailbox({ onMail });
-    const port = variables.PORT ?? (await probePort(0));
+    const port = variables.PORT ?? (await findFreePort());
     const url = `http://${LOOPBACK_HOST}:${port}`;
     const settings = parseSettings({
         ...DEFAULT_VARIABLES,

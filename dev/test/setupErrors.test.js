@@ -4,7 +4,7 @@ import net from 'node:net';
 import { test } from 'node:test';
 import { explainDatabaseError } from '../environment/databaseErrors.js';
 import { createDatabaseIfMissing } from '../environment/databases.js';
-import { assertPortFree, LOOPBACK_HOST, probePort } from '../environment/ports.js';
+import { assertPortFree, findFreePort, LOOPBACK_HOST } from '../environment/ports.js';
 
 const DATABASE_URL = 'postgres://rosa:hunter2@database.example:5432/sevenish_dev';
 
@@ -18,7 +18,7 @@ async function startTcpServer(testContext, handleConnection) {
 }
 
 test('an unreachable database gets the command that starts PostgreSQL', async () => {
-    const host = `${LOOPBACK_HOST}:${await probePort(0)}`;
+    const host = `${LOOPBACK_HOST}:${await findFreePort()}`;
     await assert.rejects(createDatabaseIfMissing(`postgres://rosa@${host}/sevenish_dev`), {
         message: new RegExp(`not reachable at ${host}.*sudo service postgresql start`, 's'),
     });

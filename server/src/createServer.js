@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@sevenish/core/common/durations';
 import Fastify from 'fastify';
 import { registerAuthentication } from './accounts/authentication.js';
 import { FEATURES } from './features.js';
@@ -5,6 +6,7 @@ import { createClock } from './platform/clock.js';
 import { createPool, createQueryBuilder } from './platform/database/connection.js';
 import { migrateDatabase } from './platform/database/migrations.js';
 import { registerHttpPlugins } from './platform/http/plugins.js';
+import { createTransportOptions } from './platform/http/transport.js';
 import { registerWebApp } from './platform/http/webApp.js';
 import { createJobRunner } from './platform/jobs.js';
 import { startBusListener } from './platform/live/bus.js';
@@ -13,6 +15,8 @@ import { createLoggerOptions } from './platform/logging.js';
 import { createRegistry, runHooks } from './platform/registry.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
+// Long enough to receive a 10 MB upload over a slow mobile connection.
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
 async function registerApi(api, { registry }) {
     registerAuthentication(api);
@@ -44,7 +48,12 @@ export async function createServer({
     webDirectory = null,
     logStream = process.stdout,
 }) {
-    const app = Fastify({ logger: createLoggerOptions(settings.logLevel, logStream), bodyLimit: MAX_BODY_BYTES });
+    const app = Fastify({
+        logger: createLoggerOptions(settings.logLevel, logStream),
+        bodyLimit: MAX_BODY_BYTES,
+        requestTimeout: REQUEST_TIMEOUT_MS,
+        ...createTransportOptions(settings),
+    });
     const pool = createPool(settings.databaseUrl, app.log);
     const registry = createRegistry(FEATURES);
     const context = {

@@ -1,4 +1,5 @@
 import { emptySchema } from '@sevenish/core/common/schemas';
+import { registerAppLinkRoutes } from './appLinkRoutes.js';
 import { liveBusTopics } from './live/liveUpdates.js';
 import { registerSocketRoutes } from './live/socketRoutes.js';
 import { watchSocketEvents } from './live/watchEvents.js';
@@ -11,7 +12,7 @@ async function deleteExpiredRows(context) {
 }
 
 export const platformFeature = {
-    routes: [registerSystemRoutes, registerSocketRoutes],
+    routes: [registerSystemRoutes, registerAppLinkRoutes, registerSocketRoutes],
     socketEvents: {
         ping: { schema: emptySchema, handle: (context, connection) => connection.sendEvent({ type: 'pong' }) },
         ...watchSocketEvents,

@@ -1,35 +1,20 @@
 import path from 'node:path';
-import { z } from 'zod';
+import { environmentSchema, listCombinationProblems } from './settingsRules.js';
 
-const listSchema = z
-    .string()
-    .default('')
-    .transform((text) => text.split(/[\s,;]+/).filter(Boolean));
+export class SettingsError extends Error {}
 
-const webUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
-
-const environmentSchema = z.object({
-    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
-    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-    MAIL_FROM: z.string().includes('@'),
-    PUBLIC_URL: webUrlSchema,
-    WEB_APP_URL: webUrlSchema.optional(),
-    SECRET_KEY: z.string().min(32),
-    FILES_DIR: z.string().min(1),
-    HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-    MAP_TILE_URL: z.string().default(''),
-    MAP_ATTRIBUTION: z.string().default(''),
-    MODERATOR_EMAILS: listSchema,
-    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-});
-
-/** Validates environment variables and throws one error that names every invalid variable. */
+/** Validates environment variables and throws one SettingsError that names every problem. */
 export function parseSettings(environment) {
-    const { data, error } = environmentSchema.safeParse(environment);
-    if (error) {
-        const problems = error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
-        throw new Error(`Invalid settings:\n${problems.join('\n')}`);
+    const setVariables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+    const { data, error } = environmentSchema.safeParse(setVariables, {
+        error: (issue) => (issue.input === undefined ? 'Required' : undefined),
+    });
+    const problems = [
+        ...(error?.issues ?? []).map((issue) => `${issue.path[0]}: ${issue.message}`),
+        ...listCombinationProblems(setVariables),
+    ];
+    if (problems.length > 0) {
+        throw new SettingsError(['Invalid settings:', ...problems].join('\n  '));
     }
     return {
         databaseUrl: data.DATABASE_URL,
@@ -41,9 +26,17 @@ export function parseSettings(environment) {
         filesDirectory: path.resolve(data.FILES_DIR),
         host: data.HOST,
         port: data.PORT,
+        tlsCertFile: data.TLS_CERT_FILE,
+        tlsKeyFile: data.TLS_KEY_FILE,
+        trustedProxies: data.TRUSTED_PROXIES,
         mapTileUrl: data.MAP_TILE_URL,
         mapAttribution: data.MAP_ATTRIBUTION,
-        moderatorEmails: data.MODERATOR_EMAILS.map((email) => email.toLowerCase()),
+        moderatorEmails: data.MODERATOR_EMAILS,
+        operatorName: data.OPERATOR_NAME ?? `the team at ${new URL(data.PUBLIC_URL).hostname}`,
+        operatorAddress: data.OPERATOR_ADDRESS,
+        contactEmail: data.CONTACT_EMAIL ?? data.MAIL_FROM.match(/[^\s<]*@[^\s>]*/)[0],
+        appleTeamId: data.APPLE_TEAM_ID,
+        androidCertFingerprints: data.ANDROID_CERT_FINGERPRINTS,
         logLevel: data.LOG_LEVEL,
     };
 }

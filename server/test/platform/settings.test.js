@@ -6,7 +6,7 @@ const REQUIRED_VARIABLES = {
     DATABASE_URL: 'postgres://database.example/sevenish',
     SMTP_URL: 'smtps://mail.example',
     MAIL_FROM: 'hello@sevenish.example',
-    PUBLIC_URL: 'https://sevenish.example',
+    PUBLIC_URL: 'http://127.0.0.1:3000',
     SECRET_KEY: 'k'.repeat(32),
     FILES_DIR: 'files',
 };
@@ -41,10 +41,23 @@ test('the server listens on loopback by default', () => {
 });
 
 test('webAppUrl defaults to PUBLIC_URL without its trailing slash, plus /app', () => {
-    assert.equal(parseWith({ PUBLIC_URL: 'https://sevenish.example/' }).webAppUrl, 'https://sevenish.example/app');
+    assert.equal(parseWith({ PUBLIC_URL: 'http://localhost:3000/' }).webAppUrl, 'http://localhost:3000/app');
 });
 
 test('MODERATOR_EMAILS accepts any usual separator and case', () => {
     const { moderatorEmails } = parseWith({ MODERATOR_EMAILS: 'Ana@a.example, bo@a.example;cy@a.example ' });
     assert.deepEqual(moderatorEmails, ['ana@a.example', 'bo@a.example', 'cy@a.example']);
+});
+
+test('beyond loopback, one error names the missing encryption, moderator and tile address', () => {
+    const everyName = /PUBLIC_URL.*TLS_CERT_FILE or TRUSTED_PROXIES.*MODERATOR_EMAILS.*MAP_TILE_URL/s;
+    assert.throws(() => parseWith({ HOST: '0.0.0.0' }), everyName);
+});
+
+test('a certificate without its key is refused', () => {
+    assert.throws(() => parseWith({ TLS_CERT_FILE: import.meta.filename }), /Set both or neither/);
+});
+
+test('SMTP_URL cannot switch TLS off', () => {
+    assert.throws(() => parseWith({ SMTP_URL: 'smtp://mail.example?ignoreTLS=true' }), /SMTP_URL/);
 });

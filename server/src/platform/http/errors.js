@@ -1,5 +1,6 @@
 import { Refusal } from '@sevenish/core/common/Refusal';
 import { commonRefusals } from '@sevenish/core/common/refusals';
+import { isTransientDatabaseError } from '../database/transientErrors.js';
 
 /** Converts any error to the refusal that the client receives, and logs unexpected ones. */
 export function toRefusal(error, log) {
@@ -14,6 +15,10 @@ export function toRefusal(error, log) {
     }
     if (error.statusCode >= 400 && error.statusCode < 500) {
         return new Refusal(error.statusCode, 'bad_request', error.message);
+    }
+    if (isTransientDatabaseError(error)) {
+        log.warn({ err: error }, 'Database unavailable');
+        return new Refusal(503, 'unavailable', 'Sevenish is briefly unavailable. Please try again in a moment.');
     }
     log.error({ err: error }, 'Unexpected error');
     return commonRefusals.serverError();

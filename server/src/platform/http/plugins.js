@@ -9,6 +9,7 @@ import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-z
 import { sendError } from './errors.js';
 import { addIdempotency } from './idempotency.js';
 import { compileValidator } from './input.js';
+import { refusePlainHttp } from './transport.js';
 
 const MAX_SOCKET_FRAME_BYTES = 64 * 1024;
 const MAX_REQUESTS_PER_MINUTE = 3000;
@@ -49,5 +50,8 @@ export async function registerHttpPlugins(app, context) {
         keyGenerator: (request) => request.user?.id ?? request.ip,
     });
     await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
+    if (context.settings.publicUrl.startsWith('https:')) {
+        app.addHook('onRequest', refusePlainHttp);
+    }
     await app.register(swagger, { openapi: OPENAPI_DOCUMENT, transform: jsonSchemaTransform });
 }
