@@ -36,4 +36,7 @@ export const createMembers = (server, count, overrides) =>
         ),
     );
 
-export const readLatestCode = (server, email) => server.mailbox.listMailsTo(email).at(-1).subject.match(/\d{6}/)[0];
+export function readLatestCode(server, email) {
+    const codes = server.mailbox.listMailsTo(email).flatMap(({ subject }) => subject.match(/\d{6}/) ?? []);
+    return codes.at(-1);
+}

@@ -1,6 +1,7 @@
 import { accountNavigation } from './features/accountNavigation';
 import { businessNavigation } from './features/businessNavigation';
 import { chatNavigation } from './features/chatNavigation';
+import { dataRightsNavigation } from './features/dataRightsNavigation';
 import { eventNavigation } from './features/eventNavigation';
 import { groupNavigation } from './features/groupNavigation';
 import { mapNavigation } from './features/mapNavigation';
@@ -25,6 +26,7 @@ const FEATURES = [
     tournamentNavigation,
     businessNavigation,
     safetyNavigation,
+    dataRightsNavigation,
 ];
 
 const collectEntries = (sectionName) => FEATURES.flatMap((feature) => feature[sectionName] ?? []);

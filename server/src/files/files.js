@@ -44,7 +44,12 @@ export async function storeUpload(context, ownerId, purposeName, upload) {
         })
         .returningAll()
         .executeTakeFirstOrThrow();
-    await writeStoredFile(context, file.id, bytes);
+    try {
+        await writeStoredFile(context, file.id, bytes);
+    } catch (error) {
+        await deleteFiles(context, [file.id]);
+        throw error;
+    }
     return presentFile(file);
 }
 

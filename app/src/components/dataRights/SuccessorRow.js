@@ -1,0 +1,46 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useApiList } from '../../hooks/useApiList';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { groupQueries } from '../../services/groupService';
+import { PersonRow } from '../common/PersonRow';
+import { QueryView } from '../common/QueryView';
+import { SearchField } from '../common/SearchField';
+import { SettingsRow } from '../common/SettingsRow';
+import { Sheet } from '../common/Sheet';
+
+/** Shows who will lead `group`, and lets its leader choose. `successor` is a person, or undefined for the default. */
+export const SuccessorRow = ({ group, successor, onChange }) => {
+    const sheet = useDisclosure();
+    const [query, setQuery] = useState('');
+    const membersQuery = useApiList(groupQueries.members(group.id, { query: useDebouncedValue(query) }), {
+        enabled: sheet.isOpen,
+        placeholderData: keepPreviousData,
+    });
+
+    const choosePerson = (person) => {
+        onChange(person);
+        sheet.close();
+    };
+
+    const renderCandidates = ({ items }) =>
+        items
+            .filter(({ role }) => role !== 'leader')
+            .map(({ person }) => <PersonRow key={person.id} person={person} onPress={() => choosePerson(person)} />);
+
+    return (
+        <>
+            <SettingsRow
+                icon="people-outline"
+                title={group.name}
+                description={`Passes to ${successor?.displayName ?? 'its longest-serving member'}`}
+                onPress={sheet.open}
+            />
+            <Sheet title="Choose the next leader" isOpen={sheet.isOpen} onClose={sheet.close}>
+                <SearchField label="Search members" value={query} onChange={setQuery} />
+                <QueryView query={membersQuery}>{renderCandidates}</QueryView>
+            </Sheet>
+        </>
+    );
+};

@@ -1,0 +1,1 @@
+export const EXPORT_FILE = { name: 'sevenish-data.zip', mimeType: 'application/zip' };
