@@ -1,4 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
+import { findLinkedInviteCode } from '@sevenish/core/invites/codes';
 import { createURL } from 'expo-linking';
 import { MEMBER_ROUTES, TAB_ROUTES } from './routes';
 
@@ -14,8 +15,18 @@ function createPathConfig(routes, hasHome) {
     };
 }
 
+/** A universal link or app link carries the landing page's path, /i/<code>, which opens the Invite screen. */
+function getStateFromLinkPath(path, config) {
+    const inviteCode = findLinkedInviteCode(`/${path}`);
+    return getStateFromPath(inviteCode ? `/app/invites/${inviteCode}` : path, config);
+}
+
 export function createLinking({ apiUrl, routes, hasHome, isLaunchUrlHandled }) {
-    const linking = { prefixes: [createURL('/'), apiUrl], config: createPathConfig(routes, hasHome) };
+    const linking = {
+        prefixes: [createURL('/'), apiUrl],
+        config: createPathConfig(routes, hasHome),
+        getStateFromPath: getStateFromLinkPath,
+    };
     return isLaunchUrlHandled ? { ...linking, getInitialURL: () => null } : linking;
 }
 
