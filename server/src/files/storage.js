@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { link, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileRefusals } from '@sevenish/core/files/refusals';
 
@@ -15,6 +15,13 @@ export async function writeStoredFile(context, fileId, bytes) {
         context.log.error({ err: error }, 'Cannot write to FILES_DIR');
         throw fileRefusals.storageUnavailable();
     }
+}
+
+/** Stores the bytes of `sourceFileId` under `fileId` too. A hard link takes no space and outlives the source. */
+export async function linkStoredFile(context, sourceFileId, fileId) {
+    const storagePath = getStoragePath(context, fileId);
+    await mkdir(path.dirname(storagePath), { recursive: true });
+    await link(getStoragePath(context, sourceFileId), storagePath);
 }
 
 export async function removeStoredFiles(context, { fileIds }) {

@@ -1,1 +1,17 @@
-export const moderationFeature = {};
+import { evidencePurpose } from './evidenceFiles.js';
+import { moderationNoticeKinds } from './moderationNotices.js';
+import { registerQueueRoutes, registerSuspensionRoutes } from './moderatorRoutes.js';
+import { registerReportRoutes } from './reportRoutes.js';
+import { deleteExpiredReports, purgeErasedMembers } from './retention.js';
+import { assertMemberNotSuspended, sendSuspensionMail } from './suspensions.js';
+
+export const moderationFeature = {
+    routes: [registerReportRoutes, registerQueueRoutes, registerSuspensionRoutes],
+    hooks: { 'user.signingIn': assertMemberNotSuspended, 'user.erased': purgeErasedMembers },
+    filePurposes: { evidence: evidencePurpose },
+    noticeKinds: moderationNoticeKinds,
+    jobs: {
+        sendSuspensionMail: { run: sendSuspensionMail },
+        deleteExpiredReports: { run: deleteExpiredReports, cron: '50 * * * *' },
+    },
+};

@@ -42,9 +42,12 @@ async function canDownloadDocument(context, user, fileId) {
 
 export const documentPurpose = { maxImageSize: 2400, allowsDocuments: true, canDownload: canDownloadDocument };
 
+export const findDocument = (context, documentId) =>
+    selectDocuments(context).where('documents.id', '=', documentId).executeTakeFirst();
+
 /** Loads a document that `userId` may read. */
 export async function loadDocument(context, userId, documentId) {
-    const document = await selectDocuments(context).where('documents.id', '=', documentId).executeTakeFirst();
+    const document = await findDocument(context, documentId);
     if (!document || !(await canReadDocument(context, userId, document))) {
         throw commonRefusals.notFound();
     }
@@ -102,6 +105,12 @@ export async function setDocumentAudience(tx, actorId, document, visibleTo) {
 export async function deleteDocument(tx, actorId, document) {
     await deleteFiles(tx, [document.fileId]);
     await logDocumentAction(tx, document, actorId, 'document.deleted');
+}
+
+/** Like deleteDocument, for a moderator, whom the log does not name. */
+export async function removeReportedDocument(tx, document) {
+    await deleteFiles(tx, [document.fileId]);
+    await logDocumentAction(tx, document, null, 'document.removed');
 }
 
 export async function deleteGroupDocuments(tx, groupId) {

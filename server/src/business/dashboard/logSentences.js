@@ -60,6 +60,7 @@ const SENTENCES_BY_ACTION = {
     'document.audienceChanged': ({ actor, name, visibleTo }) =>
         `${actor} made ${name} visible to ${AUDIENCE_NAMES[visibleTo]}`,
     'document.deleted': ({ actor, name }) => `${actor} deleted ${name}`,
+    'document.removed': ({ name }) => `Sevenish moderators removed ${name}`,
 };
 
 /** Returns the sentence for a log entry. Names are looked up on reading, so an erased member reads "Deleted user". */

@@ -1,0 +1,57 @@
+import { listMentionedIds, replaceMentions } from '@sevenish/core/chat/mentions';
+import { z } from 'zod';
+import { presentFile } from '../files/files.js';
+import { isAnyOf } from '../platform/database/expressions.js';
+import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { copyEvidenceFiles } from './evidenceFiles.js';
+import { loadPartyLookup } from './parties.js';
+
+const listFileIds = (entries) => entries.map((entry) => entry.fileId).filter(Boolean);
+
+/** Stores `entries` (columns of `report_evidence`) in order. An entry with neither text nor a file is skipped. */
+export async function saveEvidence(tx, reportId, entries) {
+    const copyIdsByFileId = await copyEvidenceFiles(tx, listFileIds(entries));
+    const rows = entries
+        .filter(({ body, fileId }) => body || fileId)
+        .map((entry, sortIndex) => ({ ...entry, reportId, sortIndex, fileId: copyIdsByFileId.get(entry.fileId) }));
+    if (rows.length > 0) {
+        await tx.db.insertInto('reportEvidence').values(rows).execute();
+    }
+}
+
+const selectEvidence = (context, reportId) =>
+    context.db.selectFrom('reportEvidence').selectAll().where('reportId', '=', reportId).orderBy('sortIndex');
+
+async function presentEvidence(context, rows) {
+    const userIds = rows.flatMap((row) => [row.authorId, ...listMentionedIds(row.body)]);
+    const getParty = await loadPartyLookup(context, userIds);
+    const fileIds = listFileIds(rows);
+    const files = await context.db.selectFrom('files').selectAll().where(isAnyOf('id', fileIds)).execute();
+    const filesById = new Map(files.map((file) => [file.id, presentFile(file)]));
+    return rows.map((row) => ({
+        ...row,
+        author: getParty(row.authorId),
+        text: replaceMentions(row.body, (userId) => `@${getParty(userId).displayName}`),
+        file: filesById.get(row.fileId) ?? null,
+    }));
+}
+
+/** Returns the reported content itself, without the messages around it. */
+export async function listReportedContent(context, reportId) {
+    return presentEvidence(context, await selectEvidence(context, reportId).where('isContext', '=', false).execute());
+}
+
+export async function hasConversation(context, reportId) {
+    const row = await selectEvidence(context, reportId).where('isContext', '=', true).limit(1).executeTakeFirst();
+    return row !== undefined;
+}
+
+export async function listConversation(context, reportId, { cursor, limit }) {
+    const rows = await selectEvidence(context, reportId)
+        .where('field', '=', 'message')
+        .where('sortIndex', '>', decodeCursor(cursor, z.int32()) ?? -1)
+        .limit(limit + 1)
+        .execute();
+    const page = createPage(rows, limit, (row) => row.sortIndex);
+    return { ...page, items: await presentEvidence(context, page.items) };
+}

@@ -1,0 +1,119 @@
+import { commonRefusals } from '@sevenish/core/common/refusals';
+import { idSchema } from '@sevenish/core/common/schemas';
+import { VIOLATION_PHRASES } from '@sevenish/core/moderation/labels';
+import { moderationRefusals } from '@sevenish/core/moderation/refusals';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { endSessions } from '../accounts/sessions.js';
+import { findUser } from '../accounts/users.js';
+import { setBusinessSuspension } from '../business/businesses.js';
+import { sendNotice } from '../notices/sendNotice.js';
+import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { runInTransaction } from '../platform/database/transactions.js';
+import { enqueueJob } from '../platform/jobs.js';
+import { runHooks } from '../platform/registry.js';
+import { invalidateModerationReads } from './moderators.js';
+
+const positionSchema = z.object({ suspendedAt: z.iso.datetime(), id: idSchema });
+
+const describeSuspension = (context, user) =>
+    `Moderators suspended your account for ${VIOLATION_PHRASES[user.suspensionReason ?? 'other']}. ` +
+    `To appeal, write to ${context.settings.contactEmail}.`;
+
+export function assertMemberNotSuspended(context, { user }) {
+    if (user.suspendedAt) {
+        throw moderationRefusals.accountSuspended(describeSuspension(context, user));
+    }
+}
+
+/** A job of its own, because a suspended member gets no notices. */
+export async function sendSuspensionMail(context, { userId }) {
+    const user = await findUser(context, userId);
+    if (user?.suspendedAt) {
+        await context.mailer.sendMail({
+            to: user.email,
+            subject: 'Your Sevenish account is suspended',
+            text: describeSuspension(context, user),
+        });
+    }
+}
+
+export async function suspendMember(tx, userId, reason) {
+    await tx.db
+        .updateTable('users')
+        .set({ suspendedAt: tx.clock.getNow(), suspensionReason: reason })
+        .where('id', '=', userId)
+        .execute();
+    await endSessions(tx, { userId });
+    await runHooks(tx, 'user.changed', { userId });
+    await enqueueJob(tx, 'sendSuspensionMail', { userId });
+}
+
+export async function suspendBusiness(tx, businessId, reason) {
+    const { ownerId } = await tx.db
+        .updateTable('businesses')
+        .set({ suspensionReason: reason })
+        .where('id', '=', businessId)
+        .returning('ownerId')
+        .executeTakeFirstOrThrow();
+    await setBusinessSuspension(tx, businessId, true);
+    await sendNotice(tx, { userIds: [ownerId], kind: 'moderation.businessSuspended', data: { reason } });
+}
+
+async function reinstateMember(tx, userId) {
+    await tx.db
+        .updateTable('users')
+        .set({ suspendedAt: null, suspensionReason: null })
+        .where('id', '=', userId)
+        .execute();
+    await runHooks(tx, 'user.changed', { userId });
+    await sendNotice(tx, { userIds: [userId], kind: 'moderation.memberReinstated' });
+}
+
+async function reinstateBusiness(tx, { id: businessId, ownerId }) {
+    await tx.db.updateTable('businesses').set({ suspensionReason: null }).where('id', '=', businessId).execute();
+    await setBusinessSuspension(tx, businessId, false);
+    await sendNotice(tx, { userIds: [ownerId], kind: 'moderation.businessReinstated' });
+}
+
+/** Selects the suspended members and businesses, except a business that `moderator` owns. */
+function selectSuspensions(context, moderator) {
+    const suspensions = sql`(
+        SELECT 'member' AS kind, id, id AS owner_id, display_name AS name, suspension_reason AS reason, suspended_at
+        FROM users WHERE suspended_at IS NOT NULL
+        UNION ALL
+        SELECT 'business', id, owner_id, name, suspension_reason, suspended_at
+        FROM businesses WHERE suspended_at IS NOT NULL
+    )`;
+    return context.db
+        .selectFrom(suspensions.as('suspensions'))
+        .selectAll()
+        .where('ownerId', 'is distinct from', moderator.id);
+}
+
+export async function listSuspensions(context, moderator, { cursor, limit }) {
+    const position = decodeCursor(cursor, positionSchema);
+    const rows = await selectSuspensions(context, moderator)
+        .$if(position !== null, (query) =>
+            query.where(sql`(suspended_at, id) < (${position.suspendedAt}, ${position.id})`),
+        )
+        .orderBy('suspendedAt', 'desc')
+        .orderBy('id', 'desc')
+        .limit(limit + 1)
+        .execute();
+    return createPage(rows, limit, ({ suspendedAt, id }) => ({ suspendedAt, id }));
+}
+
+export function endSuspension(context, moderator, { kind, id }) {
+    return runInTransaction(context, async (tx) => {
+        const suspension = await selectSuspensions(tx, moderator)
+            .where((eb) => eb.and({ kind, id }))
+            .executeTakeFirstOrThrow(() => commonRefusals.notFound('That suspension has already ended.'));
+        if (kind === 'member') {
+            await reinstateMember(tx, id);
+        } else {
+            await reinstateBusiness(tx, suspension);
+        }
+        await invalidateModerationReads(tx);
+    });
+}
