@@ -65,15 +65,18 @@ async function sumTakingsByMonth(context, groupId, months) {
     return rows;
 }
 
-const sumChargesByStatus = (context, groupId) =>
-    context.db
-        .selectFrom('charges')
-        .select(['currency', 'status', sql`count(*)`.as('count'), sql`sum(amount_minor)::bigint`.as('amountMinor')])
-        .where('groupId', '=', groupId)
-        .groupBy(['currency', 'status'])
-        .orderBy('count', 'desc')
-        .orderBy('currency')
-        .execute();
+/** One index-only range for each status is faster than grouping all the group's charges by two columns. */
+async function sumChargesByStatus(context, groupId) {
+    const { rows } = await sql`
+        SELECT statuses.status, totals.* FROM unnest(${CHARGE_STATUSES}::text[]) AS statuses (status)
+        CROSS JOIN LATERAL (
+            SELECT currency, count(*), sum(amount_minor)::bigint AS amount_minor FROM charges
+            WHERE group_id = ${groupId} AND status = statuses.status
+            GROUP BY currency
+        ) totals
+        ORDER BY count DESC, currency`.execute(context.db);
+    return rows;
+}
 
 /** Returns chargeTotalsSchema items, the most used currency first. Takings leave out refunded charges. */
 export async function listChargeTotals(context, groupId, timeZone) {
