@@ -125,7 +125,7 @@ export default defineConfig([
         ignores: BROWSER_FILES,
         rules: {
             'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
-            'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'Buffer', '__DEV__'],
+            'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'Buffer', '__DEV__', 'StyleSheet'],
         },
     },
     restrictImports(['core/src/**'], { paths: HERMES_IMPORT_BANS, patterns: [forbidWorkspaces('app', 'server')] }),

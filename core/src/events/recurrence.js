@@ -1,6 +1,6 @@
 export const FREQUENCIES = ['weekly', 'fortnightly', 'monthly'];
 
-export const LAST_WEEK_OF_MONTH = -1;
+const LAST_WEEK_OF_MONTH = -1;
 
 const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 const WEEK_NAMES = { 1: 'First', 2: 'Second', 3: 'Third', 4: 'Fourth', [LAST_WEEK_OF_MONTH]: 'Last' };

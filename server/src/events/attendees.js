@@ -1,11 +1,13 @@
 import { DAY_MS } from '@sevenish/core/common/durations';
 import { idSchema } from '@sevenish/core/common/schemas';
 import { eventRefusals } from '@sevenish/core/events/refusals';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
 import { containsText } from '../platform/database/expressions.js';
 import { createPage, createSinglePage, decodeCursor } from '../platform/database/pagination.js';
 import { consumeQuota } from '../platform/quotas.js';
+import { runHooks } from '../platform/registry.js';
 import { assertEventOpen, loadEvent, lockHostedEvent } from './access.js';
 import { isAttendeeVisibleTo } from './attendeeVisibility.js';
 import { invalidateEvent, listHostIds, listUnansweredIds, selectUnansweredUsers } from './audience.js';
@@ -19,18 +21,18 @@ const NUDGE_QUOTA = {
     message: "They've had two nudges today. Try again tomorrow.",
 };
 
-const selectAnsweredUsers = (context, event, answer) =>
+const ATTENDEE_COLUMNS = [...PERSON_COLUMNS, isHostedBy(USER_ID_COLUMN).as('isHost')];
+
+/** The lateral join makes the planner read RSVPs in index order and stop at the page's end, instead of sorting all. */
+const selectAnsweredUsers = (context, event, answer, userCondition) =>
     context.db
         .selectFrom('rsvps')
         .innerJoin('events', 'events.id', 'rsvps.eventId')
-        .innerJoin('users', 'users.id', 'rsvps.userId')
+        .crossJoinLateral(
+            sql`(SELECT * FROM users WHERE users.id = rsvps.user_id AND ${userCondition} LIMIT 1)`.as('users'),
+        )
         .select(['answer', 'answerNumber', 'guestNames', 'teamId', 'checkedInAt'])
         .where((eb) => eb.and({ 'rsvps.eventId': event.id, answer }));
-
-const selectVisibleAttendees = (context, viewer, usersQuery) =>
-    usersQuery
-        .select([...PERSON_COLUMNS, isHostedBy(USER_ID_COLUMN).as('isHost')])
-        .where(isAttendeeVisibleTo(context, viewer));
 
 /** Onlookers get no guest's name, and only hosts learn who has arrived. */
 function presentAttendee(event, { answer = null, guestNames = [], teamId = null, checkedInAt, ...user }) {
@@ -45,11 +47,12 @@ function presentAttendee(event, { answer = null, guestNames = [], teamId = null,
     };
 }
 
-function buildAttendeeSource(context, event, answer) {
+function buildAttendeeSource(context, event, answer, userCondition) {
     if (answer === 'none') {
-        return { usersQuery: selectUnansweredUsers(context, event), sortColumn: 'users.id', positionSchema: idSchema };
+        const usersQuery = selectUnansweredUsers(context, event).where(userCondition);
+        return { usersQuery, sortColumn: 'users.id', positionSchema: idSchema };
     }
-    const usersQuery = selectAnsweredUsers(context, event, answer);
+    const usersQuery = selectAnsweredUsers(context, event, answer, userCondition);
     return { usersQuery, sortColumn: 'rsvps.answerNumber', positionSchema: z.int() };
 }
 
@@ -69,11 +72,13 @@ export async function listAttendees(context, viewer, eventId, { answer, query, c
     if (['no', 'none'].includes(answer) && !event.isHost) {
         throw eventRefusals.hostsOnly();
     }
-    const { usersQuery, sortColumn, positionSchema } = buildAttendeeSource(context, event, answer);
+    const matchesQuery = query === '' ? sql`true` : containsText('users.displayName', query);
+    const userCondition = sql`(${matchesQuery} AND ${isAttendeeVisibleTo(context, viewer)})`;
+    const { usersQuery, sortColumn, positionSchema } = buildAttendeeSource(context, event, answer, userCondition);
     const position = decodeCursor(cursor, positionSchema);
-    const rows = await selectVisibleAttendees(context, viewer, usersQuery)
+    const rows = await usersQuery
+        .select(ATTENDEE_COLUMNS)
         .select(`${sortColumn} as position`)
-        .$if(query !== '', (builder) => builder.where(containsText('users.displayName', query)))
         .$if(position !== null, (builder) => builder.where(sortColumn, '>', position))
         .orderBy(sortColumn)
         .limit(limit + 1)
@@ -92,7 +97,8 @@ export async function listPlayers(context, viewer, eventId) {
     if (event.format !== 'team_match') {
         throw eventRefusals.notTeamMatch();
     }
-    const rows = await selectVisibleAttendees(context, viewer, selectAnsweredUsers(context, event, 'going'))
+    const rows = await selectAnsweredUsers(context, event, 'going', isAttendeeVisibleTo(context, viewer))
+        .select(ATTENDEE_COLUMNS)
         .orderBy('answerNumber')
         .execute();
     return createSinglePage(rows.map((row) => presentAttendee(event, row)));
@@ -109,6 +115,9 @@ export async function setCheckIn(tx, host, { eventId, userId, isCheckedIn }) {
         .where((eb) => eb.and({ eventId, userId, answer: 'going' }))
         .returning('userId')
         .executeTakeFirstOrThrow(eventRefusals.notGoing);
+    if (isCheckedIn) {
+        await runHooks(tx, 'attendee.checkedIn', { eventId, userId });
+    }
     await invalidateEvent(tx, event);
 }
 

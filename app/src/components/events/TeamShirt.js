@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TEAM_COLORS } from '../../constants/theme';
 import { Icon } from '../common/Icon';
 
