@@ -3,7 +3,8 @@ import path from 'node:path';
 import { loadEnvironment } from '@sevenish/dev/environment/loadEnvironment';
 import { SetupError } from '@sevenish/dev/environment/SetupError';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it opens a browser context with a fraction of the CPU time.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium() {
     const { CHROMIUM_PATH, PATH } = loadEnvironment();
