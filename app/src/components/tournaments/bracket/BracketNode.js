@@ -26,7 +26,7 @@ export const BracketNode = ({ tournament, node, isHighlighted }) => {
             style={[styles.node, isHighlighted && styles.highlighted, getNodePosition(node)]}
         >
             <AppText variant="caption" color="quiet" numberOfLines={1} maxFontSizeMultiplier={1.15}>
-                {[`Match ${match.number}`, getCaption(match, tournament)].filter(Boolean).join(' · ')}
+                {[`#${match.number}`, getCaption(match, tournament)].filter(Boolean).join(' · ')}
             </AppText>
             <MatchSideRow tournament={tournament} match={match} sideIndex={0} isCompact />
             <MatchSideRow tournament={tournament} match={match} sideIndex={1} isCompact />
