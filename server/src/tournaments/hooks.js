@@ -69,7 +69,21 @@ async function followEventChange(tx, { eventId, previous }) {
     await saveTimetable(tx, tournament, { ...timetable, days, venues }, null);
 }
 
+/** A host who checks a captain in at the event also checks their entry in for the draw. */
+async function checkInCaptainEntry(tx, { eventId, userId }) {
+    const tournament = await lockTournament(tx, eventId);
+    if (!tournament || tournament.format) {
+        return;
+    }
+    await tx.db
+        .updateTable('entrants')
+        .set({ isCheckedIn: true })
+        .where((eb) => eb.and({ eventId, captainId: userId, status: 'entered' }))
+        .execute();
+}
+
 export const tournamentHooks = {
+    'attendee.checkedIn': checkInCaptainEntry,
     'event.created': (tx, { eventId, format }) => (format === 'tournament' ? createTournament(tx, eventId) : null),
     'event.changed': followEventChange,
     'rsvp.changed': (tx, { eventId, userId, answer }) =>

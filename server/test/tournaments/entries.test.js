@@ -174,6 +174,13 @@ describe('seeding and the draw', () => {
         assert.equal((await checkIn()).myEntrant.isCheckedIn, true);
     });
 
+    test('checking a captain in at the event checks their team in', async () => {
+        const tournament = await createTournament(host);
+        await enterTournament(tournament, captain, 'Rovers');
+        await host.put(`/events/${tournament.event.id}/attendees/${captain.id}/check-in`, { isCheckedIn: true });
+        assert.equal((await tournament.get()).counts.checkedIn, 1);
+    });
+
     test('a knockout takes no entries after the draw', async () => {
         const tournament = await createTournament(host, { names: generateNames(2) });
         await tournament.drawAllEntrants({ kind: 'knockout' });
