@@ -51,7 +51,8 @@ export async function convertVotesToRsvps(tx, event, { hostThread, optionId }) {
 
     const participantIds = rsvps.filter((rsvp) => rsvp.answer !== 'no').map((rsvp) => rsvp.userId);
     await syncThreadMembers(tx, event, participantIds);
-    for (const rsvp of rsvps) {
+    // Other answers only release what a place gave, and nobody has had a place at a new event.
+    for (const rsvp of rsvps.filter(({ answer }) => answer === 'going')) {
         await runHooks(tx, 'rsvp.changed', rsvp);
     }
     await invalidateEvent(tx, event, participantIds);
