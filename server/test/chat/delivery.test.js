@@ -14,10 +14,11 @@ import {
     sendNumberedMessages,
     waitForMessage,
 } from '@sevenish/test/scenarios/chat';
-import { CITY_CENTER } from '@sevenish/test/scenarios/members';
+import { CITY_CENTER, generateEmail } from '@sevenish/test/scenarios/members';
 import { startSuiteServer } from '@sevenish/test/support/suiteServer';
+import { LARGE_AUDIENCE_SIZE } from '../../src/chat/live/ThreadChannel.js';
 import { lockThread } from '../../src/chat/threadAccess.js';
-import { closeThread, removeThreadMember } from '../../src/chat/threads.js';
+import { closeThread, removeThreadMember, updateThread } from '../../src/chat/threads.js';
 import { runInTransaction } from '../../src/platform/database/transactions.js';
 import { MAX_FRAMES_PER_WINDOW, MAX_PENDING_FRAME_COUNT } from '../../src/platform/live/FloodGuard.js';
 import { FLOOD_CLOSE_CODE } from '../../src/platform/live/socketFrames.js';
@@ -141,6 +142,31 @@ test('a closed thread is hidden and refuses messages', async () => {
     await assert.rejects(sendMessage(ana.socket, threadId, 'Anyone?'), { status: 404 });
     await assert.rejects(listMessages(ana, threadId), { status: 404 });
     assert.ok((await ana.get('/threads')).items.every((thread) => thread.id !== threadId));
+});
+
+async function insertThreadMembers(threadId, count) {
+    const { db, clock } = server.context;
+    const profile = { displayName: 'Member', termsAcceptedAt: clock.getNow(), createdAt: clock.getNow() };
+    const users = createRange(1, count).map(() => ({ ...profile, id: randomUUID(), email: generateEmail() }));
+    await db.insertInto('users').values(users).execute();
+    await db
+        .insertInto('threadMemberships')
+        .values(users.map((user) => ({ threadId, userId: user.id })))
+        .execute();
+}
+
+test('a burst of changes to a large thread is announced once', async () => {
+    const threadId = await createActiveThread();
+    await insertThreadMembers(threadId, LARGE_AUDIENCE_SIZE);
+    await updateThread(server.context, { threadId });
+    await waitForMessage(ben.socket, await sendMessage(ana.socket, threadId, 'Welcome, all'));
+    const socket = await ben.openSocket();
+
+    await Promise.all(['One', 'Two', 'Three'].map((title) => updateThread(server.context, { threadId, title })));
+
+    await socket.waitForEvent('thread.changed');
+    await socket.waitForRoundTrip();
+    assert.deepEqual(socket.listEvents('thread.changed'), [{ type: 'thread.changed', threadId }]);
 });
 
 test('a client at 10 that missed 120 messages gets 11 to 130 in pages of 50', async () => {

@@ -1,9 +1,15 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { canSeeMember } from '@sevenish/core/chat/permissions';
+import { SECOND_MS } from '@sevenish/core/common/durations';
 import { createMessagePresenter, selectMessages } from '../presentMessages.js';
 import { loadAudience } from './audience.js';
 
 // After a bulk change, such as an erasure, apps are told to fetch the changes in pages instead.
 const MAX_DELIVERED_CHANGE_COUNT = 2000;
+
+// A change reloads every member and makes every app refetch the thread, so a large thread's changes are merged.
+export const LARGE_AUDIENCE_SIZE = 200;
+const LARGE_AUDIENCE_DELAY_MS = SECOND_MS;
 
 const serializeEvent = (event) => Buffer.from(JSON.stringify(event));
 
@@ -13,6 +19,7 @@ export class ThreadChannel {
     #threadId;
     #audience = null;
     #delivered = null;
+    #hasPendingThreadChange = false;
     #lastTask = Promise.resolve();
 
     constructor(context, threadId) {
@@ -54,8 +61,16 @@ export class ThreadChannel {
         });
     }
 
-    deliverThreadChange() {
-        return this.#runTask(async () => this.#sendThreadChange(await this.#refreshAudience()));
+    async deliverThreadChange() {
+        if (this.#hasPendingThreadChange) {
+            return;
+        }
+        if (this.#audience?.membersById.size >= LARGE_AUDIENCE_SIZE) {
+            this.#hasPendingThreadChange = true;
+            await sleep(LARGE_AUDIENCE_DELAY_MS);
+            this.#hasPendingThreadChange = false;
+        }
+        await this.#runTask(async () => this.#sendThreadChange(await this.#refreshAudience()));
     }
 
     deliverTyping(userId) {
