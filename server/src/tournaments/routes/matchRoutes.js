@@ -16,6 +16,19 @@ import { addReadRoute, addWriteRoute } from './routeBuilders.js';
 
 const matchParams = { number: matchNumberSchema };
 
+/** Adds a route that runs `change(tx, tournament, user, number, body)` and responds with the match. */
+function addMatchWriteRoute(app, { change, ...options }) {
+    addWriteRoute(app, {
+        ...options,
+        params: matchParams,
+        response: matchSchema,
+        async write(tx, tournament, { user, params, body }) {
+            await change(tx, tournament, user, params.number, body);
+            return loadPresentedMatch(tx, tournament, user, params.number);
+        },
+    });
+}
+
 export function registerMatchRoutes(app) {
     addReadRoute(app, {
         path: '/matches',
@@ -33,16 +46,11 @@ export function registerMatchRoutes(app) {
         read: (context, tournament, { user, params }) => loadPresentedMatch(context, tournament, user, params.number),
     });
 
-    addWriteRoute(app, {
+    addMatchWriteRoute(app, {
         path: '/matches/:number/result',
         summary: 'Enter, correct, clear, report or confirm a result',
-        params: matchParams,
         body: resultInputSchema,
-        response: matchSchema,
-        async write(tx, tournament, { user, params, body }) {
-            await submitResult(tx, tournament, user, params.number, body);
-            return loadPresentedMatch(tx, tournament, user, params.number);
-        },
+        change: submitResult,
     });
 
     addReadRoute(app, {
@@ -71,18 +79,13 @@ export function registerMatchRoutes(app) {
         },
     });
 
-    addWriteRoute(app, {
+    addMatchWriteRoute(app, {
         method: 'PUT',
         path: '/matches/:number/slot',
         summary: 'Move a match',
         isHostOnly: true,
-        params: matchParams,
         body: slotInputSchema,
-        response: matchSchema,
-        async write(tx, tournament, { user, params, body }) {
-            await moveMatch(tx, tournament, user, params.number, body);
-            return loadPresentedMatch(tx, tournament, user, params.number);
-        },
+        change: moveMatch,
     });
 
     addWriteRoute(app, {
