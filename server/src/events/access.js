@@ -20,11 +20,14 @@ export function isEventVisibleTo(context, user) {
     )`;
 }
 
-/** A SQL condition on `events` that leaves out every occurrence of a series after its next one. */
-export const isNextOccurrence = (context) => sql`(events.series_id IS NULL OR NOT EXISTS (
+/**
+ * A SQL condition on `events` that leaves out every occurrence of a series after its next one.
+ * `earlierCondition` limits which preceding occurrences, aliased `earlier`, count.
+ */
+export const isNextOccurrence = (context, earlierCondition = sql`true`) => sql`(events.series_id IS NULL OR NOT EXISTS (
     SELECT FROM events AS earlier
     WHERE earlier.series_id = events.series_id AND earlier.series_index < events.series_index
-        AND earlier.cancelled_at IS NULL AND earlier.ends_at > ${context.clock.getNow()}
+        AND earlier.cancelled_at IS NULL AND earlier.ends_at > ${context.clock.getNow()} AND ${earlierCondition}
 ))`;
 
 /** Selects rows of `events` with their hobby and group, whoever may see them. */

@@ -22,10 +22,15 @@ export function selectRelatedEvents(context, user) {
     return selectEvents(context, user).where(sql`events.id = ANY(${relatedEventIds})`);
 }
 
+const isInvitedEarlier = (user) =>
+    sql`EXISTS (SELECT FROM event_invitees WHERE event_id = earlier.id AND user_id = ${user.id})`;
+
+/** A series counts as one invitation at a time. */
 const isInvitation = (context, user) => sql`(
     own.answer IS NULL AND ${isEventOpen(context)} AND NOT ${isHostedBy(user.id)} AND (
         (${hasOfferTo(user.id)} AND events.going_count < events.capacity)
-        OR ((${hasInvitee(user.id)} OR ${hasGroupMember(user.id)}) AND ${isNextOccurrence(context)})
+        OR (${hasInvitee(user.id)} AND ${isNextOccurrence(context, isInvitedEarlier(user))})
+        OR (${hasGroupMember(user.id)} AND ${isNextOccurrence(context)})
     )
 )`;
 

@@ -65,6 +65,14 @@ for (const [view, expectedTitles] of [
     });
 }
 
+test('an invitation from a later date of a series is listed at once', async () => {
+    const member = await createMember(server);
+    await createBond(host, member);
+    const { series } = await createEvent(host, { visibility: 'invited', frequency: 'weekly' });
+    await host.post(`/events/${series.occurrences[2].id}/invitees`, { userIds: [member.id] });
+    assert.deepEqual(await listPlanTitles(member, 'invited'), ['Evening doubles']);
+});
+
 test('past plans are paged latest first', async () => {
     server.clock.setNow(getFutureTime(5));
     const first = await planner.get('/plans', { view: 'past', limit: 1 });
