@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOpenStatus } from '@sevenish/core/events/status';
-import { StyleSheet } from 'react-native';
+import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useEvent } from '../../hooks/events/useEvent';
 import { Card } from '../common/Card';
 import { SettingsRow } from '../common/SettingsRow';
@@ -8,8 +8,9 @@ import { Touchable } from '../common/Touchable';
 import { EventSummary } from './EventSummary';
 import { RsvpPanel } from './RsvpPanel';
 
-/** An event's live card in a thread. Until the event has loaded, the message's own text stands in for it. */
+/** An event's live card in a thread. Until the event has loaded, it shows the message's own text. */
 export const ThreadEventCard = ({ id, message }) => {
+    const styles = useStyles();
     const navigation = useNavigation();
     const { data: event, error } = useEvent(id);
     const isHidden = error?.status === 404;
@@ -37,6 +38,6 @@ export const ThreadEventCard = ({ id, message }) => {
     );
 };
 
-const styles = StyleSheet.create({
-    card: { padding: 12 },
-});
+const useStyles = createThemedStyles((colors) => ({
+    card: { padding: 12, borderWidth: 1, borderColor: colors.outline },
+}));
