@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { SECOND_MS } from '@sevenish/core/common/durations';
 import { createServer } from './createServer.js';
+import { loadTownSearchIndex } from './places/townSearch.js';
 import { createMailer } from './platform/mailer.js';
 import { parseSettings, SettingsError } from './platform/settings.js';
 
@@ -25,6 +26,8 @@ const waitForStopSignal = () =>
 export async function runServer(adapters = {}) {
     try {
         const settings = parseSettings(process.env);
+        // Building the index blocks the event loop, so it must not happen during a request.
+        loadTownSearchIndex();
         const server = await createServer({
             settings,
             mailer: createMailer(settings),

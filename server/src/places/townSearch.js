@@ -41,6 +41,12 @@ function buildSearchEntries() {
     });
 }
 
+/** Builds the index, and the gazetteer that it needs, on the first call. */
+export function loadTownSearchIndex() {
+    searchEntries ??= buildSearchEntries();
+    return searchEntries;
+}
+
 function getMatchWeight(nameKey, queryKey) {
     if (nameKey === queryKey) {
         return MATCH_WEIGHTS.wholeName;
@@ -65,8 +71,7 @@ function findMatches(text) {
     if (words.length === 0) {
         return [];
     }
-    searchEntries ??= buildSearchEntries();
-    const candidates = searchEntries.filter(({ nameKey }) => nameKey.includes(words[0]));
+    const candidates = loadTownSearchIndex().filter(({ nameKey }) => nameKey.includes(words[0]));
     for (let nameWordCount = words.length; nameWordCount > 0; nameWordCount -= 1) {
         const queryKey = words.slice(0, nameWordCount).join('');
         const regionWords = words.slice(nameWordCount);
