@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
@@ -41,5 +42,6 @@ export default async function buildWebAppIfStale() {
     if (exitCode !== 0) {
         throw new Error(`expo export exited with code ${exitCode}`);
     }
+    execFileSync(process.execPath, [resolveFromRoot('app/scripts/compressWebBuild.mjs')]);
     await writeFile(HASH_FILE_PATH, sourceHash);
 }
