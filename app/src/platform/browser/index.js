@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import { watchConnectivity } from './connectivity';
 import { DateInput } from './DateInput';
+import { IconFont } from './IconFont';
 import { localNotifications } from './localNotifications';
 import { MapProvider } from './map/MapProvider';
 import { MessageInput } from './MessageInput';
@@ -22,6 +23,7 @@ export const browserPlatform = {
     shareFile,
     shareText,
     paymentPages,
+    IconFont,
     DateInput,
     MessageInput,
     MapProvider,

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Platform } from 'react-native';
 import { watchConnectivity } from './connectivity';
@@ -23,6 +24,8 @@ export const phonePlatform = {
     shareFile,
     shareText,
     paymentPages,
+    // The full set, because a newer server may name any icon in a notice.
+    IconFont: Ionicons,
     DateInput,
     MessageInput,
     MapProvider,
