@@ -1,6 +1,6 @@
 import os from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './browser/chromium.js';
+import { getLaunchOptions } from './browser/chromium.js';
 
 export default defineConfig({
     globalSetup: './browser/webBuild.js',
@@ -18,11 +18,7 @@ export default defineConfig({
         contextOptions: { reducedMotion: 'reduce' },
         actionTimeout: 20_000,
         screenshot: 'only-on-failure',
-        launchOptions: {
-            executablePath: findChromium(),
-            // No host name resolves, so neither a page nor Chromium itself reaches beyond loopback.
-            args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost', '--disable-gpu'],
-        },
+        launchOptions: getLaunchOptions(),
     },
     projects: [
         { name: 'journeys', testDir: 'journeys', testMatch: '*.journey.js' },

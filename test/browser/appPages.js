@@ -5,7 +5,7 @@ const NETWORK_LOG_PATTERN = /status of 4\d\d|net::ERR_INTERNET_DISCONNECTED/;
 
 const isExternalUrl = (url) => url.protocol.startsWith('http') && !LOOPBACK_HOSTNAMES.has(url.hostname);
 
-function buildStorageState(origin, member) {
+export function buildStorageState(origin, member) {
     const localStorage = [
         { name: 'device.sessionToken', value: JSON.stringify(member.token) },
         { name: 'member.ownerId', value: JSON.stringify(member.id) },

@@ -19,3 +19,9 @@ export function findChromium() {
     }
     return executablePath;
 }
+
+export const getLaunchOptions = () => ({
+    executablePath: findChromium(),
+    // No host name resolves, so neither a page nor Chromium itself reaches beyond loopback.
+    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost', '--disable-gpu'],
+});
