@@ -1,9 +1,43 @@
 import { commonRefusals } from '@sevenish/core/common/refusals';
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
+import {
+    ALLOWED_NAMES,
+    ALLOWED_PHRASES,
+    OFFENSIVE_PREFIXES,
+    OFFENSIVE_SUFFIXES,
+    UNAMBIGUOUS_STEMS,
+} from './wordFilterTerms.js';
 
 const matcher = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
 
-export const isOffensive = (text) => Boolean(text) && matcher.hasMatch(text);
+/** Matches any of `terms` as a whole word, singular or plural. */
+const buildWordPattern = (terms, flags) => new RegExp(`(?<!\\p{L})(?:${terms.join('|')})s?(?!\\p{L})`, flags);
+
+const ALLOWED_NAME_PATTERN = buildWordPattern(ALLOWED_NAMES, 'gu');
+const ALLOWED_PHRASE_PATTERN = buildWordPattern(ALLOWED_PHRASES, 'giu');
+const UNAMBIGUOUS_STEM_PATTERN = new RegExp(UNAMBIGUOUS_STEMS.join('|'), 'i');
+const WORD_START_PATTERN = new RegExp(`(?<!\\p{L})(?:${OFFENSIVE_PREFIXES.join('|')})?$`, 'iu');
+// Starts at the last character of a match, which may be repeated.
+const WORD_END_PATTERN = new RegExp(`^(.)\\1*(?:${OFFENSIVE_SUFFIXES.join('|')})?s?(?!\\p{L})`, 'iu');
+// Longer than any prefix, so that the character before the prefix is tested too.
+const LOOKBEHIND_LENGTH = 10;
+
+/** The library also matches inside words such as "Penistone", so a match counts only as a whole, inflected word. */
+function isWholeWord(text, { startIndex, endIndex }) {
+    const precedingText = text.slice(Math.max(0, startIndex - LOOKBEHIND_LENGTH), startIndex);
+    return WORD_START_PATTERN.test(precedingText) && WORD_END_PATTERN.test(text.slice(endIndex));
+}
+
+export function isOffensive(text) {
+    if (!text) {
+        return false;
+    }
+    const checkedText = text.replace(ALLOWED_NAME_PATTERN, ' ').replace(ALLOWED_PHRASE_PATTERN, ' ');
+    return (
+        UNAMBIGUOUS_STEM_PATTERN.test(checkedText) ||
+        matcher.getAllMatches(checkedText).some((match) => isWholeWord(checkedText, match))
+    );
+}
 
 /** Refuses offensive words in text that strangers can read. Null and undefined `texts` are skipped. */
 export function assertAcceptableText(...texts) {

@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { CATALOG_HOBBIES } from '@sevenish/core/hobbies/catalog';
+import { getGazetteer } from '../../src/places/gazetteer.js';
+import { isOffensive } from '../../src/platform/wordFilter.js';
+
+const ACCEPTED_TEXTS = {
+    'ordinary words': ['shuttlecock', 'assorted', 'cumin', 'shiitake', 'cockpit', 'analgesic', 'sniggering', 'annals'],
+    'hobby terms': ['Blue tits and finches', 'We need a hooker and two props', 'Scat singing', 'Mixed-sex doubles'],
+    'personal names': ['Dickens', 'Dick Van Dyke', 'Cummings', 'Fukuda', 'Yamashita', 'Shital', 'Fagan', 'Assad'],
+    'place names': ['Scunthorpe', 'Penistone', 'Essex', 'Chorlton-cum-Hardy', "Offa's Dyke", 'The Cock Inn'],
+    'catalogue hobbies': CATALOG_HOBBIES.map((hobby) => hobby.name),
+    'names of all towns': [...new Set(getGazetteer().townsAndDistricts.map((town) => town.name))],
+};
+
+const REFUSED_TEXTS = {
+    'plain profanities': ['Fuck off', 'You are a dick', 'sex party', 'What a wanker'],
+    'compounds and inflections': ['Dickhead', 'bullshit', 'assholes', 'shitty', 'clusterfuck', 'bitches'],
+    'disguised spellings': ['sh1t', 'f*ck', 'shiiiit', 'a$$', 'B1TCH'],
+    'profanities beside an allowed name': ['Penistone is shit', 'Dick is a twat'],
+};
+
+for (const [description, texts] of Object.entries(ACCEPTED_TEXTS)) {
+    test(`${description} pass`, () => assert.deepEqual(texts.filter(isOffensive), []));
+}
+
+for (const [description, texts] of Object.entries(REFUSED_TEXTS)) {
+    test(`${description} are refused`, () => assert.deepEqual(texts.filter(isOffensive), texts));
+}
