@@ -11,7 +11,7 @@ import { writeStoredFile } from './storage.js';
 
 const UNCLAIMED_LIFETIME_MS = 7 * DAY_MS;
 
-const UPLOAD_QUOTA = {
+export const UPLOAD_QUOTA = {
     name: 'uploads',
     limit: 300,
     windowMs: DAY_MS,

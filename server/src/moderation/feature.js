@@ -1,4 +1,6 @@
 import { evidencePurpose } from './evidenceFiles.js';
+import { registerFirstMeetingRoutes } from './firstMeetingRoutes.js';
+import { registerLegalRoutes } from './legal/legalRoutes.js';
 import { moderationNoticeKinds } from './moderationNotices.js';
 import { registerQueueRoutes, registerSuspensionRoutes } from './moderatorRoutes.js';
 import { registerReportRoutes } from './reportRoutes.js';
@@ -6,7 +8,13 @@ import { deleteExpiredReports, purgeErasedMembers } from './retention.js';
 import { assertMemberNotSuspended, sendSuspensionMail } from './suspensions.js';
 
 export const moderationFeature = {
-    routes: [registerReportRoutes, registerQueueRoutes, registerSuspensionRoutes],
+    routes: [
+        registerReportRoutes,
+        registerQueueRoutes,
+        registerSuspensionRoutes,
+        registerFirstMeetingRoutes,
+        registerLegalRoutes,
+    ],
     hooks: { 'user.signingIn': assertMemberNotSuspended, 'user.erased': purgeErasedMembers },
     filePurposes: { evidence: evidencePurpose },
     noticeKinds: moderationNoticeKinds,

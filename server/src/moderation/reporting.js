@@ -13,7 +13,7 @@ export const REPORT_QUOTA = {
     name: 'reports',
     limit: 50,
     windowMs: DAY_MS,
-    message: "You've sent a lot of reports today. If it's urgent, use the contact page under Settings.",
+    message: "You've sent a lot of reports today. If it's urgent, contact us from Safety on your profile.",
 };
 
 async function loadTarget(context, reporter, { targetKind, targetId }) {

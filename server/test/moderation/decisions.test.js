@@ -131,7 +131,7 @@ test('removing a group closes it', async () => {
 
 test('removing one date of a series cancels and redacts every date', async () => {
     const [host, reporter] = await createMembers(server, 2);
-    const event = await createEvent(host, { description: 'Pay up front', repeat: { frequency: 'weekly' } });
+    const event = await createEvent(host, { description: 'Pay up front', frequency: 'weekly' });
     await reportAndApply(reporter, 'event', event.series.occurrences.at(-1), 'remove_content');
     const { status, title, description } = await getEvent(reporter, event);
     assert.deepEqual([status, title, description], ['cancelled', 'Removed event', '']);
