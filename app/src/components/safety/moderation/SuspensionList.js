@@ -1,0 +1,80 @@
+import { REASON_LABELS } from '@sevenish/core/moderation/labels';
+import { formatDay } from '@sevenish/core/time/format';
+import { useConfirm } from '../../../contexts/ConfirmContext';
+import { useApiList } from '../../../hooks/useApiList';
+import { useApiMutation } from '../../../hooks/useApiMutation';
+import { UNCACHED_QUERY_OPTIONS } from '../../../services/queryCache';
+import { endSuspension, MODERATION_PATHS, safetyQueries } from '../../../services/safetyService';
+import { AppText } from '../../common/AppText';
+import { Avatar } from '../../common/Avatar';
+import { Button } from '../../common/Button';
+import { Card } from '../../common/Card';
+import { Column } from '../../common/Column';
+import { EmptyState } from '../../common/EmptyState';
+import { IconDisc } from '../../common/IconDisc';
+import { QueryList } from '../../common/QueryList';
+import { Row } from '../../common/Row';
+
+const REINSTATEMENT_EFFECTS = {
+    member: 'They can sign in, and other members can see them again.',
+    business: 'It can take payments and share documents again.',
+};
+
+export const SuspensionList = () => {
+    const confirm = useConfirm();
+    const suspensionsQuery = useApiList(safetyQueries.suspensions, UNCACHED_QUERY_OPTIONS);
+    const reinstatement = useApiMutation(endSuspension, {
+        invalidates: MODERATION_PATHS,
+        successMessage: 'Reinstated.',
+    });
+
+    const confirmReinstatement = async (suspension) => {
+        const message = REINSTATEMENT_EFFECTS[suspension.kind];
+        if (await confirm({ title: `Reinstate ${suspension.name}?`, message, confirmLabel: 'Reinstate' })) {
+            reinstatement.mutate(suspension);
+        }
+    };
+
+    const renderSuspension = (suspension) => {
+        const { id, kind, name, reason, suspendedAt } = suspension;
+        return (
+            <Card>
+                <Row gap={12}>
+                    {kind === 'member' ? (
+                        <Avatar person={{ id, displayName: name }} />
+                    ) : (
+                        <IconDisc icon="briefcase" size={44} />
+                    )}
+                    <Column gap={0} fills>
+                        <AppText isBold>{name}</AppText>
+                        <AppText variant="small" color="quiet">
+                            {REASON_LABELS[reason ?? 'other']} · {formatDay(suspendedAt)}
+                        </AppText>
+                    </Column>
+                </Row>
+                <Button
+                    label={`Reinstate ${kind}`}
+                    aria-label={`Reinstate ${kind} ${name}`}
+                    variant="tinted"
+                    isCompact
+                    isBusy={reinstatement.isPending && reinstatement.variables.id === id}
+                    onPress={() => confirmReinstatement(suspension)}
+                />
+            </Card>
+        );
+    };
+
+    return (
+        <QueryList
+            query={suspensionsQuery}
+            renderItem={renderSuspension}
+            empty={
+                <EmptyState
+                    icon="people-outline"
+                    title="Nobody is suspended"
+                    message="Suspended members and businesses can be reinstated here."
+                />
+            }
+        />
+    );
+};
