@@ -6,7 +6,6 @@ import { commonRefusals } from '@sevenish/core/common/refusals';
 import { getFileUrl } from '@sevenish/core/files/fileUrl';
 import { snapToHomeCell } from '@sevenish/core/places/homeCell';
 import { sql } from 'kysely';
-import { getGazetteer } from '../places/gazetteer.js';
 import { findNearestTown } from '../places/towns.js';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { invalidateForUsers } from '../platform/live/liveUpdates.js';
@@ -46,15 +45,13 @@ function assertBirthDateAllowed(user, birthDate, now) {
     }
 }
 
-const isTownName = (text) => getGazetteer().towns.some((town) => town.name === text);
-
 /** The refusal names the field, because setup saves the fields of several steps at once. */
 function assertAcceptableProfile({ displayName, bio, cityLabel, hobbies }) {
     const offensiveFieldLabel = [
         isOffensive(displayName) && 'your name',
         isOffensive(bio) && 'your bio',
         hobbies.some((hobby) => isOffensive(hobby.name)) && 'the hobby you typed',
-        isOffensive(cityLabel) && !isTownName(cityLabel) && 'your city',
+        isOffensive(cityLabel) && 'your city',
     ].find(Boolean);
     if (offensiveFieldLabel) {
         throw commonRefusals.invalidInput(`Please reword ${offensiveFieldLabel}: other people can see it.`);

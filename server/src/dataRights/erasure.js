@@ -65,11 +65,11 @@ function eraseUser(context, { userId }) {
         if (!user) {
             return;
         }
-        await runHooks(tx, 'user.erasing', { userId });
         await eraseMessageContent(tx, user);
         await erasePersonalFiles(tx, userId);
         // Foreign keys delete or anonymise every other row, as userData.js lists.
         await tx.db.deleteFrom('users').where('id', '=', userId).execute();
+        await runHooks(tx, 'user.erased', { userId });
         await enqueueConfirmation(tx, user.email);
     });
 }

@@ -121,4 +121,13 @@ export const USER_DATA = {
     'tasks.assigneeId': { section: 'tasks', columns: ['groupId', 'title', 'dueAt', 'status'], isRetained: true },
     'documents.uploaderId': { section: 'documents', columns: ['groupId', 'fileId', 'createdAt'], isRetained: true },
     'livePositions.userId': { section: 'livePositions', columns: ['eventId', 'lat', 'lng', 'at'] },
+
+    'reports.reporterId': {
+        section: 'reportsSent',
+        columns: ['targetKind', 'reason', 'details', 'createdAt', 'closedAt'],
+        isRetained: true,
+    },
+    'reports.subjectId': { omitReason: "The reporter's private data.", isRetained: true },
+    'reports.moderatorId': { section: 'reportsDecided', columns: ['actions', 'closedAt'], isRetained: true },
+    'reportEvidence.authorId': { omitReason: 'It would reveal the reporter.', isRetained: true },
 };

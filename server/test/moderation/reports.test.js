@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { test } from 'node:test';
 import { toMentionToken } from '@sevenish/core/chat/mentions';
 import { DAY_MS } from '@sevenish/core/common/durations';
+import { ERASURE_DELAY_DAYS } from '@sevenish/core/dataRights/deletion';
 import { sendMessageAs } from '@sevenish/dev/client/messages';
 import { createBond } from '@sevenish/test/scenarios/bonds';
 import { createEvent } from '@sevenish/test/scenarios/events';
@@ -14,7 +15,6 @@ import { startSuiteServer } from '@sevenish/test/support/suiteServer';
 import { getStoragePath } from '../../src/files/storage.js';
 import { REPORT_QUOTA } from '../../src/moderation/reporting.js';
 import { consumeQuota } from '../../src/platform/quotas.js';
-import { runHooks } from '../../src/platform/registry.js';
 
 const server = await startSuiteServer();
 const moderator = await createModerator(server);
@@ -38,8 +38,9 @@ async function createConversation(upload) {
 }
 
 async function eraseMember(member) {
-    await server.context.db.deleteFrom('users').where('id', '=', member.id).execute();
-    await runHooks(server.context, 'user.erased', { userId: member.id });
+    await member.post('/me/deletion');
+    server.clock.advanceBy(ERASURE_DELAY_DAYS * DAY_MS);
+    await server.runJob('eraseUser', { userId: member.id });
 }
 
 test('a message that was edited and then deleted is reported with every version', async () => {
