@@ -81,6 +81,7 @@ test('no new id column escapes that check by having no foreign key', async () =>
         'messages.cardId',
         'messages.clientId',
         'proposals.chosenOptionId',
+        'reports.targetId',
         'threads.groupId',
     ];
     assert.deepEqual(await listUnconstrainedIdColumns(server), [...userIdColumns, ...otherIdColumns].sort());
