@@ -1,10 +1,12 @@
+import { toUtcDate } from '../time/calendarDate.js';
+
 export const MIN_AGE = 13;
 export const ADULT_AGE = 18;
 export const MAX_AGE = 99;
 
 /** Returns whole years from `birthDate` ("YYYY-MM-DD") to the UTC date of `now`. */
 export function getAge(birthDate, now) {
-    const today = now.toISOString().slice(0, 10);
+    const today = toUtcDate(now);
     const yearCount = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
     const hadBirthday = today.slice(5) >= birthDate.slice(5);
     return hadBirthday ? yearCount : yearCount - 1;
@@ -24,5 +26,5 @@ export function getLatestBirthDate(age, now) {
     if (overflowedLeapDay) {
         date.setUTCDate(0);
     }
-    return date.toISOString().slice(0, 10);
+    return toUtcDate(date);
 }

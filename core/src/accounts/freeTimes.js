@@ -1,3 +1,5 @@
+import { capitalize } from '../common/text.js';
+import { getWeekdayIndex } from '../time/calendarDate.js';
 import { toWallClock } from '../time/wallClock.js';
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
@@ -21,11 +23,8 @@ function getDayPart(time) {
 /** Returns the weekly slot that contains `instant` in `timeZone`. */
 export function getFreeTimeAt(instant, timeZone) {
     const { date, time } = toWallClock(instant, timeZone);
-    const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
-    return `${WEEKDAYS[daysSinceMonday]}-${getDayPart(time)}`;
+    return `${WEEKDAYS[getWeekdayIndex(date)]}-${getDayPart(time)}`;
 }
-
-export const formatWeekday = (weekday) => weekday[0].toUpperCase() + weekday.slice(1);
 
 const DAY_GROUP_LABELS = {
     [WEEKDAYS.join()]: 'All',
@@ -37,7 +36,7 @@ const DAY_GROUP_LABELS = {
 export function formatFreeTimes(freeTimes) {
     const phrases = DAY_PARTS.flatMap((dayPart) => {
         const weekdays = WEEKDAYS.filter((weekday) => freeTimes.includes(`${weekday}-${dayPart}`));
-        const daysLabel = DAY_GROUP_LABELS[weekdays.join()] ?? weekdays.map(formatWeekday).join(', ');
+        const daysLabel = DAY_GROUP_LABELS[weekdays.join()] ?? weekdays.map(capitalize).join(', ');
         return weekdays.length > 0 ? `${daysLabel} ${dayPart}s` : [];
     });
     return phrases.join(' · ');

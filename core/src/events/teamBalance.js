@@ -1,13 +1,12 @@
+import { sumValues } from '../common/collections.js';
 import { LEVELS } from '../hobbies/schemas.js';
 
 // Guests and players without a level count as the middle of the scale.
 const DEFAULT_STRENGTH = (LEVELS.length + 1) / 2;
 
-const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
+const getTeamSize = (parties) => sumValues(parties, (party) => party.size);
 
-const getTeamSize = (parties) => sumBy(parties, (party) => party.size);
-
-const getTeamStrength = (parties) => sumBy(parties, (party) => party.strength);
+const getTeamStrength = (parties) => sumValues(parties, (party) => party.strength);
 
 function toParty({ userId, level, partySize }) {
     const playerStrength = level ? LEVELS.indexOf(level) + 1 : DEFAULT_STRENGTH;

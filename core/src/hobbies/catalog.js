@@ -1,4 +1,4 @@
-import { collapseWhitespace, foldText } from '../common/text.js';
+import { capitalize, collapseWhitespace, foldText } from '../common/text.js';
 import { HOBBY_FAMILIES } from './families.js';
 
 const CUSTOM_HOBBY = { category: 'other', icon: 'star-four-points' };
@@ -13,7 +13,7 @@ const hobbiesByKey = new Map(CATALOG_HOBBIES.map((hobby) => [hobby.key, hobby]))
 export function describeHobby(typedName) {
     const key = foldText(typedName);
     const name = collapseWhitespace(typedName);
-    return hobbiesByKey.get(key) ?? { key, name: name.charAt(0).toUpperCase() + name.slice(1), ...CUSTOM_HOBBY };
+    return hobbiesByKey.get(key) ?? { key, name: capitalize(name), ...CUSTOM_HOBBY };
 }
 
 /** Returns the catalogue hobbies that contain `query`, prefix matches first. */

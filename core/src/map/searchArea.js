@@ -1,3 +1,4 @@
+import { clamp } from '../common/numbers.js';
 import { getDistanceKm } from '../places/distance.js';
 import { getViewRadiusKm } from './viewport.js';
 
@@ -17,7 +18,7 @@ export function getResultRadiusKm({ center, radiusKm }, items) {
     const distancesKm = items.map((item) => getDistanceKm(center, item.point)).sort((left, right) => left - right);
     const framedCount = Math.max(MIN_FRAMED_ITEM_COUNT, Math.ceil(items.length * FRAMED_ITEM_FRACTION));
     const farthestKm = Math.max(...distancesKm.slice(0, framedCount));
-    return Math.min(radiusKm, Math.max(MIN_VIEW_RADIUS_KM, Math.ceil(farthestKm)));
+    return clamp(Math.ceil(farthestKm), MIN_VIEW_RADIUS_KM, radiusKm);
 }
 
 /** Tests whether `viewport` is far enough from the searched circle's centre for a new search to differ. */

@@ -1,4 +1,5 @@
-import { KM_PER_DEGREE, toRadians, wrapLongitude } from '../places/distance.js';
+import { clamp } from '../common/numbers.js';
+import { KM_PER_DEGREE, toDegrees, toRadians, wrapLongitude } from '../places/distance.js';
 
 // Web Mercator geometry. A camera is `{ center, zoom }`; a viewport adds `width` and `height` in pixels.
 
@@ -9,17 +10,15 @@ export const TILE_SIZE = 256;
 const MAX_LATITUDE = 85;
 const FIT_PADDING = 20;
 
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
-
 const clampLatitude = (lat) => clamp(lat, -MAX_LATITUDE, MAX_LATITUDE);
 
 export const clampZoom = (zoom) => clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 
 const getPixelsPerDegree = (zoom) => (TILE_SIZE * 2 ** zoom) / 360;
 
-const toMercatorDegrees = (lat) => Math.asinh(Math.tan(toRadians(clampLatitude(lat)))) / toRadians(1);
+const toMercatorDegrees = (lat) => toDegrees(Math.asinh(Math.tan(toRadians(clampLatitude(lat)))));
 
-const fromMercatorDegrees = (degrees) => Math.atan(Math.sinh(toRadians(degrees))) / toRadians(1);
+const fromMercatorDegrees = (degrees) => toDegrees(Math.atan(Math.sinh(toRadians(degrees))));
 
 export const getKmPerPixel = ({ center, zoom }) =>
     (KM_PER_DEGREE * Math.cos(toRadians(clampLatitude(center.lat)))) / getPixelsPerDegree(zoom);

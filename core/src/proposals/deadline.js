@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../common/durations.js';
+import { addDays } from '../time/calendarDate.js';
 import { fromWallClock, toWallClock } from '../time/wallClock.js';
 import { proposalRefusals } from './refusals.js';
 import { getLastStart } from './rules.js';
@@ -19,7 +20,7 @@ export function getDefaultDeadline(options, now) {
     const startsMs = options.map((option) => Date.parse(option.at));
     const firstStartMs = startsMs.length > 0 ? Math.min(...startsMs) : now.getTime() + 2 * DAY_MS;
     const previousEvening = fromWallClock({
-        date: toWallClock(firstStartMs - DAY_MS).date,
+        date: addDays(toWallClock(firstStartMs).date, -1),
         time: DEFAULT_DEADLINE_TIME,
     });
     return previousEvening - now >= HOUR_MS ? previousEvening : new Date(firstStartMs);

@@ -1,5 +1,6 @@
 import { DAY_PARTS, WEEKDAYS } from '../accounts/freeTimes.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common/durations.js';
+import { HOUR_MS, MINUTE_MS } from '../common/durations.js';
+import { addDays, getWeekdayIndex } from '../time/calendarDate.js';
 import { fromWallClock, toWallClock } from '../time/wallClock.js';
 import { DEFAULT_DURATION_MINUTES } from './rules.js';
 
@@ -12,12 +13,10 @@ const COMMON_FREE_TIMES = [...WEEKDAYS.slice(0, 5).map((day) => `${day}-evening`
 
 /** Lists one start for each part of each coming day, soonest first. */
 function listCandidates(now, timeZone) {
-    const todayMs = Date.parse(toWallClock(now, timeZone).date);
-    const days = Array.from({ length: SUGGESTION_DAY_COUNT }, (_, offset) => new Date(todayMs + offset * DAY_MS));
-    return days.flatMap((day) => {
-        const date = day.toISOString().slice(0, 10);
-        // getUTCDay counts from Sunday, and WEEKDAYS from Monday.
-        const weekday = WEEKDAYS.at(day.getUTCDay() - 1);
+    const today = toWallClock(now, timeZone).date;
+    const dates = Array.from({ length: SUGGESTION_DAY_COUNT }, (_, dayOffset) => addDays(today, dayOffset));
+    return dates.flatMap((date) => {
+        const weekday = WEEKDAYS[getWeekdayIndex(date)];
         return DAY_PARTS.map((dayPart) => ({
             freeTime: `${weekday}-${dayPart}`,
             at: fromWallClock({ date, time: START_TIMES[dayPart] }, timeZone),

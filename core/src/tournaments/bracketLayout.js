@@ -1,4 +1,4 @@
-import { groupItems, sumValues } from './collections.js';
+import { groupItems, sumValues } from '../common/collections.js';
 import { isUnplayed } from './matches.js';
 
 const THIRD_PLACE_ROW_OFFSET = 1.25;

@@ -73,5 +73,3 @@ export function formatCourt({ venueId, court }, timetable) {
     const courtText = `${timetable.courtKind} ${court}`;
     return timetable.venues.length > 1 ? `${courtText}, ${findVenue(timetable, venueId).name}` : courtText;
 }
-
-export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);

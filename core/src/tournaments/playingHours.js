@@ -1,11 +1,10 @@
 import { DAY_MS } from '../common/durations.js';
+import { addDays } from '../time/calendarDate.js';
 import { fromWallClock, toWallClock } from '../time/wallClock.js';
 
 export const MAX_DAY_COUNT = 60;
 
 const DEFAULT_HOURS = { startTime: '09:00', endTime: '22:00' };
-
-export const addDays = (date, dayCount) => new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 
 export const endsAfterMidnight = (day) => day.endTime <= day.startTime;
 

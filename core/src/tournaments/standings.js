@@ -1,4 +1,4 @@
-import { groupItems, sumValues } from './collections.js';
+import { groupItems, sumValues } from '../common/collections.js';
 import { createForfeit, getTotals, getWinnerIndex, SCORING_PRESETS } from './scoring.js';
 import { TIE_BREAK_KEYS } from './tieBreaks.js';
 

@@ -1,4 +1,4 @@
-import { sumValues } from './collections.js';
+import { sumValues } from '../common/collections.js';
 
 const getDifference = (games) => sumValues(games, (game) => game.scored - game.conceded);
 

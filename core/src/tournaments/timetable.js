@@ -1,5 +1,5 @@
+import { groupItems } from '../common/collections.js';
 import { MINUTE_MS } from '../common/durations.js';
-import { groupItems } from './collections.js';
 import { isBracketMatch, listFeederNumbers, needsSlot } from './matches.js';
 import { findStartMs, listPlayingPeriods } from './playingHours.js';
 

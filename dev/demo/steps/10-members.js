@@ -3,6 +3,7 @@ import { DAY_MS } from '@sevenish/core/common/durations';
 import { CATALOG_HOBBIES } from '@sevenish/core/hobbies/catalog';
 import { LEVELS } from '@sevenish/core/hobbies/schemas';
 import { getDestinationPoint } from '@sevenish/core/places/distance';
+import { toUtcDate } from '@sevenish/core/time/calendarDate';
 import { signUpMember } from '../../client/members.js';
 import { DEMO_ACCOUNTS } from '../accounts.js';
 import { DEMO_CITY } from '../city.js';
@@ -14,7 +15,7 @@ const HISTORY_MS = 180 * DAY_MS;
 const LEISURE_TIMES = FREE_TIMES.filter((freeTime) => /evening|sat|sun/.test(freeTime));
 
 /** The birthday was 200 days ago, so the member had the same age throughout the demo's history. */
-const getBirthDate = (age) => new Date(Date.now() - (age * 365.25 + 200) * DAY_MS).toISOString().slice(0, 10);
+const getBirthDate = (age) => toUtcDate(Date.now() - (age * 365.25 + 200) * DAY_MS);
 
 function generateProfile(random, index) {
     const isAdult = index < ADULT_COUNT;

@@ -1,4 +1,5 @@
 import { isMinor, isSameAgeGroup, MAX_AGE, MIN_AGE } from '@sevenish/core/accounts/age';
+import { clamp } from '@sevenish/core/common/numbers';
 import { MAX_CAPACITY } from '@sevenish/core/events/inputSchemas';
 import { getDefaultAgeRange } from '@sevenish/core/groups/ageRange';
 import { PAIR_SIZE } from '@sevenish/core/proposals/rules';
@@ -40,7 +41,7 @@ async function loadDefaultCapacity(context, threadId) {
         .select((eb) => eb.fn.countAll().as('memberCount'))
         .where('threadId', '=', threadId)
         .executeTakeFirstOrThrow();
-    return Math.min(MAX_CAPACITY, Math.max(MIN_DEFAULT_CAPACITY, memberCount));
+    return clamp(memberCount, MIN_DEFAULT_CAPACITY, MAX_CAPACITY);
 }
 
 const getInheritedFields = ({ hobbyName, minAge, maxAge, lat, lng }) => ({

@@ -1,3 +1,4 @@
+import { clamp } from '@sevenish/core/common/numbers';
 import { MAX_ENTRANT_COUNT } from '@sevenish/core/tournaments/inputSchemas';
 import { getDefaultDays } from '@sevenish/core/tournaments/playingHours';
 import { createScoring } from '@sevenish/core/tournaments/scoring';
@@ -31,7 +32,7 @@ export async function createTournament(tx, eventId) {
     const event = await lockEvent(tx, eventId);
     const { entrantKind, preset, courtKind, courtCount, matchMinutes } =
         DEFAULTS_BY_HOBBY_NAME.get(event.hobbyName) ?? DEFAULTS_BY_CATEGORY[event.hobbyCategory] ?? GENERAL;
-    const maxPlayerCount = Math.min(Math.max(event.capacity, 2), MAX_ENTRANT_COUNT);
+    const maxPlayerCount = clamp(event.capacity, 2, MAX_ENTRANT_COUNT);
     await tx.db
         .insertInto('tournaments')
         .values({

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { sumValues } from '@sevenish/core/common/collections';
 import { payCharge } from '@sevenish/dev/client/business';
 import {
     addCustomer,
@@ -17,8 +18,6 @@ import fc from 'fast-check';
 
 const server = await startSuiteServer();
 const { db } = server.context;
-
-const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 
 test('of two spends of 400 from 500 at once, one is refused', async () => {
     const school = await createSchool(server);

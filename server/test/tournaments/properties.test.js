@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { groupItems, sumValues } from '@sevenish/core/tournaments/collections';
+import { groupItems, sumValues } from '@sevenish/core/common/collections';
 import { FORMAT_LABELS } from '@sevenish/core/tournaments/labels';
 import { isBracketMatch, isUnplayed } from '@sevenish/core/tournaments/matches';
 import { addDays } from '@sevenish/core/tournaments/playingHours';

@@ -1,4 +1,5 @@
-import { DAY_PARTS, formatWeekday, FREE_TIMES, WEEKDAYS } from '@sevenish/core/accounts/freeTimes';
+import { DAY_PARTS, FREE_TIMES, WEEKDAYS } from '@sevenish/core/accounts/freeTimes';
+import { capitalize } from '@sevenish/core/common/text';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
@@ -34,7 +35,7 @@ export const FreeTimesField = ({ label, value, onChange, presets = [] }) => {
             <Touchable
                 key={dayPart}
                 role="checkbox"
-                aria-label={`${formatWeekday(weekday)} ${dayPart}`}
+                aria-label={`${capitalize(weekday)} ${dayPart}`}
                 aria-checked={isSelected}
                 onPress={() => toggleTimes([freeTime])}
                 style={[styles.cell, isSelected && styles.selectedCell]}
@@ -72,7 +73,7 @@ export const FreeTimesField = ({ label, value, onChange, presets = [] }) => {
                 {WEEKDAYS.map((weekday) => (
                     <Row key={weekday} gap={4}>
                         <AppText aria-hidden variant="small" color="quiet" style={styles.weekday}>
-                            {formatWeekday(weekday)}
+                            {capitalize(weekday)}
                         </AppText>
                         {DAY_PARTS.map((dayPart) => renderCell(weekday, dayPart))}
                     </Row>

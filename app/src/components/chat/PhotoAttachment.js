@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clamp } from '@sevenish/core/common/numbers';
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { createThemedStyles } from '../../contexts/ThemeContext';
@@ -12,7 +13,7 @@ const MAX_ASPECT_RATIO = 2;
 export const PhotoAttachment = ({ file, onOpenMenu }) => {
     const styles = useStyles();
     const navigation = useNavigation();
-    const aspectRatio = Math.min(Math.max(file.width / file.height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+    const aspectRatio = clamp(file.width / file.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
     return (
         <Touchable
             aria-label="Open photo"

@@ -1,10 +1,11 @@
+import { clamp } from '@sevenish/core/common/numbers';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { TextField } from './TextField';
 
 /** A whole number, typed or stepped. `value` is null while the field is empty. */
 export const NumberField = ({ label, value, onChange, min = 0, max = Infinity, step = 1, ...props }) => {
-    const stepValue = (delta) => onChange(Math.min(max, Math.max(min, (value ?? 0) + delta)));
+    const stepValue = (delta) => onChange(clamp((value ?? 0) + delta, min, max));
 
     const handleText = (text) => {
         // Thousands separators are dropped. Any other non-digit, such as a decimal point, rejects the edit.

@@ -1,4 +1,5 @@
-import { DAY_PARTS, formatFreeTimes, formatWeekday, WEEKDAYS } from '@sevenish/core/accounts/freeTimes';
+import { DAY_PARTS, formatFreeTimes, WEEKDAYS } from '@sevenish/core/accounts/freeTimes';
+import { capitalize } from '@sevenish/core/common/text';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { DAY_PART_ICONS } from '../accounts/dayParts';
@@ -30,7 +31,7 @@ export const FreeTimesSection = ({ title, freeTimes }) => {
                 {WEEKDAYS.map((weekday) => (
                     <Column key={weekday} gap={4} fills>
                         <AppText variant="caption" color="quiet" isCentered numberOfLines={1}>
-                            {formatWeekday(weekday)}
+                            {capitalize(weekday)}
                         </AppText>
                         {DAY_PARTS.map((dayPart) => renderCell(weekday, dayPart))}
                     </Column>

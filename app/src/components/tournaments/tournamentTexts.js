@@ -1,7 +1,7 @@
-import { formatCount } from '@sevenish/core/common/text';
+import { sumValues } from '@sevenish/core/common/collections';
+import { capitalize, formatCount } from '@sevenish/core/common/text';
 import { formatDayTime } from '@sevenish/core/time/format';
-import { sumValues } from '@sevenish/core/tournaments/collections';
-import { capitalize, COURT_PLURALS, ENTRANT_NOUNS } from '@sevenish/core/tournaments/labels';
+import { COURT_PLURALS, ENTRANT_NOUNS } from '@sevenish/core/tournaments/labels';
 
 export const getEntrantNoun = (tournament) => ENTRANT_NOUNS[tournament.entrantKind];
 

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@sevenish/core/common/durations';
+import { clamp } from '@sevenish/core/common/numbers';
 import { getKmPerPixel } from '@sevenish/core/map/viewport';
 import { KM_PER_DEGREE } from '@sevenish/core/places/distance';
 import { MAX_LABEL_RADIUS_KM } from '@sevenish/core/places/schemas';
@@ -13,7 +14,7 @@ const MIN_LABEL_RADIUS_KM = 12;
 function getLabelArea({ center, zoom, width, height }) {
     const kmPerPixel = getKmPerPixel({ center: { lat: Math.trunc(center.lat) }, zoom: Math.floor(zoom * 2) / 2 });
     const coveringRadiusKm = Math.ceil(0.6 * Math.hypot(width, height) * kmPerPixel);
-    const radiusKm = Math.min(MAX_LABEL_RADIUS_KM, Math.max(MIN_LABEL_RADIUS_KM, coveringRadiusKm));
+    const radiusKm = clamp(coveringRadiusKm, MIN_LABEL_RADIUS_KM, MAX_LABEL_RADIUS_KM);
     const stepDegrees = radiusKm / KM_PER_DEGREE / 8;
     const snapToGrid = (degrees) => Math.trunc(degrees / stepDegrees) * stepDegrees;
     return { center: { lat: snapToGrid(center.lat), lng: snapToGrid(center.lng) }, radiusKm };

@@ -1,4 +1,4 @@
-import { capitalize } from '@sevenish/core/tournaments/labels';
+import { capitalize } from '@sevenish/core/common/text';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { EntrantDetails } from '../../components/tournaments/entrants/EntrantDetails';

@@ -1,4 +1,5 @@
 import { CHARGE_STATUSES, UNPAID_STATUSES } from '@sevenish/core/business/chargeSchemas';
+import { toUtcDate } from '@sevenish/core/time/calendarDate';
 import { fromWallClock, toWallClock } from '@sevenish/core/time/wallClock';
 import { sql } from 'kysely';
 import { containsText, isAnyOf } from '../../platform/database/expressions.js';
@@ -45,7 +46,7 @@ export async function listGroupCharges(context, groupId, { status, query: nameTe
 /** Returns the last MONTH_COUNT months in `timeZone`, oldest first, as `{ month, startsAt, endsAt }`. */
 function listRecentMonths(now, timeZone) {
     const [year, monthNumber] = toWallClock(now, timeZone).date.split('-').map(Number);
-    const getFirstDate = (offset) => new Date(Date.UTC(year, monthNumber - 1 + offset)).toISOString().slice(0, 10);
+    const getFirstDate = (offset) => toUtcDate(Date.UTC(year, monthNumber - 1 + offset));
     const getStart = (offset) => fromWallClock({ date: getFirstDate(offset), time: '00:00' }, timeZone);
     return Array.from({ length: MONTH_COUNT }, (_, index) => {
         const offset = index + 1 - MONTH_COUNT;

@@ -1,5 +1,5 @@
+import { moveItem } from '@sevenish/core/common/collections';
 import { LEVELS } from '@sevenish/core/hobbies/schemas';
-import { moveItem } from '@sevenish/core/tournaments/collections';
 import { tournamentRefusals } from '@sevenish/core/tournaments/refusals';
 import { sql } from 'kysely';
 import { assertNotDrawn } from '../access.js';

@@ -1,6 +1,7 @@
 import { instantSchema } from '@sevenish/core/common/schemas';
+import { capitalize } from '@sevenish/core/common/text';
 import { matchNumberSchema } from '@sevenish/core/tournaments/inputSchemas';
-import { capitalize, formatCourt, getMatchLabel, getSourceLabel } from '@sevenish/core/tournaments/labels';
+import { formatCourt, getMatchLabel, getSourceLabel } from '@sevenish/core/tournaments/labels';
 import { BRACKET_STAGES, UNPLAYED_STATUSES } from '@sevenish/core/tournaments/matches';
 import { sql } from 'kysely';
 import { z } from 'zod';

@@ -1,7 +1,7 @@
 import { isMinor } from '@sevenish/core/accounts/age';
-import { foldText } from '@sevenish/core/common/text';
-import { groupItems } from '@sevenish/core/tournaments/collections';
-import { capitalize, ENTRANT_NOUNS } from '@sevenish/core/tournaments/labels';
+import { groupItems } from '@sevenish/core/common/collections';
+import { capitalize, foldText } from '@sevenish/core/common/text';
+import { ENTRANT_NOUNS } from '@sevenish/core/tournaments/labels';
 import { listEntrants } from '../entries/entrantStore.js';
 import { loadPlayState } from '../play/matchStore.js';
 import { presentMatch } from '../play/presentMatches.js';

@@ -1,4 +1,4 @@
-import { groupItems } from '@sevenish/core/tournaments/collections';
+import { groupItems } from '@sevenish/core/common/collections';
 import { formatOrdinal } from '@sevenish/core/tournaments/labels';
 import { formatResult } from '@sevenish/core/tournaments/scoring';
 import { listTableColumns } from '@sevenish/core/tournaments/tableColumns';

@@ -1,6 +1,6 @@
+import { groupItems } from '@sevenish/core/common/collections';
 import { MINUTE_MS } from '@sevenish/core/common/durations';
 import { Refusal } from '@sevenish/core/common/Refusal';
-import { groupItems } from '@sevenish/core/tournaments/collections';
 import { FORMAT_LABELS } from '@sevenish/core/tournaments/labels';
 import { createMatch, isBracketMatch, isUnplayed, listFeederNumbers } from '@sevenish/core/tournaments/matches';
 import { listPlayingPeriods } from '@sevenish/core/tournaments/playingHours';

@@ -1,4 +1,4 @@
-import { groupItems } from '@sevenish/core/tournaments/collections';
+import { groupItems } from '@sevenish/core/common/collections';
 import { createEntrantSource, createMatch } from '@sevenish/core/tournaments/matches';
 import { separatePools } from '@sevenish/core/tournaments/qualifiers';
 import { tournamentRefusals } from '@sevenish/core/tournaments/refusals';

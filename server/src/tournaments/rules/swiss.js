@@ -1,4 +1,4 @@
-import { groupItems } from '@sevenish/core/tournaments/collections';
+import { groupItems } from '@sevenish/core/common/collections';
 import { createEntrantSource, createMatch } from '@sevenish/core/tournaments/matches';
 import { SCORING_PRESETS } from '@sevenish/core/tournaments/scoring';
 import { computeStandings } from '@sevenish/core/tournaments/standings';

@@ -1,4 +1,4 @@
-import { sumValues } from '@sevenish/core/tournaments/collections';
+import { sumValues } from '@sevenish/core/common/collections';
 
 // A colour is +1 for white (the home side) and -1 for black.
 export const COLOURS = [1, -1];

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { capitalize } from '@sevenish/core/tournaments/labels';
+import { capitalize } from '@sevenish/core/common/text';
 import { StyleSheet } from 'react-native';
 import { useConfirmedMutation } from '../../../hooks/tournaments/useConfirmedMutation';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';

@@ -1,4 +1,5 @@
-import { capitalize, formatCourt } from '@sevenish/core/tournaments/labels';
+import { capitalize } from '@sevenish/core/common/text';
+import { formatCourt } from '@sevenish/core/tournaments/labels';
 import { StyleSheet } from 'react-native';
 import { useOpenTournamentScreen } from '../../../hooks/tournaments/useOpenTournamentScreen';
 import { AppText } from '../../common/AppText';

@@ -1,5 +1,6 @@
+import { capitalize } from '@sevenish/core/common/text';
 import { formatDayTime } from '@sevenish/core/time/format';
-import { capitalize, formatCourt } from '@sevenish/core/tournaments/labels';
+import { formatCourt } from '@sevenish/core/tournaments/labels';
 import { isUnplayed } from '@sevenish/core/tournaments/matches';
 import { findVenue } from '@sevenish/core/tournaments/timetable';
 import { useOpenTournamentScreen } from '../../../hooks/tournaments/useOpenTournamentScreen';

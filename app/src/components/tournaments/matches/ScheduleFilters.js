@@ -1,4 +1,5 @@
-import { capitalize, COURT_PLURALS, formatCourt } from '@sevenish/core/tournaments/labels';
+import { capitalize } from '@sevenish/core/common/text';
+import { COURT_PLURALS, formatCourt } from '@sevenish/core/tournaments/labels';
 import { StyleSheet } from 'react-native';
 import { GUTTER } from '../../../constants/theme';
 import { useDisclosure } from '../../../hooks/useDisclosure';

@@ -1,4 +1,4 @@
-import { capitalize } from '@sevenish/core/tournaments/labels';
+import { capitalize } from '@sevenish/core/common/text';
 import { formatPoints, getShootoutName } from '@sevenish/core/tournaments/scoring';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { ActionSheet } from '../../common/ActionSheet';

@@ -1,5 +1,6 @@
+import { addDays } from '@sevenish/core/time/calendarDate';
 import { getZoneLabel } from '@sevenish/core/time/format';
-import { addDays, endsAfterMidnight, MAX_DAY_COUNT } from '@sevenish/core/tournaments/playingHours';
+import { endsAfterMidnight, MAX_DAY_COUNT } from '@sevenish/core/tournaments/playingHours';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../../hooks/useNow';

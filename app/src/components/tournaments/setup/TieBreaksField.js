@@ -1,4 +1,4 @@
-import { moveItem } from '@sevenish/core/tournaments/collections';
+import { moveItem } from '@sevenish/core/common/collections';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
 import { AppText } from '../../common/AppText';
 import { Chip } from '../../common/Chip';

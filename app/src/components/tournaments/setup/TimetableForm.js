@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { capitalize } from '@sevenish/core/common/text';
 import { MAX_MATCH_MINUTES, timetableSchema } from '@sevenish/core/tournaments/inputSchemas';
-import { capitalize, COURT_PLURALS } from '@sevenish/core/tournaments/labels';
+import { COURT_PLURALS } from '@sevenish/core/tournaments/labels';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { saveTimetable } from '../../../services/tournamentService';

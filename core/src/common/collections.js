@@ -11,7 +11,7 @@ export function groupItems(items, getKey) {
     return groups;
 }
 
-export const sumValues = (items, getValue) => items.reduce((total, item) => total + getValue(item), 0);
+export const sumValues = (items, getValue = (item) => item) => items.reduce((total, item) => total + getValue(item), 0);
 
 /** Returns a copy of `items` with the item at `fromIndex` moved to `toIndex`. */
 export function moveItem(items, fromIndex, toIndex) {
