@@ -50,10 +50,38 @@ const MISSING_ON_HERMES = [
         'supportedValuesOf',
     ].map((property) => ({ object: 'Intl', property })),
     { object: 'crypto', property: 'randomUUID' },
-    { property: 'toSorted' },
-    { property: 'groupBy' },
-    { property: 'isWellFormed' },
+    { object: 'crypto', property: 'getRandomValues' },
+    { object: 'Array', property: 'fromAsync' },
+    ...['toSorted', 'groupBy', 'isWellFormed', 'toWellFormed', 'formatRange'].map((property) => ({ property })),
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
+// The browser globals that React Native or Expo also defines.
+const PHONE_GLOBALS = [
+    'AbortController',
+    'Blob',
+    'cancelAnimationFrame',
+    'clearInterval',
+    'clearTimeout',
+    'console',
+    'fetch',
+    'FormData',
+    'performance',
+    'queueMicrotask',
+    'requestAnimationFrame',
+    'setInterval',
+    'setTimeout',
+    'TextDecoder',
+    'URL',
+    'URLSearchParams',
+    'WebSocket',
+];
+
+// Expo's config declares every browser global, which would hide a missing import of Text, Image or StyleSheet.
+const BROWSER_ONLY_GLOBALS_OFF = Object.fromEntries(
+    Object.keys(globals.browser)
+        .filter((name) => !PHONE_GLOBALS.includes(name))
+        .map((name) => [name, 'off']),
+);
 
 const featureOrderRules = SERVER_FEATURES.slice(0, -1).map((feature, index) =>
     restrictImports([`server/src/${feature}/**`], {
@@ -102,6 +130,8 @@ export default defineConfig([
         settings: { 'import/ignore': ['node_modules'] },
     },
     {
+        // Tests use the dev and test workspaces, which a release must be able to install without.
+        settings: { 'import/internal-regex': '^@sevenish/(dev|test)/' },
         rules: {
             curly: 'error',
             eqeqeq: 'error',
@@ -109,6 +139,7 @@ export default defineConfig([
             'no-nested-ternary': 'error',
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],
             'max-lines': ['error', 300],
+            'import/no-extraneous-dependencies': 'error',
             'import/order': [
                 'error',
                 {
@@ -119,13 +150,14 @@ export default defineConfig([
             ],
         },
     },
+    { files: APP_FILES, ignores: BROWSER_FILES, languageOptions: { globals: BROWSER_ONLY_GLOBALS_OFF } },
     { files: ['app/test/**', 'app/*.config.js'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
     {
         files: ['app/src/**', 'core/src/**'],
         ignores: BROWSER_FILES,
         rules: {
             'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
-            'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'Buffer', '__DEV__', 'StyleSheet'],
+            'no-restricted-globals': ['error', 'localStorage', 'Buffer', '__DEV__'],
         },
     },
     restrictImports(['core/src/**'], { paths: HERMES_IMPORT_BANS, patterns: [forbidWorkspaces('app', 'server')] }),

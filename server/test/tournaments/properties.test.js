@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { groupItems, sumValues } from '@sevenish/core/common/collections';
+import { addDays } from '@sevenish/core/time/calendarDate';
 import { FORMAT_LABELS } from '@sevenish/core/tournaments/labels';
 import { isBracketMatch, isUnplayed } from '@sevenish/core/tournaments/matches';
-import { addDays } from '@sevenish/core/tournaments/playingHours';
 import { computePodium } from '@sevenish/core/tournaments/podium';
 import { listClearedMatches, resolveMatches } from '@sevenish/core/tournaments/progression';
 import { createForfeit } from '@sevenish/core/tournaments/scoring';
