@@ -1,5 +1,6 @@
 import { Logger, parseCronItems, run, runMigrations, runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
+import { redactMessage } from './logging.js';
 
 const JOB_CONCURRENCY = 3;
 
@@ -18,7 +19,10 @@ export function createJobRunner(context, pgPool, jobs) {
     const options = {
         pgPool,
         noHandleSignals: true,
-        logger: new Logger(() => (level, message) => context.log[level === 'error' ? 'error' : 'debug'](message)),
+        logger: new Logger(
+            () => (level, message, details) =>
+                context.log[level === 'error' ? 'error' : 'debug']({ err: details?.error }, redactMessage(message)),
+        ),
         taskList: Object.fromEntries(entries.map(([name, job]) => [name, (payload) => job.run(context, payload)])),
     };
     const cronItems = entries.filter(([, job]) => job.cron).map(([task, job]) => ({ task, match: job.cron }));
