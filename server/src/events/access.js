@@ -69,6 +69,15 @@ export async function loadHostedEvent(context, user, eventId) {
 export const lockEvent = (tx, eventId) =>
     selectEventRows(tx).where('events.id', '=', eventId).forNoKeyUpdate('events').executeTakeFirst();
 
+/** Keeps the memberships of the event's group unchanged until commit. Call it before lockEvent. */
+export const lockEventGroup = (tx, eventId) =>
+    tx.db
+        .selectFrom('groups')
+        .select('id')
+        .where('id', '=', tx.db.selectFrom('events').select('groupId').where('id', '=', eventId))
+        .forShare()
+        .execute();
+
 export async function lockHostedEvent(tx, user, eventId) {
     await lockEvent(tx, eventId);
     return loadHostedEvent(tx, user, eventId);

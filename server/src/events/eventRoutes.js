@@ -6,8 +6,9 @@ import {
     rsvpInputSchema,
 } from '@sevenish/core/events/inputSchemas';
 import { eventSchema } from '@sevenish/core/events/schemas';
+import { lockActiveUser } from '../groups/groupAccess.js';
 import { runInTransaction } from '../platform/database/transactions.js';
-import { assertEventOpen } from './access.js';
+import { assertEventOpen, lockEventGroup } from './access.js';
 import { cancelEvent } from './cancelEvent.js';
 import { createEvent } from './createEvent.js';
 import { repeatEvent } from './followUp.js';
@@ -23,7 +24,10 @@ export function registerEventRoutes(app) {
         '/events',
         { schema: { summary: 'Create an event or a series', body: eventInputSchema, response: { 200: eventSchema } } },
         async ({ context, user, body }) => {
-            const event = await runInTransaction(context, (tx) => createEvent(tx, user, body));
+            const event = await runInTransaction(context, async (tx) => {
+                await lockActiveUser(tx, user.id);
+                return createEvent(tx, user, body);
+            });
             return loadPresentedEvent(context, user, event.id);
         },
     );
@@ -60,7 +64,12 @@ export function registerEventRoutes(app) {
     app.post(
         '/events/:id/rsvp',
         buildEventRouteOptions('Answer an event or join its waitlist', { body: rsvpInputSchema }),
-        createWriteHandler((tx, { user, params, body }) => setRsvp(tx, { ...body, eventId: params.id, user })),
+        createWriteHandler(async (tx, { user, params, body }) => {
+            // A concurrent deletion request or removal from the group would otherwise miss the new RSVP.
+            await lockActiveUser(tx, user.id);
+            await lockEventGroup(tx, params.id);
+            await setRsvp(tx, { ...body, eventId: params.id, user });
+        }),
     );
 
     app.post(
