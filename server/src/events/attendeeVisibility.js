@@ -9,12 +9,16 @@ const passesBlockRule = (viewer) => sql`(
     AND (users.id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = ${viewer.id}) OR ${isHostedBy(viewer.id)})
 )`;
 
-/** At a business's event, outsiders count as unlisted customers. */
-const passesCustomerRule = (viewer) => sql`(
+/** The user is not an unlisted customer. At a business's event, outsiders count as unlisted customers. */
+export const IS_LISTED_ATTENDEE = sql`(
     NOT EXISTS (SELECT FROM groups AS business WHERE business.id = events.group_id AND business.type = 'business')
     OR users.id = events.creator_id
-    OR ${hasGroupMember(viewer.id, sql`membership.role = ANY(${ROLES_BY_PERMISSION.viewAllMembers})`)}
     OR ${hasGroupMember(USER_ID_COLUMN, sql`membership.is_listed`)}
+)`;
+
+const passesCustomerRule = (viewer) => sql`(
+    ${IS_LISTED_ATTENDEE}
+    OR ${hasGroupMember(viewer.id, sql`membership.role = ANY(${ROLES_BY_PERMISSION.viewAllMembers})`)}
 )`;
 
 /** An under-18 is listed to hosts, bonds, fellow group members and other under-18s who have answered. */

@@ -49,7 +49,7 @@ async function hasBlocked(context, blockerId, blockedId) {
     return block !== undefined;
 }
 
-/** Every group and event has a thread, so a common one means that the two take part in something together. */
+/** Whether `otherUserId` is listed to `userId` in the thread of a group or an event. */
 async function hasCommonGroupThread(context, userId, otherUserId) {
     const thread = await context.db
         .selectFrom('threadMembers as own')
@@ -59,6 +59,8 @@ async function hasCommonGroupThread(context, userId, otherUserId) {
         .where('own.userId', '=', userId)
         .where('other.userId', '=', otherUserId)
         .where('threads.kind', '<>', 'private')
+        .where('threads.closedAt', 'is', null)
+        .where((eb) => eb.or({ 'other.isListed': true, 'own.isModerator': true }))
         .executeTakeFirst();
     return thread !== undefined;
 }

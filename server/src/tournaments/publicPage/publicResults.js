@@ -2,6 +2,7 @@ import { isMinor } from '@sevenish/core/accounts/age';
 import { groupItems } from '@sevenish/core/common/collections';
 import { capitalize, foldText } from '@sevenish/core/common/text';
 import { ENTRANT_NOUNS } from '@sevenish/core/tournaments/labels';
+import { IS_LISTED_ATTENDEE } from '../../events/attendeeVisibility.js';
 import { listEntrants } from '../entries/entrantStore.js';
 import { loadPlayState } from '../play/matchStore.js';
 import { presentMatch } from '../play/presentMatches.js';
@@ -16,7 +17,7 @@ function findPublicName(entrant, players, now) {
         return null;
     }
     if (entrant.name === null) {
-        return minors.length === 0 && players[0]?.isActive ? players[0].displayName : null;
+        return minors.length === 0 && players[0]?.isActive && players[0].isListed ? players[0].displayName : null;
     }
     const namesMinor = minors
         .flatMap((minor) => listWords(minor.displayName))
@@ -28,7 +29,8 @@ async function loadPublicEntrantLookup(context, tournament) {
     const players = await context.db
         .selectFrom('entrantPlayers')
         .innerJoin('users', 'users.id', 'entrantPlayers.userId')
-        .select(['entrantId', 'displayName', 'birthDate', 'isActive'])
+        .innerJoin('events', 'events.id', 'entrantPlayers.eventId')
+        .select(['entrantId', 'displayName', 'birthDate', 'isActive', IS_LISTED_ATTENDEE.as('isListed')])
         .where('eventId', '=', tournament.eventId)
         .execute();
     const playersByEntrantId = groupItems(players, (player) => player.entrantId);
