@@ -5,6 +5,7 @@ import { FEATURES } from './features.js';
 import { createClock } from './platform/clock.js';
 import { createPool, createQueryBuilder } from './platform/database/connection.js';
 import { migrateDatabase } from './platform/database/migrations.js';
+import { sendError } from './platform/http/errors.js';
 import { registerHttpPlugins } from './platform/http/plugins.js';
 import { createTransportOptions } from './platform/http/transport.js';
 import { registerWebApp } from './platform/http/webApp.js';
@@ -50,6 +51,7 @@ export async function createServer({
 }) {
     const app = Fastify({
         logger: createLoggerOptions(settings.logLevel, logStream),
+        frameworkErrors: sendError,
         bodyLimit: MAX_BODY_BYTES,
         requestTimeout: REQUEST_TIMEOUT_MS,
         ...createTransportOptions(settings),

@@ -7,14 +7,26 @@ export const DEFAULT_RADIUS_KM = 25;
 
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 100;
+const MIN_COORDINATE_DEGREES = 1e-9;
+
+// ISO 8601 allows longer fractions and larger offsets than PostgreSQL parses.
+const STORABLE_TIME_SUFFIX = /:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):\d\d)$/;
 
 // PostgreSQL returns UUIDs in lower case, and ids are compared as strings.
 export const idSchema = z.guid().toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });
 
+/** A magnitude below MIN_COORDINATE_DEGREES becomes 0, because PostgreSQL raises an error on float underflow. */
+const createCoordinateSchema = (maxDegrees) =>
+    z
+        .number()
+        .min(-maxDegrees)
+        .max(maxDegrees)
+        .overwrite((degrees) => (Math.abs(degrees) < MIN_COORDINATE_DEGREES ? 0 : degrees));
+
 export const pointSchema = z.object(
-    { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) },
+    { lat: createCoordinateSchema(90), lng: createCoordinateSchema(180) },
     'Tap the map to choose a spot.',
 );
 
@@ -23,6 +35,7 @@ export const radiusKmSchema = z.coerce.number().min(MIN_RADIUS_KM).max(MAX_RADIU
 /** An instant in a request: ISO 8601 text with an offset. It stays text after parsing. */
 export const instantSchema = z.iso
     .datetime({ offset: true, error: 'Choose a date and time.' })
+    .refine((text) => STORABLE_TIME_SUFFIX.test(text), 'Choose a date and time.')
     .refine((text) => text.startsWith('20'), 'Choose a date in this century.');
 
 /** An instant in a response. JSON aggregates return text where plain columns return a Date. */

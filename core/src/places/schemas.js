@@ -5,8 +5,8 @@ export const MAX_TOWN_QUERY_LENGTH = 100;
 export const MAX_LABEL_RADIUS_KM = 20_000;
 
 export const pointQuerySchema = z.object({
-    lat: z.coerce.number().min(-90).max(90),
-    lng: z.coerce.number().min(-180).max(180),
+    lat: z.coerce.number().pipe(pointSchema.shape.lat),
+    lng: z.coerce.number().pipe(pointSchema.shape.lng),
 });
 
 export const townSearchQuerySchema = z.object({ query: z.string().max(MAX_TOWN_QUERY_LENGTH) });

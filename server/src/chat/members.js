@@ -7,7 +7,6 @@ import { PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
 import { containsText, isAnyOf } from '../platform/database/expressions.js';
 import { createPage, decodeCursor } from '../platform/database/pagination.js';
 import { runInTransaction } from '../platform/database/transactions.js';
-import { assertStorableInput } from '../platform/http/input.js';
 import { publishToUsers } from '../platform/live/liveUpdates.js';
 import { isVisibleMember } from './conditions.js';
 import { loadMemberThread, lockMemberThread } from './threadAccess.js';
@@ -27,7 +26,6 @@ const selectVisibleMembers = (context, thread) =>
 /** Pages through members by name. Those for whom the SQL condition `isSortedLast` holds follow the others. */
 async function listByName(query, isSortedLast, { cursor, limit }) {
     const position = decodeCursor(cursor, positionSchema);
-    assertStorableInput(position);
     const sortKey = sql`(${isSortedLast}, users.display_name, users.id)`;
     const rows = await query
         .select(sql`(${isSortedLast})`.as('isSortedLast'))

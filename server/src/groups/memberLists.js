@@ -10,7 +10,7 @@ import { loadGroup } from './groupAccess.js';
 import { isInviteOpen } from './invites/openInvites.js';
 import { isMemberVisibleTo } from './memberVisibility.js';
 
-const positionSchema = z.tuple([z.int32(), z.string().regex(/^[^\0]*$/), idSchema]);
+const positionSchema = z.tuple([z.int32(), z.string(), idSchema]);
 
 const ROLE_RANK = sql`array_position(${ROLES}::text[], memberships.role)`;
 const SORT_NAME = sql`lower(users.display_name)`;

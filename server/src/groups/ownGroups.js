@@ -8,7 +8,7 @@ import { selectInvitesTo } from './invites/openInvites.js';
 import { selectGroupIds } from './memberships.js';
 import { presentGroups } from './presentGroups.js';
 
-const positionSchema = z.tuple([z.boolean(), z.string().regex(/^[^\0]*$/), idSchema]);
+const positionSchema = z.tuple([z.boolean(), z.string(), idSchema]);
 
 /** Lists the groups that `user` is invited to or has asked to join, and then those they are in, each by name. */
 export async function listOwnGroups(context, user, { query, cursor, limit }) {

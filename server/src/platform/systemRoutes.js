@@ -22,5 +22,9 @@ export function registerSystemRoutes(app) {
         ({ context: { settings } }) => ({ mapTileUrl: settings.mapTileUrl, mapAttribution: settings.mapAttribution }),
     );
 
-    app.get('/openapi.json', { config, schema: { summary: 'Get this document' } }, () => app.swagger());
+    app.get(
+        '/openapi.json',
+        { config, schema: { summary: 'Get this document', response: { 200: z.looseObject({}) } } },
+        () => app.swagger(),
+    );
 }

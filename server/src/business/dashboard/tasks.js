@@ -41,7 +41,14 @@ async function logTaskAction(tx, task, actorId, action) {
     await invalidateForUsers(tx, await listMemberIds(tx, groupId, 'manageTasks'), [`/groups/${groupId}`]);
 }
 
-/** Validates, logs and announces the new `assigneeId` of `task`. */
+async function assertAssignable(tx, groupId, assigneeId) {
+    const team = selectActiveMembers(tx, groupId, ROLES_BY_PERMISSION.manageTasks);
+    if (assigneeId && !(await team.where('users.id', '=', assigneeId).executeTakeFirst())) {
+        throw businessRefusals.notAssignable();
+    }
+}
+
+/** Logs and announces the new `assigneeId` of `task`. */
 async function recordAssignment(tx, task, actorId) {
     const { groupId, title, assigneeId } = task;
     const collapseKey = getCollapseKey(task);
@@ -49,10 +56,6 @@ async function recordAssignment(tx, task, actorId) {
     if (!assigneeId) {
         await logTaskAction(tx, task, actorId, 'task.unassigned');
         return;
-    }
-    const team = selectActiveMembers(tx, groupId, ROLES_BY_PERMISSION.manageTasks);
-    if (!(await team.where('users.id', '=', assigneeId).executeTakeFirst())) {
-        throw businessRefusals.notAssignable();
     }
     await logTaskAction(tx, task, actorId, 'task.assigned');
     await sendNotice(tx, {
@@ -66,6 +69,7 @@ async function recordAssignment(tx, task, actorId) {
 
 export async function createTask(tx, actorId, groupId, input) {
     await lockBusinessGroup(tx, actorId, groupId, 'manageTasks');
+    await assertAssignable(tx, groupId, input.assigneeId);
     const { id } = await tx.db
         .insertInto('tasks')
         .values({ ...input, groupId })
@@ -81,6 +85,9 @@ export async function createTask(tx, actorId, groupId, input) {
 
 export async function updateTask(tx, actorId, taskId, changes) {
     const previous = await lockTask(tx, actorId, taskId);
+    if (changes.assigneeId !== previous.assigneeId) {
+        await assertAssignable(tx, previous.groupId, changes.assigneeId);
+    }
     if (Object.keys(changes).length > 0) {
         await tx.db.updateTable('tasks').set(changes).where('id', '=', taskId).execute();
     }

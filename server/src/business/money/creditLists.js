@@ -7,7 +7,7 @@ import { createPage, decodeCursor } from '../../platform/database/pagination.js'
 import { fetchNewestFirst } from '../seqPagination.js';
 import { attachCustomers } from './chargeRecords.js';
 
-const positionSchema = z.tuple([z.boolean(), z.string().regex(/^[^\0]*$/), idSchema]);
+const positionSchema = z.tuple([z.boolean(), z.string(), idSchema]);
 
 // A hidden customer's name must not affect the order, match a search or appear in a cursor.
 const IS_HIDDEN = sql`users.is_active IS NOT TRUE`;

@@ -1,4 +1,4 @@
-import { idSchema } from '@sevenish/core/common/schemas';
+import { idSchema, instantSchema } from '@sevenish/core/common/schemas';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { loadPersonLookup } from '../../accounts/users.js';
@@ -9,7 +9,7 @@ import { getOtherUserId, selectVisibleBonds } from './bondQueries.js';
 
 const USER_COLUMN_BY_DIRECTION = { incoming: 'bonds.addresseeId', outgoing: 'bonds.requesterId' };
 
-const positionSchema = z.object({ createdAt: z.iso.datetime().startsWith('2'), id: idSchema });
+const positionSchema = z.object({ createdAt: instantSchema, id: idSchema });
 
 export const presentBondSummary = (bond, viewerId) => ({
     ...bond,

@@ -1,4 +1,5 @@
 import { commonRefusals } from '@sevenish/core/common/refusals';
+import { assertStorableInput } from '../http/input.js';
 
 export const encodeCursor = (position) => Buffer.from(JSON.stringify(position)).toString('base64url');
 
@@ -8,7 +9,9 @@ export function decodeCursor(cursor, positionSchema) {
         return null;
     }
     try {
-        return positionSchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+        const position = JSON.parse(Buffer.from(cursor, 'base64url').toString());
+        assertStorableInput(position);
+        return positionSchema.parse(position);
     } catch {
         throw commonRefusals.invalidInput('cursor: expected a nextCursor value from this list.');
     }
