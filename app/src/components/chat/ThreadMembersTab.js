@@ -1,4 +1,3 @@
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { useThreadMutation } from '../../hooks/chat/useChatMutations';
 import { useApiList } from '../../hooks/useApiList';
 import { chatQueries, setMemberSilenced } from '../../services/chatService';
@@ -10,15 +9,16 @@ import { Tag } from '../common/Tag';
 import { ThreadSettings } from './ThreadSettings';
 
 export const ThreadMembersTab = ({ thread }) => {
-    const confirm = useConfirm();
     const query = useApiList(chatQueries.members(thread.id));
     const silenceMutation = useThreadMutation(setMemberSilenced, thread.id);
 
-    const silenceMember = async ({ id, displayName }) => {
-        const message = "They can still read this chat, but can't post or react until you undo it.";
-        if (await confirm({ title: `Silence ${displayName}?`, message, confirmLabel: 'Silence' })) {
-            silenceMutation.mutate({ userId: id, isSilenced: true });
-        }
+    const silenceMember = ({ id, displayName }) => {
+        const question = {
+            title: `Silence ${displayName}?`,
+            message: "They can still read this chat, but can't post or react until you undo it.",
+            confirmLabel: 'Silence',
+        };
+        silenceMutation.confirmAndMutate(question, { userId: id, isSilenced: true });
     };
 
     const renderTrailing = ({ person, isModerator, isSilenced }) => {

@@ -1,5 +1,4 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { createCalendarFeed, eventQueries, revokeCalendarFeed } from '../../services/eventService';
@@ -16,19 +15,18 @@ import { Sheet } from '../common/Sheet';
 const FEED_PATHS = [eventQueries.calendarFeed.path];
 
 export const CalendarFeedSheet = ({ isOpen, onClose }) => {
-    const confirm = useConfirm();
     // The address is a secret, so it stays out of the stored cache.
     const feedQuery = useApiQuery(eventQueries.calendarFeed, { enabled: isOpen, meta: { isPersisted: false } });
     const creation = useApiMutation(createCalendarFeed, { invalidates: FEED_PATHS });
     const revocation = useApiMutation(revokeCalendarFeed, { invalidates: FEED_PATHS, successMessage: 'Link revoked.' });
     const copying = useApiMutation(setStringAsync, { successMessage: 'Link copied.' });
 
-    const confirmRevocation = async () => {
-        const message = 'Calendars that use it stop updating. You can make a new link at any time.';
-        if (await confirm({ title: 'Revoke this link?', message, confirmLabel: 'Revoke' })) {
-            revocation.mutate();
-        }
-    };
+    const confirmRevocation = () =>
+        revocation.confirmAndMutate({
+            title: 'Revoke this link?',
+            message: 'Calendars that use it stop updating. You can make a new link at any time.',
+            confirmLabel: 'Revoke',
+        });
 
     const renderFeed = ({ url }) =>
         url ? (

@@ -1,4 +1,3 @@
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { useGroupMutation } from '../../hooks/groups/useGroupMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -9,7 +8,6 @@ import { InviteLinkSheet } from '../invites/InviteLinkSheet';
 import { InviteOptionCard } from '../invites/InviteOptionCard';
 
 export const GroupLinkCard = ({ group }) => {
-    const confirm = useConfirm();
     const linkSheet = useDisclosure();
     const link = useApiQuery(groupQueries.link(group.id)).data?.link;
     const creation = useGroupMutation(() => setGroupLinkEnabled(group.id, true), { onSuccess: linkSheet.open });
@@ -17,12 +15,12 @@ export const GroupLinkCard = ({ group }) => {
         successMessage: 'That link no longer works.',
     });
 
-    const confirmRevoke = async () => {
-        const message = 'It stops working wherever it was shared. You can make a new one afterwards.';
-        if (await confirm({ title: 'Revoke the group link?', message, confirmLabel: 'Revoke link' })) {
-            revocation.mutate();
-        }
-    };
+    const confirmRevoke = () =>
+        revocation.confirmAndMutate({
+            title: 'Revoke the group link?',
+            message: 'It stops working wherever it was shared. You can make a new one afterwards.',
+            confirmLabel: 'Revoke link',
+        });
 
     const outcome = group.type === 'public' ? 'join' : 'ask to join';
     return (

@@ -1,35 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { blockMember, PEOPLE_PATHS, removeBond } from '../../services/peopleService';
 import { ActionSheet } from '../common/ActionSheet';
 
 export const MemberMenu = ({ member, isOpen, onClose }) => {
     const navigation = useNavigation();
-    const confirm = useConfirm();
     const removal = useApiMutation(removeBond, { invalidates: PEOPLE_PATHS, successMessage: 'Bond removed.' });
     const block = useApiMutation(blockMember, { invalidates: PEOPLE_PATHS });
 
-    const confirmRemoval = async () => {
-        const isConfirmed = await confirm({
+    const confirmRemoval = () => {
+        const question = {
             title: `Remove your bond with ${member.displayName}?`,
             message: 'Your private chat closes for both of you. It comes back if you bond again.',
             confirmLabel: 'Remove bond',
-        });
-        if (isConfirmed) {
-            removal.mutate(member.bond.id);
-        }
+        };
+        removal.confirmAndMutate(question, member.bond.id);
     };
 
-    const confirmBlock = async () => {
-        const isConfirmed = await confirm({
+    const confirmBlock = () => {
+        const question = {
             title: `Block ${member.displayName}?`,
             message: "You won't find each other in Discover, and any bond and private chat end. We won't tell them.",
             confirmLabel: 'Block',
-        });
-        if (isConfirmed) {
-            block.mutate(member.id);
-        }
+        };
+        block.confirmAndMutate(question, member.id);
     };
 
     const actions = [

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { useEventMutation } from '../../hooks/events/useEventMutation';
 import { cancelEvent } from '../../services/eventService';
 import { Button } from '../common/Button';
@@ -8,22 +7,17 @@ import { Row } from '../common/Row';
 
 export const MeetupActions = ({ eventId }) => {
     const navigation = useNavigation();
-    const confirm = useConfirm();
     const cancellation = useEventMutation(() => cancelEvent(eventId, { scope: 'single' }), {
         successMessage: "Called off. We've let them know.",
     });
 
-    const confirmCancellation = async () => {
-        const isConfirmed = await confirm({
+    const confirmCancellation = () =>
+        cancellation.confirmAndMutate({
             title: 'Call off this meetup?',
             message: "It will be cancelled for both of you, and we'll let them know.",
             confirmLabel: 'Call it off',
             cancelLabel: 'Keep it',
         });
-        if (isConfirmed) {
-            cancellation.mutate();
-        }
-    };
 
     return (
         <Row wraps gap={0}>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { useProposalMutation } from '../../hooks/proposals/useProposalMutation';
 import { useShowProposal } from '../../hooks/proposals/useShowProposal';
 import { removeOption } from '../../services/proposalService';
@@ -9,15 +8,15 @@ import { Row } from '../common/Row';
 /** `target` is `{ proposalId, optionId }`. */
 export const OptionEditButtons = ({ target, canRemove }) => {
     const navigation = useNavigation();
-    const confirm = useConfirm();
     const removal = useProposalMutation(target.proposalId, removeOption, { onSuccess: useShowProposal() });
 
-    const confirmRemoval = async () => {
-        if (
-            await confirm({ title: 'Remove this option?', message: 'Its answers go with it.', confirmLabel: 'Remove' })
-        ) {
-            removal.mutate(target);
-        }
+    const confirmRemoval = () => {
+        const question = {
+            title: 'Remove this option?',
+            message: 'Its answers go with it.',
+            confirmLabel: 'Remove',
+        };
+        removal.confirmAndMutate(question, target);
     };
 
     return (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useConfirmedMutation } from '../../hooks/tournaments/useConfirmedMutation';
 import { useOpenTournamentScreen } from '../../hooks/tournaments/useOpenTournamentScreen';
 import { useTournamentMutation } from '../../hooks/tournaments/useTournamentMutation';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -21,7 +20,7 @@ export const TournamentMenuSheet = ({ tournament, isOpen, onClose }) => {
     const openScreen = useOpenTournamentScreen(tournament);
     const scorersSheet = useDisclosure();
     const publicPageSheet = useDisclosure();
-    const undo = useConfirmedMutation(tournament, undoDraw);
+    const undo = useTournamentMutation(tournament, undoDraw);
     const close = useTournamentMutation(tournament, closeResults, { successMessage: 'Results closed.' });
     const reopen = useTournamentMutation(tournament, reopenResults, { successMessage: 'Results reopened.' });
 

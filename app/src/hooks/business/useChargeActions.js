@@ -1,6 +1,5 @@
 import { UNPAID_STATUSES } from '@sevenish/core/business/chargeSchemas';
 import { formatMoney } from '@sevenish/core/business/money';
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { useMe } from '../../contexts/MeContext';
 import { cancelCharge, getMoneyPaths, getReceiptFile, refundCharge, resendCharge } from '../../services/paymentService';
 import { useApiMutation } from '../useApiMutation';
@@ -8,7 +7,6 @@ import { useShareFile } from '../useShareFile';
 
 /** Returns the Button props of what the viewer can do with `charge`. */
 export function useChargeActions(charge) {
-    const confirm = useConfirm();
     const isOwner = useMe().id !== charge.customerId;
     const invalidates = getMoneyPaths(charge.groupId);
     const resend = useApiMutation(resendCharge, { invalidates, successMessage: 'Request sent again' });
@@ -20,18 +18,22 @@ export function useChargeActions(charge) {
     const name = charge.customer.displayName;
     const isUnpaid = UNPAID_STATUSES.includes(charge.status);
 
-    const confirmCancel = async () => {
-        const message = `${name} will no longer be asked to pay ${amount}.`;
-        if (await confirm({ title: 'Cancel this charge?', message, confirmLabel: 'Cancel charge' })) {
-            cancel.mutate(charge.id);
-        }
+    const confirmCancel = () => {
+        const question = {
+            title: 'Cancel this charge?',
+            message: `${name} will no longer be asked to pay ${amount}.`,
+            confirmLabel: 'Cancel charge',
+        };
+        cancel.confirmAndMutate(question, charge.id);
     };
 
-    const confirmRefund = async () => {
-        const message = `The money goes back to ${name}, and ${amount} comes off their credit.`;
-        if (await confirm({ title: `Refund ${amount}?`, message, confirmLabel: 'Refund' })) {
-            refund.mutate(charge.id);
-        }
+    const confirmRefund = () => {
+        const question = {
+            title: `Refund ${amount}?`,
+            message: `The money goes back to ${name}, and ${amount} comes off their credit.`,
+            confirmLabel: 'Refund',
+        };
+        refund.confirmAndMutate(question, charge.id);
     };
 
     return [

@@ -1,4 +1,3 @@
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { answerEvent } from '../../services/eventService';
 import { useEventMutation } from './useEventMutation';
 
@@ -29,15 +28,9 @@ function getConfirmation({ myAnswer, waitingCount }, answer) {
 
 /** Returns `submitAnswer(answer)`, and the `pendingAnswer` that is being saved, if any. */
 export function useRsvp(event) {
-    const confirm = useConfirm();
     const rsvp = useEventMutation((answer) => answerEvent(event.id, { answer }));
 
-    const submitAnswer = async (answer) => {
-        const confirmation = getConfirmation(event, answer);
-        if (!confirmation || (await confirm(confirmation))) {
-            rsvp.mutate(answer);
-        }
-    };
+    const submitAnswer = (answer) => rsvp.confirmAndMutate(getConfirmation(event, answer), answer);
 
     return { submitAnswer, pendingAnswer: rsvp.isPending ? rsvp.variables : null };
 }

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { canTransferLeadership, hasPermission } from '@sevenish/core/groups/permissions';
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { closeGroup, leaveGroup } from '../../services/groupService';
 import { useGroupMutation } from './useGroupMutation';
 
 /** Returns the ActionSheet actions that the viewer's role allows on `group`. */
 export function useGroupMenuActions(group) {
     const navigation = useNavigation();
-    const confirm = useConfirm();
     const { id: groupId, name, role } = group;
     const departure = useGroupMutation(leaveGroup, { successMessage: `You left ${name}.` });
     const closure = useGroupMutation(closeGroup, {
@@ -15,18 +13,22 @@ export function useGroupMenuActions(group) {
         onSuccess: () => navigation.popTo('Home', { screen: 'Groups' }),
     });
 
-    const confirmLeave = async () => {
-        const message = "You'll lose its chat and its members-only events.";
-        if (await confirm({ title: `Leave ${name}?`, message, confirmLabel: 'Leave group' })) {
-            departure.mutate(groupId);
-        }
+    const confirmLeave = () => {
+        const question = {
+            title: `Leave ${name}?`,
+            message: "You'll lose its chat and its members-only events.",
+            confirmLabel: 'Leave group',
+        };
+        departure.confirmAndMutate(question, groupId);
     };
 
-    const confirmClose = async () => {
-        const message = "Its chat and upcoming events end, and every member is told. This can't be undone.";
-        if (await confirm({ title: `Close ${name}?`, message, confirmLabel: 'Close group' })) {
-            closure.mutate(groupId);
-        }
+    const confirmClose = () => {
+        const question = {
+            title: `Close ${name}?`,
+            message: "Its chat and upcoming events end, and every member is told. This can't be undone.",
+            confirmLabel: 'Close group',
+        };
+        closure.confirmAndMutate(question, groupId);
     };
 
     const isLeader = role === 'leader';

@@ -1,6 +1,5 @@
 import { getRoleLabel } from '@sevenish/core/groups/labels';
 import { canTransferLeadership, hasPermission } from '@sevenish/core/groups/permissions';
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { manageMember } from '../../services/groupService';
 import { useGroupMutation } from './useGroupMutation';
 
@@ -65,7 +64,6 @@ const listRemovalActions = ({ person }) => [
 
 /** Returns the ActionSheet actions that the viewer can apply to `member`, or none while `member` is null. */
 export function useMemberMenuActions(group, member) {
-    const confirm = useConfirm();
     const management = useGroupMutation(manageMember);
     if (!member) {
         return [];
@@ -79,10 +77,7 @@ export function useMemberMenuActions(group, member) {
 
     return actions.map(({ action, confirmation, ...rowProps }) => ({
         ...rowProps,
-        async onPress() {
-            if (!confirmation || (await confirm(confirmation))) {
-                management.mutate({ groupId: group.id, userId: member.person.id, action });
-            }
-        },
+        onPress: () =>
+            management.confirmAndMutate(confirmation, { groupId: group.id, userId: member.person.id, action }),
     }));
 }

@@ -1,6 +1,5 @@
 import { TaskForm } from '../../components/business/tasks/TaskForm';
 import { QueryScreen } from '../../components/common/QueryScreen';
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { businessQueries, deleteTask, updateTask } from '../../services/businessService';
@@ -10,7 +9,6 @@ const TITLE = 'Edit task';
 
 export const EditTaskScreen = ({ navigation, route }) => {
     const { groupId, taskId } = route.params;
-    const confirm = useConfirm();
     const dashboardQuery = useApiQuery(businessQueries.dashboard(groupId));
     const taskQuery = useApiQuery(businessQueries.task(taskId), UNCACHED_QUERY_OPTIONS);
     const deletion = useApiMutation(deleteTask, {
@@ -20,10 +18,13 @@ export const EditTaskScreen = ({ navigation, route }) => {
         onSuccess: () => navigation.popTo('BusinessDashboard', { groupId, tab: 'tasks' }),
     });
 
-    const confirmDeletion = async () => {
-        if (await confirm({ title: 'Delete this task?', message: taskQuery.data.title, confirmLabel: 'Delete' })) {
-            deletion.mutate(taskId);
-        }
+    const confirmDeletion = () => {
+        const question = {
+            title: 'Delete this task?',
+            message: taskQuery.data.title,
+            confirmLabel: 'Delete',
+        };
+        deletion.confirmAndMutate(question, taskId);
     };
 
     const renderForm = (dashboard, task) => (

@@ -10,14 +10,12 @@ import { Section } from '../../components/common/Section';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { DeletionEffects } from '../../components/dataRights/DeletionEffects';
 import { SuccessorRow } from '../../components/dataRights/SuccessorRow';
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { dataRightsQueries, requestDeletion } from '../../services/dataRightsService';
 
 export const DeleteAccountScreen = () => {
-    const confirm = useConfirm();
     const { forgetMember } = useSession();
     const groupsQuery = useApiQuery(dataRightsQueries.ledGroups);
     const [erasesMessages, setErasesMessages] = useState(false);
@@ -27,16 +25,14 @@ export const DeleteAccountScreen = () => {
         onSuccess: forgetMember,
     });
 
-    const confirmDeletion = async () => {
-        const isConfirmed = await confirm({
+    const confirmDeletion = () => {
+        const question = {
             title: 'Delete your account?',
             message: 'You leave your groups and plans now, even if you keep the account later.',
             confirmLabel: 'Delete account',
-        });
-        if (isConfirmed) {
-            const idPairs = Object.entries(successorsByGroupId).map(([groupId, person]) => [groupId, person.id]);
-            deletion.mutate({ erasesMessages, successorIdsByGroupId: Object.fromEntries(idPairs) });
-        }
+        };
+        const idPairs = Object.entries(successorsByGroupId).map(([groupId, person]) => [groupId, person.id]);
+        deletion.confirmAndMutate(question, { erasesMessages, successorIdsByGroupId: Object.fromEntries(idPairs) });
     };
 
     const renderGroup = (group) =>

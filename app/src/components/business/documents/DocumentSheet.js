@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { DOCUMENT_AUDIENCE_LABELS } from '@sevenish/core/business/documentSchemas';
 import { StyleSheet } from 'react-native';
-import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useMe } from '../../../contexts/MeContext';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useShareFile } from '../../../hooks/useShareFile';
@@ -19,7 +18,6 @@ const AUDIENCE_SWITCHES = {
 export const DocumentSheet = ({ document, canManage, ...sheetProps }) => {
     const me = useMe();
     const navigation = useNavigation();
-    const confirm = useConfirm();
     const shareFile = useShareFile();
     const { id, groupId, name, url, mimeType, uploader } = document;
     const { nextAudience, ...audienceRow } = AUDIENCE_SWITCHES[document.visibleTo];
@@ -27,11 +25,13 @@ export const DocumentSheet = ({ document, canManage, ...sheetProps }) => {
     const audienceChange = useApiMutation(() => setDocumentAudience(id, nextAudience), { invalidates });
     const deletion = useApiMutation(deleteDocument, { invalidates, successMessage: 'Document deleted' });
 
-    const confirmDeletion = async () => {
-        const message = `${name} will be removed for everyone.`;
-        if (await confirm({ title: 'Delete this document?', message, confirmLabel: 'Delete' })) {
-            deletion.mutate(id);
-        }
+    const confirmDeletion = () => {
+        const question = {
+            title: 'Delete this document?',
+            message: `${name} will be removed for everyone.`,
+            confirmLabel: 'Delete',
+        };
+        deletion.confirmAndMutate(question, id);
     };
 
     const actions = [

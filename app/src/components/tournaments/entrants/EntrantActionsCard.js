@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { capitalize } from '@sevenish/core/common/text';
 import { StyleSheet } from 'react-native';
-import { useConfirmedMutation } from '../../../hooks/tournaments/useConfirmedMutation';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { changeEntrant, reinstateEntrant, withdrawEntrant } from '../../../services/tournamentService';
@@ -20,7 +19,7 @@ export const EntrantActionsCard = ({ tournament, entrant }) => {
     const editSheet = useDisclosure();
     const change = useTournamentMutation(tournament, changeEntrant, { onSuccess: editSheet.close });
     const reinstate = useTournamentMutation(tournament, reinstateEntrant, { successMessage: 'Reinstated.' });
-    const withdraw = useConfirmedMutation(tournament, withdrawEntrant, {
+    const withdraw = useTournamentMutation(tournament, withdrawEntrant, {
         successMessage: 'Withdrawn.',
         onSuccess: () => navigation.goBack(),
     });

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '../../../contexts/MeContext';
-import { useConfirmedMutation } from '../../../hooks/tournaments/useConfirmedMutation';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { changeEntrant, removePlayer } from '../../../services/tournamentService';
 import { ActionSheet } from '../../common/ActionSheet';
@@ -11,7 +10,7 @@ export const PlayerMenuSheet = ({ tournament, entrant, person, onClose }) => {
     const me = useMe();
     const navigation = useNavigation();
     const change = useTournamentMutation(tournament, changeEntrant, { successMessage: 'Captain changed.' });
-    const remove = useConfirmedMutation(tournament, removePlayer, {
+    const remove = useTournamentMutation(tournament, removePlayer, {
         onSuccess(_, { userId }) {
             if (userId === me.id) {
                 navigation.goBack();

@@ -1,4 +1,3 @@
-import { useConfirmedMutation } from '../../../hooks/tournaments/useConfirmedMutation';
 import { useOpenTournamentScreen } from '../../../hooks/tournaments/useOpenTournamentScreen';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { useDisclosure } from '../../../hooks/useDisclosure';
@@ -14,7 +13,7 @@ export const NextRoundStep = ({ tournament }) => {
     const round = tournament.counts.swissRounds;
     const openScreen = useOpenTournamentScreen(tournament);
     const rematchSheet = useDisclosure();
-    const finish = useConfirmedMutation(tournament, finishSwiss);
+    const finish = useTournamentMutation(tournament, finishSwiss);
     const pair = useTournamentMutation(tournament, pairNextRound, {
         onError: (error) => (error.code === 'rematch_needed' ? rematchSheet.open() : showErrorToast(error)),
     });
