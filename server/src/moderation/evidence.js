@@ -6,6 +6,9 @@ import { createPage, decodeCursor } from '../platform/database/pagination.js';
 import { copyEvidenceFiles } from './evidenceFiles.js';
 import { loadPartyLookup } from './parties.js';
 
+// Keeps a statement below PostgreSQL's limit of 65,535 parameters.
+const INSERT_BATCH_SIZE = 1000;
+
 const listFileIds = (entries) => entries.map((entry) => entry.fileId).filter(Boolean);
 
 /** Stores `entries` (columns of `report_evidence`) in order. An entry with neither text nor a file is skipped. */
@@ -14,8 +17,11 @@ export async function saveEvidence(tx, reportId, entries) {
     const rows = entries
         .filter(({ body, fileId }) => body || fileId)
         .map((entry, sortIndex) => ({ ...entry, reportId, sortIndex, fileId: copyIdsByFileId.get(entry.fileId) }));
-    if (rows.length > 0) {
-        await tx.db.insertInto('reportEvidence').values(rows).execute();
+    for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
+        await tx.db
+            .insertInto('reportEvidence')
+            .values(rows.slice(offset, offset + INSERT_BATCH_SIZE))
+            .execute();
     }
 }
 

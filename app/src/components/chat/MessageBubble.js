@@ -17,13 +17,21 @@ export const MessageBubble = ({ message, isOwn, isQuoteBlocked, deliveryMark, on
     const shapeStyle = [styles.bubble, isOwn ? styles.ownCorner : styles.otherCorner];
 
     if (message.deletedAt) {
+        // Another member's deleted message can still be reported.
+        const openMenu = isOwn ? undefined : onOpenMenu;
         return (
-            <View style={[shapeStyle, styles.deleted]}>
+            <Pressable
+                accessible={false}
+                tabIndex={-1}
+                onPress={openMenu}
+                onLongPress={openMenu}
+                style={[shapeStyle, styles.deleted]}
+            >
                 <AppText variant="small" color="quiet" style={styles.deletedText}>
                     {DELETED_MESSAGE_TEXT}
                 </AppText>
-                <MessageFooter message={message} color="quiet" />
-            </View>
+                <MessageFooter message={message} color="quiet" onOpenMenu={openMenu} />
+            </Pressable>
         );
     }
 

@@ -26,7 +26,9 @@ export const MessageMenuSheet = ({ isOpen, message, onClose, ...actionOptions })
             onClose={onClose}
         >
             <Quote text={getMessagePreview(message)} />
-            {message.outboxEntry ? null : <ReactionPicker value={ownEmoji} onChange={changeReaction} />}
+            {message.outboxEntry || message.deletedAt ? null : (
+                <ReactionPicker value={ownEmoji} onChange={changeReaction} />
+            )}
         </ActionSheet>
     );
 };

@@ -37,6 +37,14 @@ export function useMessageActions({ thread, message, onReply, onEdit, onShowRead
     });
 
     const copyAction = message.body !== '' && { icon: 'copy-outline', title: 'Copy', onPress: copyText };
+    const reportAction = !isOwn && {
+        icon: 'flag-outline',
+        title: 'Report',
+        onPress: () => navigation.navigate('Report', { targetKind: 'message', targetId: messageId }),
+    };
+    if (message.deletedAt) {
+        return [reportAction];
+    }
     if (outboxEntry) {
         return [
             outboxEntry.errorMessage && {
@@ -58,11 +66,7 @@ export function useMessageActions({ thread, message, onReply, onEdit, onShowRead
             onPress: () => pinMutation.mutate({ messageId, isPinned: !message.pinnedAt }),
         },
         { icon: 'checkmark-done', title: 'Read by', onPress: onShowReaders },
-        !isOwn && {
-            icon: 'flag-outline',
-            title: 'Report',
-            onPress: () => navigation.navigate('Report', { targetKind: 'message', targetId: messageId }),
-        },
+        reportAction,
         canDeleteMessage(thread, message, userId) &&
             createDeleteAction('It will be removed for everyone in this chat.', () =>
                 deleteMutation.mutate({ messageId }),

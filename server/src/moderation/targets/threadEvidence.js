@@ -4,7 +4,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 const PRIVATE_CONTEXT_COUNT = 300;
 const GROUP_CONTEXT_COUNT = 25;
 // Bounds the size of a report. The earliest revisions are kept, as they include the original text.
-const MAX_REVISION_COUNT = 9;
+const MAX_REVISION_COUNT = 100;
 
 const selectRevisions = (eb) =>
     eb

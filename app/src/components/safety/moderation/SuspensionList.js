@@ -48,7 +48,10 @@ export const SuspensionList = () => {
                     <Column gap={0} fills>
                         <AppText isBold>{name}</AppText>
                         <AppText variant="small" color="quiet">
-                            {REASON_LABELS[reason ?? 'other']} · {formatDay(suspendedAt)}
+                            {REASON_LABELS[reason ?? 'other']}
+                        </AppText>
+                        <AppText variant="caption" color="quiet">
+                            Suspended: {formatDay(suspendedAt)}
                         </AppText>
                     </Column>
                 </Row>
