@@ -1,0 +1,3 @@
+import { runShard } from '../support/runShard.js';
+
+await runShard({ shardIndex: 0, shardCount: 3 });
