@@ -51,9 +51,16 @@ export async function dropDatabase(databaseUrl) {
     await runAdminQuery(databaseUrl, `DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`);
 }
 
-/** Creates an empty database with a random name on the configured server and returns its URL. */
-export async function createTemporaryDatabase() {
-    const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), `sevenish_tmp_${randomBytes(6).toString('hex')}`);
+/**
+ * Creates an empty database with a random name on the configured server and returns its URL.
+ * With `isDurable` false, its commits do not wait for the disk.
+ */
+export async function createTemporaryDatabase({ isDurable = true } = {}) {
+    const name = `sevenish_tmp_${randomBytes(6).toString('hex')}`;
+    const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), name);
     await createDatabaseIfMissing(databaseUrl);
+    if (!isDurable) {
+        await runAdminQuery(databaseUrl, `ALTER DATABASE ${name} SET synchronous_commit = off`);
+    }
     return databaseUrl;
 }

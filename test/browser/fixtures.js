@@ -4,7 +4,8 @@ import { startTestServer } from '../support/testServer.js';
 import { createPageOpener } from './appPages.js';
 import { WEB_DIRECTORY } from './webBuild.js';
 
-const startWebServer = (parts) => startTestServer({ parts: { webDirectory: WEB_DIRECTORY, ...parts } });
+const startWebServer = (parts) =>
+    startTestServer({ isDurable: false, parts: { webDirectory: WEB_DIRECTORY, ...parts } });
 
 /** A journey gets its own empty `server` with jobs running, and `openApp`. Any console error fails it. */
 export const test = base.extend({

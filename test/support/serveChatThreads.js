@@ -5,7 +5,7 @@ import { startTestServer } from './testServer.js';
 // Jest forks this script, because its module loader cannot run the server. It answers each IPC message
 // `{ messageCount }` with the id of a new thread that has that many messages.
 
-const server = await startTestServer();
+const server = await startTestServer({ isDurable: false });
 process.once('disconnect', server.close);
 
 const members = await createConnectedMembers(server, ['Ana', 'Ben', 'Cleo']);

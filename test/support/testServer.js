@@ -17,8 +17,8 @@ async function runDueJobs(server) {
 }
 
 /** Starts a local server on a temporary database. Jobs run only through `runDueJobs`, `runJob` or `startJobs`. */
-export async function startTestServer({ variables, parts } = {}) {
-    const databaseUrl = await createTemporaryDatabase();
+export async function startTestServer({ variables, parts, isDurable } = {}) {
+    const databaseUrl = await createTemporaryDatabase({ isDurable });
     const filesDirectory = await mkdtemp(path.join(os.tmpdir(), 'sevenish-files-'));
     const removeStorage = () =>
         Promise.all([dropDatabase(databaseUrl), rm(filesDirectory, { recursive: true, force: true })]);
