@@ -1,9 +1,5 @@
-const LOOPBACK_HOSTNAMES = new Set(['127.0.0.1', 'localhost']);
-
 // Chromium itself logs every refused or offline request, which the app handles and shows.
 const NETWORK_LOG_PATTERN = /status of 4\d\d|net::ERR_INTERNET_DISCONNECTED/;
-
-const isExternalUrl = (url) => url.protocol.startsWith('http') && !LOOPBACK_HOSTNAMES.has(url.hostname);
 
 export function buildStorageState(origin, member) {
     const localStorage = [
@@ -23,7 +19,6 @@ export function createPageOpener(browser, server) {
         const storageState = member ? buildStorageState(server.url, member) : undefined;
         const context = await browser.newContext({ baseURL: server.url, storageState, ...contextOptions });
         contexts.push(context);
-        await context.route(isExternalUrl, (route) => route.abort());
         context.on('weberror', (webError) => consoleErrors.push(webError.error().stack));
         context.on('console', (message) => {
             if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) {
