@@ -2,11 +2,12 @@ import { DAY_MS, HOUR_MS } from '@sevenish/core/common/durations';
 import { CITY_CENTER } from './members.js';
 import { listNotices } from './notices.js';
 
-/** Returns the ISO instant of the whole hour that is `dayCount` days and `hourCount` hours from now. */
-export function getFutureTime(dayCount, hourCount = 0) {
-    const nextHourMs = Math.ceil(Date.now() / HOUR_MS) * HOUR_MS;
-    return new Date(nextHourMs + dayCount * DAY_MS + hourCount * HOUR_MS).toISOString();
-}
+// Read once, so that equal arguments give equal instants even when the hour changes during a test.
+const BASE_TIME_MS = (Math.ceil(Date.now() / HOUR_MS) + 1) * HOUR_MS;
+
+/** Returns the ISO instant `dayCount` days and `hourCount` hours after a full hour that is one to two hours away. */
+export const getFutureTime = (dayCount, hourCount = 0) =>
+    new Date(BASE_TIME_MS + dayCount * DAY_MS + hourCount * HOUR_MS).toISOString();
 
 export const addHours = (instant, hourCount) => new Date(Date.parse(instant) + hourCount * HOUR_MS).toISOString();
 
