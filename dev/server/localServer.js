@@ -11,6 +11,7 @@ const DEFAULT_VARIABLES = {
     MAIL_FROM: 'Sevenish <hello@sevenish.example>',
     SECRET_KEY: 'local-only-secret-key-0123456789abcdef',
     MODERATOR_EMAILS: DEMO_ACCOUNTS.moderator.email,
+    OPERATOR_NAME: 'Sevenish Demo Ltd',
     LOG_LEVEL: 'error',
 };
 
