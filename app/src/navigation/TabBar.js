@@ -10,11 +10,11 @@ export const TabBar = ({ state, navigation, insets }) => {
             {TAB_ROUTES.map(({ name, icon, Badge }, index) => (
                 <TabBarButton
                     key={name}
-                    label={name}
+                    name={name}
                     icon={icon}
                     Badge={Badge}
                     isSelected={state.index === index}
-                    onPress={() => navigation.navigate(name)}
+                    onSelect={navigation.navigate}
                 />
             ))}
         </View>

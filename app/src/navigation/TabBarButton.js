@@ -1,13 +1,14 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
 import { createThemedStyles } from '../contexts/ThemeContext';
 
-export const TabBarButton = ({ label, icon, Badge, isSelected, onPress }) => {
+const TabBarButtonContent = ({ name, icon, Badge, isSelected, onSelect }) => {
     const styles = useStyles();
     return (
-        <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.button}>
+        <Touchable role="tab" aria-selected={isSelected} onPress={() => onSelect(name)} style={styles.button}>
             <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={isSelected ? 'brand' : 'quiet'} />
             <AppText
                 variant="caption"
@@ -15,13 +16,15 @@ export const TabBarButton = ({ label, icon, Badge, isSelected, onPress }) => {
                 isBold={isSelected}
                 maxFontSizeMultiplier={1.2}
             >
-                {label}
+                {name}
             </AppText>
             <View style={[styles.dot, isSelected && styles.selectedDot]} />
             {Badge ? <Badge style={styles.badge} /> : null}
         </Touchable>
     );
 };
+
+export const TabBarButton = memo(TabBarButtonContent);
 
 const useStyles = createThemedStyles((colors) => ({
     button: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 4 },

@@ -34,7 +34,7 @@ export const MessageList = ({ ref, thread, rows, target, hasNewer, sync, onAtEnd
         return (
             <MessageRow
                 message={message}
-                cardThread={message.card ? thread : null}
+                canPost={thread.canPost}
                 isFirstOfRun={row.isFirstOfRun}
                 isLastOfRun={row.isLastOfRun}
                 showsName={thread.kind !== 'private'}

@@ -16,10 +16,10 @@ import { ReactionSummary } from './ReactionSummary';
 const AVATAR_SIZE = 32;
 const AVATAR_HIT_SLOP = 6;
 
-/** `cardThread` is passed only with a card, so that other rows do not render again whenever the thread changes. */
+/** Takes single fields of the thread, because the thread object changes with every new message. */
 const MessageRowContent = ({
     message,
-    cardThread,
+    canPost,
     isFirstOfRun,
     isLastOfRun,
     showsName,
@@ -68,7 +68,7 @@ const MessageRowContent = ({
             ) : null}
             {Card ? (
                 <View style={styles.card}>
-                    <Card key={message.card.id} id={message.card.id} message={message} thread={cardThread} />
+                    <Card key={message.card.id} id={message.card.id} message={message} canPost={canPost} />
                     <MessageFooter color="quiet" {...menuProps} />
                 </View>
             ) : (

@@ -8,7 +8,7 @@ import { PairProposalCard } from './PairProposalCard';
 import { PlaceholderCard } from './PlaceholderCard';
 
 /** A proposal's live card in a thread. */
-export const ProposalCard = ({ id, message, thread }) => {
+export const ProposalCard = ({ id, message, canPost }) => {
     const proposalQuery = useProposal(id);
     const proposal = proposalQuery.data;
     if (!proposal) {
@@ -24,5 +24,5 @@ export const ProposalCard = ({ id, message, thread }) => {
         const EventCard = proposal.isPrivate ? AgreedMeetupCard : ThreadEventCard;
         return <EventCard id={proposal.eventId} message={message} note={note} />;
     }
-    return <ClosedProposalCard proposal={proposal} note={note} canPropose={thread.canPost} />;
+    return <ClosedProposalCard proposal={proposal} note={note} canPropose={canPost} />;
 };
