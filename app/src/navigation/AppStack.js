@@ -16,7 +16,7 @@ const DOCUMENT_TITLE = { formatter: () => 'Sevenish' };
 
 /** A navigation stack of `routes`, above the five tabs with `hasHome`. `companions` are mounted beside it. */
 export const AppStack = ({ routes, companions = [], hasHome = false }) => {
-    const { apiUrl } = usePlatform();
+    const { apiUrl, ChunkPreloader } = usePlatform();
     const { colors, isDark } = useTheme();
     const { isLaunchUrlHandled, markLaunchUrlHandled } = usePendingLink();
     const linking = useMemo(
@@ -38,6 +38,7 @@ export const AppStack = ({ routes, companions = [], hasHome = false }) => {
                     ))}
                 </Stack.Navigator>
                 {hasHome ? <PendingLinkOpener /> : <PendingLinkRecorder />}
+                {ChunkPreloader ? <ChunkPreloader /> : null}
                 {companions.map((Companion, index) => (
                     <Companion key={index} />
                 ))}

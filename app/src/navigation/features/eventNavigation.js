@@ -1,32 +1,26 @@
-import { GroupEventsSection } from '../../components/events/GroupEventsSection';
 import { NextUpCard } from '../../components/events/NextUpCard';
-import { OfferSubscriptionRow } from '../../components/events/OfferSubscriptionRow';
-import { PlansRow } from '../../components/events/PlansRow';
-import { ThreadEventCard } from '../../components/events/ThreadEventCard';
-import { CreateEventScreen } from '../../screens/events/CreateEventScreen';
-import { EditEventScreen } from '../../screens/events/EditEventScreen';
-import { EventAttendeesScreen } from '../../screens/events/EventAttendeesScreen';
-import { EventInviteScreen } from '../../screens/events/EventInviteScreen';
-import { EventScreen } from '../../screens/events/EventScreen';
-import { GroupEventsScreen } from '../../screens/events/GroupEventsScreen';
-import { PlansScreen } from '../../screens/events/PlansScreen';
+import { deferComponent } from '../deferComponent';
 
 export const eventNavigation = {
     memberRoutes: [
-        { name: 'Plans', path: 'plans', component: PlansScreen },
-        { name: 'CreateEvent', path: 'events/new', component: CreateEventScreen },
-        { name: 'Event', path: 'events/:eventId', component: EventScreen },
-        { name: 'EditEvent', path: 'events/:eventId/edit', component: EditEventScreen },
-        { name: 'EventAttendees', path: 'events/:eventId/attendees', component: EventAttendeesScreen },
-        { name: 'EventInvite', path: 'events/:eventId/invite', component: EventInviteScreen },
-        { name: 'GroupEvents', path: 'groups/:groupId/events', component: GroupEventsScreen },
+        { name: 'Plans', path: 'plans', component: deferComponent('PlansScreen') },
+        { name: 'CreateEvent', path: 'events/new', component: deferComponent('CreateEventScreen') },
+        { name: 'Event', path: 'events/:eventId', component: deferComponent('EventScreen') },
+        { name: 'EditEvent', path: 'events/:eventId/edit', component: deferComponent('EditEventScreen') },
+        {
+            name: 'EventAttendees',
+            path: 'events/:eventId/attendees',
+            component: deferComponent('EventAttendeesScreen'),
+        },
+        { name: 'EventInvite', path: 'events/:eventId/invite', component: deferComponent('EventInviteScreen') },
+        { name: 'GroupEvents', path: 'groups/:groupId/events', component: deferComponent('GroupEventsScreen') },
     ],
     slots: {
         'discover.top': [NextUpCard],
-        'profile.rows': [PlansRow],
-        'settings.rows': [OfferSubscriptionRow],
-        'group.sections': [GroupEventsSection],
-        'thread.cards': [{ kind: 'event', Card: ThreadEventCard }],
+        'profile.rows': [deferComponent('PlansRow')],
+        'settings.rows': [deferComponent('OfferSubscriptionRow')],
+        'group.sections': [deferComponent('GroupEventsSection')],
+        'thread.cards': [{ kind: 'event', Card: deferComponent('ThreadEventCard') }],
         'invite.targets': [{ kind: 'event', getRoute: (eventId) => ({ name: 'Event', params: { eventId } }) }],
     },
 };

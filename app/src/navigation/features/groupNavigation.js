@@ -1,20 +1,14 @@
-import { CreateGroupScreen } from '../../screens/groups/CreateGroupScreen';
-import { EditGroupScreen } from '../../screens/groups/EditGroupScreen';
-import { GroupInviteScreen } from '../../screens/groups/GroupInviteScreen';
-import { GroupMembersScreen } from '../../screens/groups/GroupMembersScreen';
-import { GroupScreen } from '../../screens/groups/GroupScreen';
-import { GroupsScreen } from '../../screens/groups/GroupsScreen';
-import { InviteScreen } from '../../screens/invites/InviteScreen';
+import { deferComponent } from '../deferComponent';
 
 export const groupNavigation = {
-    tabs: [{ name: 'Groups', path: 'groups', icon: 'people', component: GroupsScreen }],
+    tabs: [{ name: 'Groups', path: 'groups', icon: 'people', component: deferComponent('GroupsScreen') }],
     memberRoutes: [
-        { name: 'CreateGroup', path: 'groups/new', component: CreateGroupScreen },
-        { name: 'Group', path: 'groups/:groupId', component: GroupScreen },
-        { name: 'EditGroup', path: 'groups/:groupId/edit', component: EditGroupScreen },
-        { name: 'GroupMembers', path: 'groups/:groupId/members', component: GroupMembersScreen },
-        { name: 'GroupInvite', path: 'groups/:groupId/invite', component: GroupInviteScreen },
-        { name: 'Invite', path: 'invites/:code', component: InviteScreen },
+        { name: 'CreateGroup', path: 'groups/new', component: deferComponent('CreateGroupScreen') },
+        { name: 'Group', path: 'groups/:groupId', component: deferComponent('GroupScreen') },
+        { name: 'EditGroup', path: 'groups/:groupId/edit', component: deferComponent('EditGroupScreen') },
+        { name: 'GroupMembers', path: 'groups/:groupId/members', component: deferComponent('GroupMembersScreen') },
+        { name: 'GroupInvite', path: 'groups/:groupId/invite', component: deferComponent('GroupInviteScreen') },
+        { name: 'Invite', path: 'invites/:code', component: deferComponent('InviteScreen') },
     ],
     slots: {
         'invite.targets': [

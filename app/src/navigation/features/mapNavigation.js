@@ -1,5 +1,5 @@
-import { MapScreen } from '../../screens/map/MapScreen';
+import { deferComponent } from '../deferComponent';
 
 export const mapNavigation = {
-    tabs: [{ name: 'Map', path: 'map', icon: 'map', component: MapScreen }],
+    tabs: [{ name: 'Map', path: 'map', icon: 'map', component: deferComponent('MapScreen') }],
 };

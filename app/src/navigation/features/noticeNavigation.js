@@ -1,13 +1,11 @@
 import { NoticeListener } from '../../components/notices/NoticeListener';
-import { NoticeSettingsRow } from '../../components/notices/NoticeSettingsRow';
-import { NoticeSettingsScreen } from '../../screens/notices/NoticeSettingsScreen';
-import { NoticesScreen } from '../../screens/notices/NoticesScreen';
+import { deferComponent } from '../deferComponent';
 
 export const noticeNavigation = {
     memberRoutes: [
-        { name: 'Notices', path: 'notices', component: NoticesScreen },
-        { name: 'NoticeSettings', path: 'settings/notices', component: NoticeSettingsScreen },
+        { name: 'Notices', path: 'notices', component: deferComponent('NoticesScreen') },
+        { name: 'NoticeSettings', path: 'settings/notices', component: deferComponent('NoticeSettingsScreen') },
     ],
     companions: [NoticeListener],
-    slots: { 'settings.rows': [NoticeSettingsRow] },
+    slots: { 'settings.rows': [deferComponent('NoticeSettingsRow')] },
 };

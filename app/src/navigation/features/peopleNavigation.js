@@ -1,11 +1,10 @@
-import { BondRequestsScreen } from '../../screens/people/BondRequestsScreen';
 import { DiscoverScreen } from '../../screens/people/DiscoverScreen';
-import { MemberScreen } from '../../screens/people/MemberScreen';
+import { deferComponent } from '../deferComponent';
 
 export const peopleNavigation = {
     tabs: [{ name: 'Discover', path: 'discover', icon: 'compass', component: DiscoverScreen }],
     memberRoutes: [
-        { name: 'Member', path: 'members/:userId', component: MemberScreen },
-        { name: 'BondRequests', path: 'bonds', component: BondRequestsScreen },
+        { name: 'Member', path: 'members/:userId', component: deferComponent('MemberScreen') },
+        { name: 'BondRequests', path: 'bonds', component: deferComponent('BondRequestsScreen') },
     ],
 };

@@ -1,6 +1,8 @@
 import { TextInput } from 'react-native';
+import { ChunkPreloader } from './ChunkPreloader';
 import { watchConnectivity } from './connectivity';
 import { DateInput } from './DateInput';
+import { DeferredComponentsLoader } from './DeferredComponentsLoader';
 import { IconFont } from './IconFont';
 import { localNotifications } from './localNotifications';
 import { MapProvider } from './map/MapProvider';
@@ -23,6 +25,8 @@ export const browserPlatform = {
     shareFile,
     shareText,
     paymentPages,
+    DeferredComponentsLoader,
+    ChunkPreloader,
     IconFont,
     DateInput,
     MessageInput,

@@ -3,6 +3,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Platform } from 'react-native';
 import { watchConnectivity } from './connectivity';
 import { DateInput } from './DateInput';
+import { DeferredComponentsLoader } from './DeferredComponentsLoader';
 import { localNotifications } from './localNotifications';
 import { hasMapLibrary, MapProvider } from './map/MapProvider';
 import { MessageInput } from './MessageInput';
@@ -24,6 +25,7 @@ export const phonePlatform = {
     shareFile,
     shareText,
     paymentPages,
+    DeferredComponentsLoader,
     // The full set, because a newer server may name any icon in a notice.
     IconFont: Ionicons,
     DateInput,

@@ -5,18 +5,10 @@ import { SCHEMATIC_PROVIDER } from '../../../components/map/SchematicCanvas';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { placeQueries } from '../../../services/placeService';
-
-// Leaflet is a separate chunk. Unlike React.lazy, a query retries a failed download after a reconnect.
-const LEAFLET_CANVAS_QUERY = {
-    queryKey: ['leaflet-canvas'],
-    queryFn: async () => (await import('./LeafletCanvas')).LeafletCanvas,
-    staleTime: Infinity,
-    structuralSharing: false,
-    meta: { isPersisted: false },
-};
+import { chunkQueries } from '../chunkQueries';
 
 export const MapProvider = ({ children }) => {
-    const { data: Canvas, isFetched } = useQuery(LEAFLET_CANVAS_QUERY);
+    const { data: Canvas, isFetched } = useQuery(chunkQueries.leafletCanvas);
     const { data: settings } = useApiQuery(placeQueries.tileSettings, { staleTime: HOUR_MS });
     const isOffline = useIsOffline();
 
