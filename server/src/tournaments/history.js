@@ -1,3 +1,4 @@
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { formatDayTime } from '@sevenish/core/time/format';
 import { formatResult } from '@sevenish/core/tournaments/scoring';
 import { z } from 'zod';
@@ -78,7 +79,9 @@ export async function listHistory(context, tournament, viewer, { matchNumber, cu
         text: TEXT_BUILDERS[row.action]({
             ...data,
             now: context.clock.getNow(),
-            names: data.entrantIds?.map((id) => findEntrant(id)?.name ?? 'a former entrant').join(' v '),
+            names: data.entrantIds
+                ?.map((id) => isolateRightToLeft(findEntrant(id)?.name ?? 'a former entrant'))
+                .join(' v '),
             resultText: data.result && formatResult(data.result, tournament.scoring),
             previousText: data.previousResult && formatResult(data.previousResult, tournament.scoring),
         }),

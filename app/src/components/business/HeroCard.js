@@ -6,6 +6,9 @@ import { Gradient } from '../common/Gradient';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 
+// A longer amount in the largest type would wrap between its digits on a narrow phone.
+const MAX_DISPLAY_VALUE_LENGTH = 13;
+
 /** The gradient card that leads a screen with one figure or name. `children` go below it. */
 export const HeroCard = ({ icon, label, value, caption, trailing, children }) => {
     const styles = useStyles();
@@ -21,7 +24,7 @@ export const HeroCard = ({ icon, label, value, caption, trailing, children }) =>
                     <AppText variant="small" color="onGradient">
                         {label}
                     </AppText>
-                    <AppText variant="display" color="onGradient">
+                    <AppText variant={value.length > MAX_DISPLAY_VALUE_LENGTH ? 'title' : 'display'} color="onGradient">
                         {value}
                     </AppText>
                     {caption ? (

@@ -22,7 +22,7 @@ export const TeamCard = ({ team, isOwnTeam, isWinner, onJoin, children }) => {
                         </AppText>
                     )}
                 </Row>
-                <Row gap={4}>
+                <Row gap={4} style={styles.nameRow}>
                     {isWinner ? <Icon name="trophy" size={16} color="brand" /> : null}
                     <AppText isBold isCentered numberOfLines={2} style={styles.name}>
                         {team.name}
@@ -45,6 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
     ownCard: { borderColor: colors.brand },
     header: { alignItems: 'center', padding: 8, borderRadius: 12, backgroundColor: colors.field },
     score: { fontSize: 32, lineHeight: 40 },
-    name: { flexShrink: 1 },
+    nameRow: { maxWidth: '100%' },
+    name: { flexShrink: 1, minWidth: 0 },
     players: { flexGrow: 1 },
 }));

@@ -1,3 +1,4 @@
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { formatDayTime } from '@sevenish/core/time/format';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -11,7 +12,7 @@ export const HistoryRow = ({ entry: { actor, text, at } }) => (
         <Column gap={0} fills>
             <AppText variant="small">{text}</AppText>
             <AppText variant="caption" color="quiet">
-                {actor ? `${actor.displayName} · ${formatDayTime(at)}` : formatDayTime(at)}
+                {actor ? `${isolateRightToLeft(actor.displayName)} · ${formatDayTime(at)}` : formatDayTime(at)}
             </AppText>
         </Column>
     </Row>

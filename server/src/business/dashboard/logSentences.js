@@ -1,4 +1,5 @@
 import { formatMoney } from '@sevenish/core/business/money';
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 
 const AUDIENCE_NAMES = { all: 'everyone', staff: 'staff only' };
 
@@ -67,8 +68,8 @@ const SENTENCES_BY_ACTION = {
 export function describeLogEntry({ action, actorId, subjectId, data }, getPerson) {
     const fields = {
         ...data,
-        actor: getPerson(actorId).displayName,
-        subject: getPerson(subjectId).displayName,
+        actor: isolateRightToLeft(getPerson(actorId).displayName),
+        subject: isolateRightToLeft(getPerson(subjectId).displayName),
         amount: data.currency ? formatMoney(data.amountMinor, data.currency) : null,
     };
     return SENTENCES_BY_ACTION[action]?.(fields) ?? `${fields.actor} made a change`;

@@ -76,5 +76,5 @@ const useStyles = createThemedStyles((colors) => ({
     lastRow: { marginBottom: GUTTER, borderBottomLeftRadius: 16, borderBottomRightRadius: 16 },
     rank: { minWidth: 26, minHeight: 26, alignItems: 'center', justifyContent: 'center', borderRadius: 13 },
     qualifyingRank: { borderWidth: 1, borderColor: colors.good, backgroundColor: getTint(colors.good) },
-    name: { flex: 1, textAlign: 'left' },
+    name: { flex: 1, minWidth: 0, textAlign: 'left' },
 }));
