@@ -11,7 +11,7 @@ const PHONE_APP_URL = 'sevenish://app';
 const STYLES = `
 main { max-width: 440px; }
 .lead-in { margin: 0; color: var(--brand); font-weight: 600; }
-.description { margin: 0; white-space: pre-line; }
+.description { display: -webkit-box; margin: 0; overflow: hidden; white-space: pre-line; -webkit-box-orient: vertical; -webkit-line-clamp: 4; }
 .facts { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; margin: 16px 0; }
 .facts div { padding: 10px 12px; border-radius: 12px; background: var(--page); }
 .facts dt { color: var(--quiet); font-size: 12px; }
@@ -54,8 +54,8 @@ export async function sendLandingPage(context, reply, typedCode) {
         return sendHtmlPage(reply.code(404), { title: 'Invite not found', bodyHtml, styles: STYLES });
     }
     const bodyHtml = html`<p class="lead-in">${getInviteLeadIn(preview)}</p>
-        <h1>${preview.title}</h1>
-        <p class="description quiet">${preview.description}</p>
+        <h1 dir="auto">${preview.title}</h1>
+        <p class="description quiet" dir="auto">${preview.description}</p>
         <dl class="facts">!${preview.facts.map(renderFact)}</dl>
         !${renderNextStep(context, preview)}`;
     return sendHtmlPage(reply, { title: preview.title, bodyHtml, styles: STYLES });

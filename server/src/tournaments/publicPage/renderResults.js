@@ -15,13 +15,18 @@ h2 { break-after: avoid; }
 .matches td:first-child { text-align: end; }
 .matches .score { width: 24%; text-align: center; color: var(--brand); font-weight: 700; }
 .strong { font-weight: 700; }
-.podium { margin: 12px 0 0; padding: 12px 16px; border: 2px solid var(--brand); border-radius: 12px; list-style: none; }
-.podium li:first-child { color: var(--brand); font-size: 20px; font-weight: 700; }
+.podium { display: grid; gap: 10px; margin: 16px 0 0; padding: 16px; border-radius: 16px; background: linear-gradient(#C2185B, #AD1457); color: #FFF; list-style: none; }
+.podium li { display: flex; align-items: center; gap: 12px; line-height: 1.25; }
+.podium li:first-child { font-size: 20px; font-weight: 700; }
+.rank { flex: none; width: 40px; border: 1px solid; border-radius: 50%; font-size: 14px; line-height: 38px; text-align: center; }
+.podium li:first-child .rank { background: #FFF; color: #C2185B; }
+@media (min-width: 480px) { th, td { padding-inline: 10px; } }
+@media print { body { background: none; } .podium { border: 2px solid var(--brand); background: none; color: inherit; } }
 `;
 
 const renderPodium = (podium) =>
     html`<ol class="podium">
-        !${podium.map(({ rank, entrant }) => html`<li>${formatOrdinal(rank)} · <bdi>${entrant.name}</bdi></li>`)}
+        !${podium.map(({ rank, entrant }) => html`<li><span class="rank">${formatOrdinal(rank)}</span> <bdi>${entrant.name}</bdi></li>`)}
     </ol>`;
 
 const renderTableRow = (row, columns) =>
@@ -57,7 +62,7 @@ const renderMatch = (match, scoring) =>
     </tr>`;
 
 const renderMatches = ([label, matches], scoring) =>
-    html`<h2>${label}: matches</h2>
+    html`<h2>${matches[0].stage === 'pool' ? `${label} results` : label}</h2>
         <table class="matches">
             !${matches.map((match) => renderMatch(match, scoring))}
         </table>`;
