@@ -24,6 +24,18 @@ export const SheetDialog = ({ title, onClose, style, children }) => {
         return () => opener.focus({ preventScroll: true });
     }, []);
 
+    // Removing the focused control moves the focus to the body, where the dialog gets no key events.
+    useEffect(() => {
+        const dialog = dialogRef.current;
+        const observer = new MutationObserver(() => {
+            if (document.activeElement === document.body) {
+                dialog.focus({ preventScroll: true });
+            }
+        });
+        observer.observe(dialog, { childList: true, subtree: true });
+        return () => observer.disconnect();
+    }, []);
+
     const handleKeyDown = (event) => {
         if (event.key === 'Escape') {
             onClose();
