@@ -9,12 +9,14 @@ import { Row } from '../common/Row';
 export const MemberActions = ({ group }) => {
     const navigation = useNavigation();
     const { id: groupId, threadId, role, requestCount } = group;
+    const isOnlyMember = group.memberCount === 1;
     return (
         <>
             <Row>
                 <Button
                     label="Open chat"
                     icon="chatbubbles"
+                    variant={isOnlyMember ? 'tinted' : 'solid'}
                     fills
                     onPress={() => navigation.navigate('Thread', { threadId })}
                 />
@@ -22,7 +24,7 @@ export const MemberActions = ({ group }) => {
                     <Button
                         label="Invite"
                         icon="person-add"
-                        variant="tinted"
+                        variant={isOnlyMember ? 'solid' : 'tinted'}
                         onPress={() => navigation.navigate('GroupInvite', { groupId })}
                     />
                 ) : null}

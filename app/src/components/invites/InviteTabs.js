@@ -7,9 +7,21 @@ import { Tabs } from '../common/Tabs';
 import { EmailInvitePanel } from './EmailInvitePanel';
 import { PersonalLinkCard } from './PersonalLinkCard';
 
-/** The ways to invite people to a target called `title`: the feature's own `peoplePanel`, e-mail, and a link. */
-export const InviteTabs = ({ targetKind, targetId, title, peopleLabel, peoplePanel, extraLinkCard = null }) => {
-    const [tab, setTab] = useState('people');
+/**
+ * The ways to invite people to a target called `title`: the feature's own `peoplePanel`, e-mail, and a link.
+ * It opens on the link unless that panel `hasPeople` to offer.
+ */
+export const InviteTabs = ({
+    targetKind,
+    targetId,
+    title,
+    peopleLabel,
+    peoplePanel,
+    hasPeople,
+    extraLinkCard = null,
+}) => {
+    const [selectedTab, setSelectedTab] = useState(null);
+    const tab = selectedTab ?? (hasPeople ? 'people' : 'link');
     // Held here, so that typed addresses survive a change of tab.
     const addressForm = useSchemaForm(addressListInputSchema, { addresses: '' }, { mode: 'onSubmit' });
     useDiscardGuard({ isDirty: addressForm.formState.isDirty, isSaved: () => false });
@@ -22,7 +34,7 @@ export const InviteTabs = ({ targetKind, targetId, title, peopleLabel, peoplePan
     ];
     return (
         <>
-            <Tabs tabs={tabs} value={tab} onChange={setTab} />
+            <Tabs tabs={tabs} value={tab} onChange={setSelectedTab} />
             {tab === 'people' ? peoplePanel : null}
             {tab === 'email' ? <EmailInvitePanel target={target} form={addressForm} /> : null}
             {tab === 'link' ? (

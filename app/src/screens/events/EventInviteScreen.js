@@ -3,19 +3,27 @@ import { Screen } from '../../components/common/Screen';
 import { EventInvitePanel } from '../../components/events/EventInvitePanel';
 import { InviteTabs } from '../../components/invites/InviteTabs';
 import { useEvent } from '../../hooks/events/useEvent';
+import { useOwnGroups } from '../../hooks/events/useOwnGroups';
+import { useHasBonds } from '../../hooks/invites/useHasBonds';
 
-export const EventInviteScreen = ({ route }) => (
-    <Screen title="Invite people">
-        <QueryView query={useEvent(route.params.eventId)}>
-            {(event) => (
-                <InviteTabs
-                    targetKind="event"
-                    targetId={event.id}
-                    title={event.title}
-                    peopleLabel="People"
-                    peoplePanel={<EventInvitePanel event={event} />}
-                />
-            )}
-        </QueryView>
-    </Screen>
-);
+export const EventInviteScreen = ({ route }) => {
+    const eventQuery = useEvent(route.params.eventId);
+    const hasBonds = useHasBonds();
+    const hasGroups = useOwnGroups().length > 0;
+    return (
+        <Screen title="Invite people">
+            <QueryView query={eventQuery}>
+                {(event) => (
+                    <InviteTabs
+                        targetKind="event"
+                        targetId={event.id}
+                        title={event.title}
+                        peopleLabel="People"
+                        hasPeople={hasBonds || hasGroups || event.groupId !== null}
+                        peoplePanel={<EventInvitePanel event={event} />}
+                    />
+                )}
+            </QueryView>
+        </Screen>
+    );
+};

@@ -4,9 +4,11 @@ import { BondInvitePanel } from '../../components/groups/BondInvitePanel';
 import { GroupLinkCard } from '../../components/groups/GroupLinkCard';
 import { InviteTabs } from '../../components/invites/InviteTabs';
 import { useGroup } from '../../hooks/groups/useGroup';
+import { useHasBonds } from '../../hooks/invites/useHasBonds';
 
 export const GroupInviteScreen = ({ route }) => {
     const groupQuery = useGroup(route.params.groupId);
+    const hasBonds = useHasBonds();
     return (
         <Screen title="Invite people">
             <QueryView query={groupQuery}>
@@ -17,6 +19,7 @@ export const GroupInviteScreen = ({ route }) => {
                         title={group.name}
                         peopleLabel="Bonds"
                         peoplePanel={<BondInvitePanel groupId={group.id} />}
+                        hasPeople={hasBonds}
                         extraLinkCard={<GroupLinkCard group={group} />}
                     />
                 )}
