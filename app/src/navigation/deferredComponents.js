@@ -3,7 +3,9 @@
 
 export { BusinessGroupSections } from '../components/business/BusinessGroupSections';
 export { BusinessProfileRows } from '../components/business/BusinessProfileRows';
+export { EventSpendFooter } from '../components/business/credits/EventSpendFooter';
 export { DashboardButton } from '../components/business/DashboardButton';
+export { UnpaidChargesBanner } from '../components/business/payments/UnpaidChargesBanner';
 export { SharingSection } from '../components/business/positions/SharingSection';
 export { GroupEventsSection } from '../components/events/GroupEventsSection';
 export { OfferSubscriptionRow } from '../components/events/OfferSubscriptionRow';

@@ -60,6 +60,7 @@ export const attendedEventSchema = z.object({
     timeZone: z.string(),
     checkedInCount: z.number(),
     spentCount: z.number(),
+    lastSpend: z.object({ amountMinor: z.number(), currency: z.string() }).nullable(),
 });
 
 export const eventSpendResultSchema = z.object({

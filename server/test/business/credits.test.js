@@ -101,6 +101,13 @@ describe('spending for an event', () => {
         assert.deepEqual(await listBalances(school), [3200, 0, 5000]);
     });
 
+    test('an attended event lists the amount that was last spent for it', async () => {
+        const { school, spendCredit } = await createAttendedLesson();
+        await spendCredit();
+        const { items } = await school.owner.get(`/groups/${school.group.id}/event-spends`);
+        assert.deepEqual(items[0].lastSpend, { amountMinor: 1800, currency: 'GBP' });
+    });
+
     test("another business's event is refused", async () => {
         const { input } = await createAttendedLesson();
         const { owner, group } = await createSchool(server, { customerCount: 0 });

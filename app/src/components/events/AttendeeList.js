@@ -11,6 +11,7 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Footer } from '../common/Footer';
 import { QueryList } from '../common/QueryList';
+import { Slot } from '../common/Slot';
 import { AttendeeCard } from './AttendeeCard';
 import { AttendeeMenuSheet } from './AttendeeMenuSheet';
 
@@ -79,6 +80,7 @@ export const AttendeeList = ({ event, answer, searchQuery }) => {
                 }
                 empty={<EmptyState {...(searchQuery ? NO_MATCH_STATE : EMPTY_STATES[answer])} />}
             />
+            {canCheckIn && query.data?.checkedInCount > 0 ? <Slot name="event.checkInFooter" event={event} /> : null}
             {canManage && answer === 'none' && hasPeople ? (
                 <Footer>
                     <Button

@@ -12,7 +12,10 @@ function listRoleActions(group, { role, person }) {
                 action: 'promote',
                 icon: 'ribbon-outline',
                 title: `Make ${staffLabel}`,
-                description: 'Can invite, manage members and moderate the chat',
+                description:
+                    group.type === 'business'
+                        ? 'Handles customers, tasks, documents and chat, but no money'
+                        : 'Can invite, manage members and moderate the chat',
             },
         canManageRoles &&
             role === 'staff' && {

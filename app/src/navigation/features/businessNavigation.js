@@ -35,9 +35,10 @@ export const businessNavigation = {
     providers: [LocationSharingProvider],
     slots: {
         'profile.rows': [deferComponent('BusinessProfileRows')],
-        'group.top': [deferComponent('DashboardButton')],
+        'group.top': [deferComponent('DashboardButton'), deferComponent('UnpaidChargesBanner')],
         'group.sections': [deferComponent('BusinessGroupSections')],
         'event.sections': [deferComponent('SharingSection')],
+        'event.checkInFooter': [deferComponent('EventSpendFooter')],
         'screen.banners': [SharingBanners],
     },
 };

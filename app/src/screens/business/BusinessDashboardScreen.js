@@ -1,6 +1,7 @@
 import { hasPermission } from '@sevenish/core/groups/permissions';
 import { CreditsTab } from '../../components/business/credits/CreditsTab';
 import { CustomersTab } from '../../components/business/customers/CustomersTab';
+import { DashboardMenuSheet } from '../../components/business/DashboardMenuSheet';
 import { DocumentsTab } from '../../components/business/documents/DocumentsTab';
 import { LogTab } from '../../components/business/log/LogTab';
 import { PaymentsTab } from '../../components/business/payments/PaymentsTab';
@@ -10,6 +11,7 @@ import { PillTabs } from '../../components/common/PillTabs';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useLiveResource } from '../../hooks/useLiveResource';
 import { businessQueries } from '../../services/businessService';
 
@@ -33,12 +35,8 @@ export const BusinessDashboardScreen = ({ navigation, route }) => {
     const { groupId, tab: requestedTab } = route.params;
     const query = useApiQuery(businessQueries.dashboard(groupId));
     useLiveResource('groups', groupId);
-
-    const chatAction = {
-        icon: 'chatbubbles-outline',
-        label: 'Group chat',
-        onPress: () => navigation.navigate('Thread', { threadId: query.data.threadId }),
-    };
+    const menu = useDisclosure();
+    const menuAction = { icon: 'ellipsis-vertical', label: 'Chat, events and group page', onPress: menu.open };
 
     const renderDashboard = (dashboard) => {
         const tabs = listTabs(dashboard);
@@ -47,12 +45,13 @@ export const BusinessDashboardScreen = ({ navigation, route }) => {
             <>
                 <PillTabs tabs={tabs} value={value} onChange={(tab) => navigation.setParams({ tab })} />
                 <Content dashboard={dashboard} />
+                <DashboardMenuSheet dashboard={dashboard} isOpen={menu.isOpen} onClose={menu.close} />
             </>
         );
     };
 
     return (
-        <Screen title={query.data?.groupName ?? 'Dashboard'} actions={query.data ? [chatAction] : []}>
+        <Screen title={query.data?.groupName ?? 'Dashboard'} actions={query.data ? [menuAction] : []}>
             <QueryView query={query}>{renderDashboard}</QueryView>
         </Screen>
     );

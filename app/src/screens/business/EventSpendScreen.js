@@ -12,7 +12,7 @@ import { UNCACHED_QUERY_OPTIONS } from '../../services/queryCache';
 const TITLE = 'Spend for event';
 
 export const EventSpendScreen = ({ navigation, route }) => {
-    const { groupId } = route.params;
+    const { groupId, eventId } = route.params;
     const dashboardQuery = useApiQuery(businessQueries.dashboard(groupId));
     const eventsQuery = useApiQuery(paymentQueries.attendedEvents(groupId), UNCACHED_QUERY_OPTIONS);
     const [result, setResult] = useState(null);
@@ -33,7 +33,7 @@ export const EventSpendScreen = ({ navigation, route }) => {
                     message="Check customers in from an event's list of attendees, then spend their credit here."
                     action={{
                         label: "See the group's events",
-                        onPress: () => navigation.navigate('Group', { groupId }),
+                        onPress: () => navigation.navigate('GroupEvents', { groupId }),
                     }}
                 />
             </Screen>
@@ -44,7 +44,13 @@ export const EventSpendScreen = ({ navigation, route }) => {
             {(dashboard) => (
                 <QueryScreen title={TITLE} query={eventsQuery}>
                     {({ items }) => (
-                        <EventSpendForm title={TITLE} dashboard={dashboard} events={items} onSpent={setResult} />
+                        <EventSpendForm
+                            title={TITLE}
+                            dashboard={dashboard}
+                            events={items}
+                            initialEventId={eventId}
+                            onSpent={setResult}
+                        />
                     )}
                 </QueryScreen>
             )}

@@ -24,28 +24,32 @@ function listTabs({ goingCount, maybeCount, waitingCount, isHost }) {
     ];
 }
 
-export const EventAttendeesScreen = ({ route }) => {
+export const EventAttendeesScreen = ({ navigation, route }) => {
     const eventQuery = useEvent(route.params.eventId);
-    const [answer, setAnswer] = useState('going');
     const [searchText, setSearchText] = useState('');
     const searchQuery = useDebouncedValue(searchText);
+
+    const renderAttendees = (event) => {
+        const tabs = listTabs(event);
+        const { value: answer } = tabs.find(({ value }) => value === route.params.tab) ?? tabs[0];
+        return (
+            <>
+                <PillTabs tabs={tabs} value={answer} onChange={(tab) => navigation.setParams({ tab })} />
+                <SearchField
+                    label="Search by name"
+                    maxLength={MAX_DISPLAY_NAME_LENGTH}
+                    value={searchText}
+                    onChange={setSearchText}
+                    style={styles.search}
+                />
+                <AttendeeList key={answer} event={event} answer={answer} searchQuery={searchQuery} />
+            </>
+        );
+    };
+
     return (
         <Screen title="Attendees">
-            <QueryView query={eventQuery}>
-                {(event) => (
-                    <>
-                        <PillTabs tabs={listTabs(event)} value={answer} onChange={setAnswer} />
-                        <SearchField
-                            label="Search by name"
-                            maxLength={MAX_DISPLAY_NAME_LENGTH}
-                            value={searchText}
-                            onChange={setSearchText}
-                            style={styles.search}
-                        />
-                        <AttendeeList key={answer} event={event} answer={answer} searchQuery={searchQuery} />
-                    </>
-                )}
-            </QueryView>
+            <QueryView query={eventQuery}>{renderAttendees}</QueryView>
         </Screen>
     );
 };

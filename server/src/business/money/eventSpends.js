@@ -27,6 +27,11 @@ export function listAttendedEvents(context, groupId) {
                 .select(sql`count(*)`.as('count'))
                 .as('checkedInCount'),
             sql`(SELECT count(*) FROM credit_entries WHERE event_id = events.id)`.as('spentCount'),
+            sql`(
+                SELECT json_build_object('amountMinor', -delta_minor, 'currency', currency)
+                FROM credit_entries JOIN credit_balances ON credit_balances.id = balance_id
+                WHERE event_id = events.id ORDER BY credit_entries.seq DESC LIMIT 1
+            )`.as('lastSpend'),
         ])
         .where('events.groupId', '=', groupId)
         .where('events.cancelledAt', 'is', null)

@@ -1,4 +1,5 @@
 import { eventSpendFormSchema } from '@sevenish/core/business/creditSchemas';
+import { toMajorUnits } from '@sevenish/core/business/money';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { getMoneyPaths, spendForEvent } from '../../../services/paymentService';
@@ -9,14 +10,30 @@ import { TextField } from '../../common/TextField';
 import { AmountFields } from '../AmountFields';
 import { AttendedEventField } from './AttendedEventField';
 
-export const EventSpendForm = ({ title, dashboard: { groupId, business }, events, onSpent }) => {
-    const firstEvent = events.find((event) => event.spentCount < event.checkedInCount) ?? events[0];
-    const form = useSchemaForm(eventSpendFormSchema, {
-        eventId: firstEvent.id,
-        amount: '',
-        currency: business.defaultCurrency,
-        reason: firstEvent.title,
-    });
+/** Returns undefined if `eventId` is given but not listed, so that another event is never preselected for it. */
+const findInitialEvent = (events, eventId) =>
+    eventId
+        ? events.find(({ id }) => id === eventId)
+        : (events.find((event) => event.spentCount < event.checkedInCount) ?? events[0]);
+
+/** A recurring class usually keeps its price, so the amount is the latest one spent for the same title. */
+function buildDefaultValues(events, event, defaultCurrency) {
+    const lastSpend =
+        event?.lastSpend ?? events.find((other) => other.title === event?.title && other.lastSpend)?.lastSpend;
+    return {
+        eventId: event?.id ?? '',
+        amount: lastSpend ? String(toMajorUnits(lastSpend.amountMinor, lastSpend.currency)) : '',
+        currency: lastSpend?.currency ?? defaultCurrency,
+        reason: event?.title ?? '',
+    };
+}
+
+export const EventSpendForm = ({ title, dashboard: { groupId, business }, events, initialEventId, onSpent }) => {
+    const initialEvent = findInitialEvent(events, initialEventId);
+    const form = useSchemaForm(
+        eventSpendFormSchema,
+        buildDefaultValues(events, initialEvent, business.defaultCurrency),
+    );
     const spend = useApiMutation((values) => spendForEvent(groupId, values), {
         invalidates: getMoneyPaths(groupId),
         onSuccess: onSpent,

@@ -20,6 +20,7 @@ export const CustomersTab = ({ dashboard }) => {
     const { query, isSearching, searchProps } = useSearchableList((text) => businessQueries.customers(groupId, text));
     const selection = useSelectedItem();
 
+    const openInvites = () => navigation.navigate('GroupInvite', { groupId });
     const openRequests = () => navigation.navigate('GroupMembers', { groupId, tab: 'requested' });
 
     const summary = (
@@ -29,6 +30,13 @@ export const CustomersTab = ({ dashboard }) => {
                     icon="person-add-outline"
                     message={`${formatCount(requestCount, 'request')} to join`}
                     action={{ label: 'Review', onPress: openRequests }}
+                />
+            ) : null}
+            {customerCount === 0 && requestCount === 0 ? (
+                <Banner
+                    icon="link"
+                    message="Bring in your first customers with a link or by e-mail."
+                    action={{ label: 'Invite', onPress: openInvites }}
                 />
             ) : null}
             <TileGrid>
@@ -54,11 +62,7 @@ export const CustomersTab = ({ dashboard }) => {
                 }
                 hasFloatingButton
             />
-            <FloatingButton
-                label="Invite customers"
-                icon="person-add"
-                onPress={() => navigation.navigate('GroupInvite', { groupId })}
-            />
+            <FloatingButton label="Invite customers" icon="person-add" onPress={openInvites} />
             {selection.item ? (
                 <CustomerSheet
                     dashboard={dashboard}

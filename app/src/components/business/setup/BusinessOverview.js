@@ -60,7 +60,7 @@ export const BusinessOverview = ({ business }) => {
                 <Button
                     label="New business group"
                     icon="add"
-                    variant="outlined"
+                    variant={business.status === 'active' && business.groups.length === 0 ? 'solid' : 'outlined'}
                     onPress={() => navigation.navigate('CreateGroup', { type: 'business' })}
                 />
             )}
