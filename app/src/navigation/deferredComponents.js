@@ -17,6 +17,7 @@ export { OpenProposalsBar } from '../components/proposals/OpenProposalsBar';
 export { ProposalCard } from '../components/proposals/ProposalCard';
 export { EventTournamentSection } from '../components/tournaments/EventTournamentSection';
 export { NationalTournamentsRow } from '../components/tournaments/NationalTournamentsRow';
+export { ThreadTournamentLink } from '../components/tournaments/ThreadTournamentLink';
 export { ProfileSetupScreen } from '../screens/accounts/ProfileSetupScreen';
 export { BusinessDashboardScreen } from '../screens/business/BusinessDashboardScreen';
 export { BusinessSetupScreen } from '../screens/business/BusinessSetupScreen';

@@ -24,6 +24,8 @@ export const tournamentQueries = {
     history: (eventId, params) => ({ path: getPath(eventId, '/history'), params }),
 };
 
+export const fetchTournament = (eventId) => api.get(getPath(eventId));
+
 // Every write takes `(eventId, input)`, which is what useTournamentMutation passes.
 
 export const changeSettings = (eventId, changes) => api.patch(getPath(eventId), changes);

@@ -4,6 +4,7 @@ import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useEvent } from '../../hooks/events/useEvent';
 import { Card } from '../common/Card';
 import { SettingsRow } from '../common/SettingsRow';
+import { Slot } from '../common/Slot';
 import { Touchable } from '../common/Touchable';
 import { EventSummary } from './EventSummary';
 import { RsvpPanel } from './RsvpPanel';
@@ -34,6 +35,7 @@ export const ThreadEventCard = ({ id, message }) => {
                 <EventSummary event={event} />
             </Touchable>
             {isOpenStatus(event.status) ? <RsvpPanel event={event} /> : null}
+            <Slot name="event.threadCard" event={event} />
         </Card>
     );
 };

@@ -6,6 +6,7 @@ import { Button } from '../common/Button';
 import { Column } from '../common/Column';
 import { QueryView } from '../common/QueryView';
 import { Tag } from '../common/Tag';
+import { NotEnteredBanner } from './NotEnteredBanner';
 import { PlayerCards } from './overview/PlayerCards';
 import { TournamentTags } from './overview/TournamentTags';
 import { canManage } from './tournamentRights';
@@ -36,6 +37,7 @@ export const EventTournamentSection = ({ event }) => {
                                 )}
                             />
                         </TournamentTags>
+                        <NotEnteredBanner event={event} tournament={tournament} />
                         <PlayerCards tournament={tournament} />
                         <Button
                             label={canManage(tournament) ? 'Run the tournament' : 'Open the tournament'}

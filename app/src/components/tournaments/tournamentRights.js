@@ -4,6 +4,8 @@ export const isEditable = (tournament) => !tournament.isCancelled && !tournament
 
 export const canManage = (tournament) => tournament.isHost && isEditable(tournament);
 
+export const canEnter = (tournament) => tournament.acceptsEntries && !tournament.myEntrant;
+
 export const canManageEntrant = (tournament, entrant) =>
     canManage(tournament) ||
     (isEditable(tournament) && tournament.myEntrant?.id === entrant.id && tournament.myEntrant.isCaptain);

@@ -1,4 +1,6 @@
+import { useSlotEntries } from '../../contexts/SlotsContext';
 import { answerEvent } from '../../services/eventService';
+import { useApiMutation } from '../useApiMutation';
 import { useEventMutation } from './useEventMutation';
 
 const GIVE_UP_PLACE_DIALOG = {
@@ -15,22 +17,33 @@ const LEAVE_WAITLIST_DIALOG = {
     cancelLabel: 'Keep waiting',
 };
 
-/** Returns the dialog for an answer that cannot be undone by answering again, or null. */
-function getConfirmation({ myAnswer, waitingCount }, answer) {
+/** Resolves to the dialog for an answer that cannot be undone by answering again, or to null. */
+async function loadConfirmation(event, answer, dropOutDialogs) {
+    const { myAnswer, waitingCount } = event;
     if (answer === 'going' || answer === 'waiting') {
         return null;
     }
     if (myAnswer === 'waiting') {
         return LEAVE_WAITLIST_DIALOG;
     }
-    return myAnswer === 'going' && waitingCount > 0 ? GIVE_UP_PLACE_DIALOG : null;
+    if (myAnswer !== 'going') {
+        return null;
+    }
+    const formatDialog = await dropOutDialogs.find(({ format }) => format === event.format)?.loadDialog(event);
+    return formatDialog ?? (waitingCount > 0 ? GIVE_UP_PLACE_DIALOG : null);
 }
 
-/** Returns `submitAnswer(answer)`, and the `pendingAnswer` that is being saved, if any. */
+/**
+ * Returns `submitAnswer(answer)`, and the `pendingAnswer` that is being saved, if any. A feature that reacts to
+ * a member leaving Going declares `{ format, loadDialog(event) }` in the slot "event.dropOutDialogs".
+ */
 export function useRsvp(event) {
+    const dropOutDialogs = useSlotEntries('event.dropOutDialogs');
     const rsvp = useEventMutation((answer) => answerEvent(event.id, { answer }));
+    const confirmation = useApiMutation((answer) => loadConfirmation(event, answer, dropOutDialogs), {
+        onSuccess: rsvp.confirmAndMutate,
+    });
 
-    const submitAnswer = (answer) => rsvp.confirmAndMutate(getConfirmation(event, answer), answer);
-
-    return { submitAnswer, pendingAnswer: rsvp.isPending ? rsvp.variables : null };
+    const isPending = confirmation.isPending || rsvp.isPending;
+    return { submitAnswer: confirmation.mutate, pendingAnswer: isPending ? confirmation.variables : null };
 }

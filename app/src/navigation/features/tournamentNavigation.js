@@ -1,3 +1,4 @@
+import { loadDropOutDialog } from '../../components/tournaments/withdrawalDialogs';
 import { deferComponent } from '../deferComponent';
 
 const TOURNAMENT_PATH = 'events/:eventId/tournament';
@@ -41,6 +42,8 @@ export const tournamentNavigation = {
     ],
     slots: {
         'event.top': [deferComponent('EventTournamentSection')],
+        'event.threadCard': [deferComponent('ThreadTournamentLink')],
+        'event.dropOutDialogs': [{ format: 'tournament', loadDialog: loadDropOutDialog }],
         'plans.top': [deferComponent('NationalTournamentsRow')],
     },
 };

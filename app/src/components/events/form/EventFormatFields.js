@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { ChipsField } from '../../common/ChipsField';
 import { FormField } from '../../common/FormField';
 import { FORMAT_ICONS } from '../eventDisplay';
-import { DEFAULT_TEAMS } from './eventFormValues';
+import { DEFAULT_TEAMS, getDefaultCapacity } from './eventFormValues';
 import { TeamFields } from './TeamFields';
 
 const FORMAT_OPTIONS = Object.entries(FORMAT_LABELS).map(([value, label]) => ({
@@ -14,7 +14,7 @@ const FORMAT_OPTIONS = Object.entries(FORMAT_LABELS).map(([value, label]) => ({
 
 /** `savedFormat` is null for a new event. A saved event cannot change to or from a tournament. */
 export const EventFormatFields = ({ savedFormat }) => {
-    const { setValue } = useFormContext();
+    const { getValues, setValue } = useFormContext();
     const format = useWatch({ name: 'format' });
     if (savedFormat === 'tournament') {
         return null;
@@ -26,6 +26,9 @@ export const EventFormatFields = ({ savedFormat }) => {
         }
         setValue('teams', nextFormat === 'team_match' ? DEFAULT_TEAMS : []);
         setValue('format', nextFormat, { shouldDirty: true });
+        if (getValues('capacity') === getDefaultCapacity(format)) {
+            setValue('capacity', getDefaultCapacity(nextFormat));
+        }
         if (nextFormat === 'tournament') {
             setValue('frequency', null);
             setValue('untilDate', null);

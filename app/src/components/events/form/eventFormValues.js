@@ -5,11 +5,15 @@ import { fromWallClock, toWallClock } from '@sevenish/core/time/wallClock';
 
 const DEFAULT_DURATION_MS = 90 * MINUTE_MS;
 const DEFAULT_CAPACITY = 10;
+const DEFAULT_TOURNAMENT_CAPACITY = 128;
 
 export const DEFAULT_TEAMS = [
     { name: 'Reds', color: 'red' },
     { name: 'Blues', color: 'blue' },
 ];
+
+export const getDefaultCapacity = (format) =>
+    format === 'tournament' ? DEFAULT_TOURNAMENT_CAPACITY : DEFAULT_CAPACITY;
 
 export const getDefaultVisibility = (groupId) => (groupId ? 'group' : 'invited');
 
@@ -34,7 +38,7 @@ export function buildNewEventValues(me, group, draft = {}) {
         untilDate: null,
         point: group?.point ?? null,
         venueLabel: group?.areaLabel ?? '',
-        capacity: DEFAULT_CAPACITY,
+        capacity: getDefaultCapacity(draft.format),
         maxGuests: 0,
         teams: draft.format === 'team_match' ? DEFAULT_TEAMS : [],
         playersChooseTeams: true,

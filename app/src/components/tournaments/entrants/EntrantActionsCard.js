@@ -7,13 +7,13 @@ import { changeEntrant, reinstateEntrant, withdrawEntrant } from '../../../servi
 import { Card } from '../../common/Card';
 import { SettingsRow } from '../../common/SettingsRow';
 import { SwitchRow } from '../../common/SwitchRow';
+import { describeWithdrawal } from '../withdrawalDialogs';
 import { EntrySheet } from './EntrySheet';
 
 /** What a captain or a host can do to an entry. */
 export const EntrantActionsCard = ({ tournament, entrant }) => {
     const { format, isHost, status, timetable } = tournament;
     const { id: entrantId, hasOwnName } = entrant;
-    const isDrawn = format !== null && entrant.isCheckedIn;
     const isWithdrawn = entrant.status === 'withdrawn';
     const navigation = useNavigation();
     const editSheet = useDisclosure();
@@ -26,9 +26,7 @@ export const EntrantActionsCard = ({ tournament, entrant }) => {
 
     const withdrawalQuestion = {
         title: `Withdraw ${entrant.name}?`,
-        message: isDrawn
-            ? 'Results so far stand. Matches still to play are forfeited.'
-            : 'The entry is removed, and its place goes to the waitlist.',
+        message: describeWithdrawal(tournament, entrant),
         confirmLabel: 'Withdraw',
     };
     const editableFields = [

@@ -1,13 +1,13 @@
 import { useOpenTournamentScreen } from '../../../hooks/tournaments/useOpenTournamentScreen';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { enterTournament, seedEntrants } from '../../../services/tournamentService';
+import { seedEntrants } from '../../../services/tournamentService';
 import { ActionSheet } from '../../common/ActionSheet';
 import { Banner } from '../../common/Banner';
 import { Chip } from '../../common/Chip';
 import { Row } from '../../common/Row';
 import { getEntrantNoun } from '../tournamentTexts';
-import { FreePlayersSheet } from './FreePlayersSheet';
+import { EnterAttendeesSheet } from './EnterAttendeesSheet';
 
 /** A host's ways to add and seed entrants. */
 export const EntrantTools = ({ tournament }) => {
@@ -16,7 +16,6 @@ export const EntrantTools = ({ tournament }) => {
     const seedingSheet = useDisclosure();
     const attendeeSheet = useDisclosure();
     const seed = useTournamentMutation(tournament, seedEntrants, { successMessage: 'Seeding changed.' });
-    const enter = useTournamentMutation(tournament, enterTournament);
     return (
         <Row wraps>
             <Chip
@@ -54,14 +53,7 @@ export const EntrantTools = ({ tournament }) => {
                     message={`Top seeds are kept apart and get any byes. To seed by hand, tap a ${getEntrantNoun(tournament)} in the list.`}
                 />
             </ActionSheet>
-            <FreePlayersSheet
-                title="Going, but not entered"
-                tournament={tournament}
-                isOpen={attendeeSheet.isOpen}
-                onClose={attendeeSheet.close}
-                isBusy={enter.isPending}
-                onAdd={(userId) => enter.mutate({ userId })}
-            />
+            <EnterAttendeesSheet tournament={tournament} isOpen={attendeeSheet.isOpen} onClose={attendeeSheet.close} />
         </Row>
     );
 };

@@ -1,11 +1,13 @@
 import { useState } from 'react';
+import { useEvent } from '../../../hooks/events/useEvent';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { invitePlayers } from '../../../services/tournamentService';
 import { Button } from '../../common/Button';
 import { Sheet } from '../../common/Sheet';
-import { BondPicker } from '../../people/BondPicker';
+import { EventPeoplePicker } from '../../events/EventPeoplePicker';
 
 export const InvitePlayersSheet = ({ tournament, entrant, isOpen, onClose }) => {
+    const groupId = useEvent(tournament.eventId).data?.groupId ?? null;
     const [userIds, setUserIds] = useState([]);
     const invite = useTournamentMutation(tournament, invitePlayers, {
         successMessage: 'Invites sent.',
@@ -29,8 +31,8 @@ export const InvitePlayersSheet = ({ tournament, entrant, isOpen, onClose }) => 
                 />
             }
         >
-            <BondPicker
-                label="Your bonds"
+            <EventPeoplePicker
+                groupId={groupId}
                 value={userIds}
                 onChange={setUserIds}
                 excludedIds={[...entrant.players, ...entrant.invitees].map((person) => person.id)}

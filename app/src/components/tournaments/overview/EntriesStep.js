@@ -39,6 +39,12 @@ export const EntriesStep = ({ tournament }) => {
             />
             <Column gap={0}>
                 <SettingsRow
+                    icon="person-add-outline"
+                    title="Invite people"
+                    description="Bonds, group members or anyone by link"
+                    onPress={() => openScreen('EventInvite')}
+                />
+                <SettingsRow
                     icon="options-outline"
                     title="Entries and scoring"
                     description={`Up to ${formatEntrantCount(tournament, maxEntrants)} · ${SCORING_PRESETS[scoring.preset].label}`}

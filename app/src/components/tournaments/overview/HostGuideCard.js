@@ -4,6 +4,7 @@ import { CheckInStep } from './CheckInStep';
 import { EntriesStep } from './EntriesStep';
 import { ResultsStep } from './ResultsStep';
 import { StepIndicator } from './StepIndicator';
+import { UnenteredAttendeesBanner } from './UnenteredAttendeesBanner';
 
 const STEPS = [
     { label: 'Entries', Content: EntriesStep },
@@ -25,6 +26,9 @@ export const HostGuideCard = ({ tournament, onChangeTab }) => {
     return (
         <Card>
             <StepIndicator labels={STEPS.map((step) => step.label)} currentIndex={stepIndex} />
+            {tournament.entrantKind === 'individual' && !tournament.format ? (
+                <UnenteredAttendeesBanner tournament={tournament} />
+            ) : null}
             <Content tournament={tournament} onChangeTab={onChangeTab} />
         </Card>
     );

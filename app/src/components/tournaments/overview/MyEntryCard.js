@@ -12,12 +12,15 @@ import { Touchable } from '../../common/Touchable';
 import { EntrantAvatar } from '../EntrantAvatar';
 import { isEditable } from '../tournamentRights';
 
-function describeEntry({ myEntrant, format, acceptsEntries }) {
+function describeEntry({ myEntrant, format, status, acceptsEntries }) {
     if (myEntrant.status === 'withdrawn') {
         return 'Withdrawn';
     }
     if (myEntrant.status === 'waiting') {
         return `${formatOrdinal(myEntrant.waitlistPosition)} on the waitlist`;
+    }
+    if (status === 'check_in' && !myEntrant.isCheckedIn) {
+        return myEntrant.isCaptain ? 'Check in now to be in the draw.' : 'Waiting for your captain to check in.';
     }
     if (!format) {
         return myEntrant.isCheckedIn ? 'Checked in. The draw is next.' : 'Entered. Check-in comes before the draw.';

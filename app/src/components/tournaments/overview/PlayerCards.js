@@ -1,4 +1,4 @@
-import { isEditable } from '../tournamentRights';
+import { canEnter, isEditable } from '../tournamentRights';
 import { EnterButton } from './EnterButton';
 import { MyEntryCard } from './MyEntryCard';
 import { NextMatchCard } from './NextMatchCard';
@@ -15,6 +15,6 @@ export const PlayerCards = ({ tournament, children }) => (
             ? tournament.myInvites.map((team) => <TeamInviteCard key={team.id} tournament={tournament} team={team} />)
             : null}
         {tournament.myEntrant ? <MyEntryCard tournament={tournament} /> : null}
-        {!tournament.myEntrant && tournament.acceptsEntries ? <EnterButton tournament={tournament} /> : null}
+        {canEnter(tournament) ? <EnterButton tournament={tournament} /> : null}
     </>
 );

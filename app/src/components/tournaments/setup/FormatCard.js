@@ -84,7 +84,7 @@ export const FormatCard = ({ tournament, kind, plan, problem, isSelected, onSele
                                 color="caution"
                             />
                         )}
-                        <Tag icon="flag" label={`Ends ${formatStart(plan.endsAt, tournament)}`} />
+                        <Tag icon="flag" label={`Ends: ${formatStart(plan.endsAt, tournament)}`} />
                         <Tag label={formatGameRange(plan)} />
                         <Tag label={formatCount(plan.matchCount, 'match', 'matches')} />
                     </Row>
