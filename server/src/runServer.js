@@ -22,7 +22,7 @@ async function shutDownServer(server) {
 const waitForStopSignal = () =>
     new Promise((resolve) => ['SIGINT', 'SIGTERM'].forEach((signal) => process.on(signal, resolve)));
 
-/** Runs the production server until a stop signal. `adapters` may hold a `paymentService` and a `pushSender`. */
+/** Starts the production server, which a signal stops. `adapters` may hold a `paymentService` and a `pushSender`. */
 export async function runServer(adapters = {}) {
     try {
         const settings = parseSettings(process.env);
@@ -37,8 +37,7 @@ export async function runServer(adapters = {}) {
         const stopSignal = waitForStopSignal();
         await server.startJobs();
         await server.listen();
-        await stopSignal;
-        await shutDownServer(server);
+        stopSignal.then(() => shutDownServer(server));
     } catch (error) {
         console.error(error instanceof SettingsError ? error.message : error);
         process.exit(1);
