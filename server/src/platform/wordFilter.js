@@ -11,7 +11,7 @@ import {
 const matcher = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
 
 /** Matches any of `terms` as a whole word, singular or plural. */
-const buildWordPattern = (terms, flags) => new RegExp(`(?<!\\p{L})(?:${terms.join('|')})s?(?!\\p{L})`, flags);
+const buildWordPattern = (terms, flags) => new RegExp(`(?<![\\p{L}\\d])(?:${terms.join('|')})s?(?![\\p{L}\\d])`, flags);
 
 const ALLOWED_NAME_PATTERN = buildWordPattern(ALLOWED_NAMES, 'gu');
 const ALLOWED_PHRASE_PATTERN = buildWordPattern(ALLOWED_PHRASES, 'giu');

@@ -8,6 +8,8 @@ export const ALLOWED_NAMES = [
 
 /** Ordinary words, hobby terms and pub names that the library flags. They pass in any case. */
 export const ALLOWED_PHRASES = [
+    // House and road numbers such as 455 and A55, whose digits the library reads as letters.
+    '[a-z]?\\d+|\\d+[a-z]',
     'annals|hooker|scat',
     '(?:single|mixed|same|opposite|any|either)[ -]sex',
     '(?:blue|great|coal|marsh|willow|crested|bearded|tailed) tit',
