@@ -1,10 +1,10 @@
-import { idSchema } from '@sevenish/core/common/schemas';
+import { idSchema, instantSchema } from '@sevenish/core/common/schemas';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
 import { createPage, decodeCursor } from '../platform/database/pagination.js';
 
-const positionSchema = z.object({ endedAt: z.iso.datetime(), id: idSchema });
+const positionSchema = z.object({ endedAt: instantSchema, id: idSchema });
 
 /** A past contact may have blocked the viewer, so their current photo is withheld. */
 export const presentPastContact = (user) => ({ ...presentPerson(user), photoUrl: null });

@@ -1,3 +1,4 @@
+import { instantSchema } from '@sevenish/core/common/schemas';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { createPage, decodeCursor } from '../platform/database/pagination.js';
@@ -10,7 +11,7 @@ import { loadReport, selectReviewableReports } from './reportAccess.js';
 const positionSchema = z.object({
     priority: z.int().min(0).max(1),
     seq: z.int(),
-    closedAt: z.iso.datetime().nullable(),
+    closedAt: instantSchema.nullable(),
 });
 
 // Open reports list child safety first, and then the oldest. Closed reports list the latest decision first.

@@ -1,5 +1,5 @@
 import { commonRefusals } from '@sevenish/core/common/refusals';
-import { idSchema } from '@sevenish/core/common/schemas';
+import { idSchema, instantSchema } from '@sevenish/core/common/schemas';
 import { VIOLATION_PHRASES } from '@sevenish/core/moderation/labels';
 import { moderationRefusals } from '@sevenish/core/moderation/refusals';
 import { sql } from 'kysely';
@@ -14,7 +14,7 @@ import { enqueueJob } from '../platform/jobs.js';
 import { runHooks } from '../platform/registry.js';
 import { invalidateModerationReads } from './moderators.js';
 
-const positionSchema = z.object({ suspendedAt: z.iso.datetime(), id: idSchema });
+const positionSchema = z.object({ suspendedAt: instantSchema, id: idSchema });
 
 const describeSuspension = (context, user) =>
     `Moderators suspended your account for ${VIOLATION_PHRASES[user.suspensionReason ?? 'other']}. ` +
