@@ -14,8 +14,14 @@ const UNDO_QUESTION = {
     confirmLabel: 'Undo the draw',
 };
 
+const EARLY_CLOSE_QUESTION = {
+    title: 'Close the results?',
+    message: 'There is no champion yet. Nobody can enter a score until you reopen them.',
+    confirmLabel: 'Close the results',
+};
+
 export const TournamentMenuSheet = ({ tournament, isOpen, onClose }) => {
-    const { eventId, format, counts, isHost, isClosed, publicUrl } = tournament;
+    const { eventId, format, counts, status, isHost, isClosed, publicUrl } = tournament;
     const navigation = useNavigation();
     const openScreen = useOpenTournamentScreen(tournament);
     const scorersSheet = useDisclosure();
@@ -32,8 +38,17 @@ export const TournamentMenuSheet = ({ tournament, isOpen, onClose }) => {
             title: 'Compare formats',
             onPress: () => openScreen('TournamentPlanner'),
         },
-        { icon: 'create-outline', title: 'Scorers', onPress: scorersSheet.open },
-        format && { icon: 'lock-closed-outline', title: 'Close the results', onPress: () => close.mutate() },
+        {
+            icon: 'create-outline',
+            title: 'Scorers',
+            description: 'People who can enter any result',
+            onPress: scorersSheet.open,
+        },
+        format && {
+            icon: 'lock-closed-outline',
+            title: 'Close the results',
+            onPress: () => close.confirmAndMutate(status === 'finished' ? null : EARLY_CLOSE_QUESTION),
+        },
         format &&
             counts.played === 0 && {
                 icon: 'arrow-undo-outline',

@@ -33,11 +33,11 @@ export const EntrantDetails = ({ tournament, entrant }) => {
                 </Row>
             </Card>
             {entrantKind === 'team' ? <TeamPlayersCard tournament={tournament} entrant={entrant} /> : null}
-            {canManageEntrant(tournament, entrant) ? (
-                <EntrantActionsCard tournament={tournament} entrant={entrant} />
-            ) : null}
             {format && entrant.isCheckedIn ? (
                 <MatchPreviewList tournament={tournament} title="Matches" filter={{ entrantId: entrant.id }} />
+            ) : null}
+            {canManageEntrant(tournament, entrant) ? (
+                <EntrantActionsCard tournament={tournament} entrant={entrant} />
             ) : null}
         </ScrollContent>
     );

@@ -24,16 +24,11 @@ export const Scoreboard = ({ tournament, match, children }) => {
         return (
             <Container onPress={() => openScreen('TournamentEntrant', { entrantId: entrant.id })} style={styles.side}>
                 <EntrantAvatar entrant={entrant} size={56} />
-                <AppText
-                    variant="small"
-                    color={entrant ? 'text' : 'quiet'}
-                    isBold
-                    isCentered
-                    numberOfLines={3}
-                    style={styles.name}
-                >
-                    {label}
-                </AppText>
+                <View style={styles.name}>
+                    <AppText variant="small" color={entrant ? 'text' : 'quiet'} isBold isCentered numberOfLines={3}>
+                        {label}
+                    </AppText>
+                </View>
                 {scoring.preset === 'chess' && match.status !== 'walkover' ? (
                     <AppText variant="caption" color="quiet">
                         {CHESS_COLOURS[sideIndex]}

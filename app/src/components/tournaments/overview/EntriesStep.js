@@ -41,7 +41,7 @@ export const EntriesStep = ({ tournament }) => {
                 <SettingsRow
                     icon="person-add-outline"
                     title="Invite people"
-                    description="Bonds, group members or anyone by link"
+                    description="In the app, by e-mail or by link"
                     onPress={() => openScreen('EventInvite')}
                 />
                 <SettingsRow

@@ -4,6 +4,7 @@ import { MatchPreviewList } from '../matches/MatchPreviewList';
 import { canManage } from '../tournamentRights';
 import { HostGuideCard } from './HostGuideCard';
 import { PlayerCards } from './PlayerCards';
+import { TournamentEventCard } from './TournamentEventCard';
 import { TournamentFigures } from './TournamentFigures';
 import { TournamentTags } from './TournamentTags';
 
@@ -15,6 +16,7 @@ export const OverviewTab = ({ tournament, onChangeTab }) => {
             <TournamentTags tournament={tournament}>
                 <HobbyTag hobbyName={tournament.hobbyName} />
             </TournamentTags>
+            {tournament.format || tournament.isHost ? null : <TournamentEventCard tournament={tournament} />}
             <PlayerCards tournament={tournament}>
                 {canManage(tournament) ? <HostGuideCard tournament={tournament} onChangeTab={onChangeTab} /> : null}
             </PlayerCards>

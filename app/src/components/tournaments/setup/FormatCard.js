@@ -33,7 +33,7 @@ function describeFormat(format) {
             return describeQualifiers(format);
         case 'round_robin':
             return format.poolCount > 1
-                ? `${format.poolCount} pools, then a play-off of their winners.`
+                ? `${format.poolCount} groups, then a play-off of their winners.`
                 : 'Everyone plays everyone.';
         case 'swiss':
             return `${formatCount(format.roundCount, 'round')} against others on the same score.`;

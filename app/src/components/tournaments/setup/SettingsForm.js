@@ -42,7 +42,7 @@ export const SettingsForm = ({ tournament }) => {
             <FormField
                 as={NumberField}
                 name="maxEntrants"
-                label={`Most ${ENTRANT_NOUNS[entrantKind]}s`}
+                label={`Maximum ${ENTRANT_NOUNS[entrantKind]}s`}
                 min={2}
                 max={MAX_ENTRANT_COUNT}
                 hint="Later entries join a waitlist. The event's own capacity counts people."
@@ -51,7 +51,7 @@ export const SettingsForm = ({ tournament }) => {
                 <FormField
                     as={NumberField}
                     name="maxTeamSize"
-                    label="Most players in a team"
+                    label="Maximum players in a team"
                     min={1}
                     max={MAX_TEAM_SIZE}
                 />
