@@ -1,5 +1,4 @@
 import { canCreateEvents } from '@sevenish/core/groups/permissions';
-import { useState } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FloatingButton } from '../../components/common/FloatingButton';
 import { Screen } from '../../components/common/Screen';
@@ -19,12 +18,12 @@ const EMPTY_TITLES = { upcoming: 'Nothing is planned yet', past: 'No past events
 export const GroupEventsScreen = ({ navigation, route }) => {
     const { groupId } = route.params;
     const group = useGroup(groupId).data;
-    const [view, setView] = useState('upcoming');
+    const view = route.params.tab === 'past' ? 'past' : 'upcoming';
     const eventsQuery = useApiList(eventQueries.groupEvents(groupId, { view }));
     const canCreate = Boolean(group) && canCreateEvents(group);
     return (
         <Screen title={group?.name ?? 'Events'}>
-            <Tabs tabs={TABS} value={view} onChange={setView} />
+            <Tabs tabs={TABS} value={view} onChange={(tab) => navigation.setParams({ tab })} />
             <EventList
                 key={view}
                 query={eventsQuery}

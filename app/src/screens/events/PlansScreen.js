@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FloatingButton } from '../../components/common/FloatingButton';
 import { Screen } from '../../components/common/Screen';
@@ -19,8 +18,8 @@ const VIEWS = {
 
 const TABS = Object.entries(VIEWS).map(([value, { label }]) => ({ value, label }));
 
-export const PlansScreen = ({ navigation }) => {
-    const [view, setView] = useState('upcoming');
+export const PlansScreen = ({ navigation, route }) => {
+    const view = Object.hasOwn(VIEWS, route.params?.tab) ? route.params.tab : 'upcoming';
     const plansQuery = useApiList(eventQueries.plans(view));
     const feedSheet = useDisclosure();
     return (
@@ -28,7 +27,7 @@ export const PlansScreen = ({ navigation }) => {
             title="My plans"
             actions={[{ icon: 'calendar-outline', label: 'Calendar feed', onPress: feedSheet.open }]}
         >
-            <Tabs tabs={TABS} value={view} onChange={setView} />
+            <Tabs tabs={TABS} value={view} onChange={(tab) => navigation.setParams({ tab })} />
             <EventList
                 key={view}
                 query={plansQuery}
