@@ -4,7 +4,7 @@ import { Column } from './Column';
 import { Icon } from './Icon';
 import { Row } from './Row';
 
-export const FactTile = ({ icon, label, value }) => {
+export const FactTile = ({ icon, label, value, maxLineCount }) => {
     const styles = useStyles();
     return (
         <Row style={styles.tile}>
@@ -13,7 +13,7 @@ export const FactTile = ({ icon, label, value }) => {
                 <AppText variant="caption" color="quiet">
                     {label}
                 </AppText>
-                <AppText variant="small" isBold>
+                <AppText variant="small" isBold numberOfLines={maxLineCount}>
                     {value}
                 </AppText>
             </Column>

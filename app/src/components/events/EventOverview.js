@@ -60,7 +60,7 @@ export const EventOverview = ({ event }) => (
                     label={formatDay(event.startsAt, { timeZone: event.timeZone })}
                     value={formatTimeRange(event)}
                 />
-                <FactTile icon="location" label="Venue" value={event.venueLabel} />
+                <FactTile icon="location" label="Venue" value={event.venueLabel} maxLineCount={3} />
                 <FactTile icon="people" label={describePlaces(event)} value={formatGoingCount(event)} />
                 <FactTile
                     icon="speedometer"

@@ -28,7 +28,12 @@ export const GroupOverview = ({ group }) => (
                 />
             ) : null}
             <TileGrid>
-                <FactTile icon="location" label={`${group.distanceLabel} away`} value={group.areaLabel} />
+                <FactTile
+                    icon="location"
+                    label={`${group.distanceLabel} away`}
+                    value={group.areaLabel}
+                    maxLineCount={3}
+                />
                 <FactTile icon="people" label="Size" value={`${group.memberCount} of ${group.maxMembers}`} />
                 <FactTile icon="id-card" label="Ages" value={formatAgeRange(group)} />
                 <FactTile

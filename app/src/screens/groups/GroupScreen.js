@@ -8,6 +8,7 @@ import { GroupMembersSection } from '../../components/groups/GroupMembersSection
 import { GroupMenuSheet } from '../../components/groups/GroupMenuSheet';
 import { GroupOverview } from '../../components/groups/GroupOverview';
 import { MapPreview } from '../../components/map/MapPreview';
+import { IconLine } from '../../components/people/IconLine';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useDisclosure } from '../../hooks/useDisclosure';
 
@@ -34,6 +35,7 @@ export const GroupScreen = ({ route }) => {
                             <GroupMembersSection group={group} />
                             <Section title="Where we meet">
                                 <MapPreview point={group.point} hobbyName={group.hobby.name} />
+                                <IconLine icon="location" text={group.areaLabel} />
                             </Section>
                         </ScrollContent>
                         <GroupMenuSheet group={group} isOpen={menu.isOpen} onClose={menu.close} />
