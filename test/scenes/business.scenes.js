@@ -27,6 +27,7 @@ export const scenes = [
     { name: 'overview', getMember: getOwner, getPath: () => '/business', expectedText: 'Online payments' },
     customersScene,
     createSheetScene(customersScene, 'customer-sheet', /Alex Morgan/),
+    createSheetScene(customersScene, 'menu', 'Chat, events and group page'),
     createTabScene('payments', 'Takings by month'),
     chargeScene,
     createSheetScene(chargeScene, 'charge-customers', /^Customers:/),

@@ -120,6 +120,13 @@ describe('the log', async () => {
         ...new Set((await listLogEntries(viewer, group, filters)).map((entry) => entry.targetKind)),
     ];
 
+    test('isolates a right-to-left name from its sentence', async () => {
+        const otherSchool = await createSchool(server, { customerCount: 0 });
+        await addCustomer(server, otherSchool, { displayName: 'שרה' });
+        const entries = await listLogEntries(otherSchool.owner, otherSchool.group);
+        assert.equal(entries.at(-1).text, 'Olive Owner let \u200e\u2068שרה\u2069 join');
+    });
+
     test('reads as sentences', async () => {
         const sentences = (await listLogEntries(owner, group)).map((entry) => entry.text);
         assert.deepEqual(sentences.slice(-9), [

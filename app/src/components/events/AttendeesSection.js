@@ -25,7 +25,10 @@ export const AttendeesSection = ({ event }) => {
     return (
         <Section
             title={event.status === 'finished' ? 'Who went' : "Who's going"}
-            action={{ label: 'See all', onPress: () => navigation.navigate('EventAttendees', { eventId: event.id }) }}
+            action={{
+                label: event.isHost && event.status === 'finished' ? 'Check people in' : 'See all',
+                onPress: () => navigation.navigate('EventAttendees', { eventId: event.id }),
+            }}
         >
             {event.previewAttendees.length > 0 ? (
                 <PeopleStrip people={event.previewAttendees} />

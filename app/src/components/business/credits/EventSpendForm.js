@@ -1,4 +1,5 @@
 import { eventSpendFormSchema } from '@sevenish/core/business/creditSchemas';
+import { getCurrencyDigits } from '@sevenish/core/business/currencies';
 import { toMajorUnits } from '@sevenish/core/business/money';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -16,13 +17,16 @@ const findInitialEvent = (events, eventId) =>
         ? events.find(({ id }) => id === eventId)
         : (events.find((event) => event.spentCount < event.checkedInCount) ?? events[0]);
 
+const toAmountText = ({ amountMinor, currency }) =>
+    toMajorUnits(amountMinor, currency).toFixed(getCurrencyDigits(currency));
+
 /** A recurring class usually keeps its price, so the amount is the latest one spent for the same title. */
 function buildDefaultValues(events, event, defaultCurrency) {
     const lastSpend =
         event?.lastSpend ?? events.find((other) => other.title === event?.title && other.lastSpend)?.lastSpend;
     return {
         eventId: event?.id ?? '',
-        amount: lastSpend ? String(toMajorUnits(lastSpend.amountMinor, lastSpend.currency)) : '',
+        amount: lastSpend ? toAmountText(lastSpend) : '',
         currency: lastSpend?.currency ?? defaultCurrency,
         reason: event?.title ?? '',
     };

@@ -18,6 +18,7 @@ export const ChargeTotals = ({ totals }) => {
     const { currency, statuses, months } = totals.find((item) => item.currency === chosenCurrency) ?? totals[0];
     const currencyOptions = totals.map((item) => ({ value: item.currency, label: item.currency }));
 
+    const tileStatuses = TILE_STATUSES.filter((status) => statuses[status].count > 0);
     const getFigureProps = (status) => ({
         value: formatMoney(statuses[status].amountMinor, currency),
         caption: formatCount(statuses[status].count, 'charge'),
@@ -35,11 +36,13 @@ export const ChargeTotals = ({ totals }) => {
             ) : null}
             <HeroCard icon="trending-up" label="Paid in total" {...getFigureProps('paid')} />
             {statuses.paid.count > 0 ? <TakingsChart months={months} currency={currency} /> : null}
-            <TileGrid>
-                {TILE_STATUSES.map((status) => (
-                    <FigureTile key={status} {...CHARGE_STATUS_PROPS[status]} {...getFigureProps(status)} />
-                ))}
-            </TileGrid>
+            {tileStatuses.length > 0 ? (
+                <TileGrid>
+                    {tileStatuses.map((status) => (
+                        <FigureTile key={status} {...CHARGE_STATUS_PROPS[status]} {...getFigureProps(status)} />
+                    ))}
+                </TileGrid>
+            ) : null}
             <AppText role="heading" aria-level={2} variant="subtitle">
                 Latest charges
             </AppText>
