@@ -6,7 +6,7 @@ const getReportPath = ({ reportId }) => `moderation/reports/${reportId}`;
 
 function describeRemoval({ targetKind, reason }) {
     const content = targetKind === 'user' ? 'name, photo and bio' : TARGET_KIND_NOUNS[targetKind];
-    return `Moderators removed your ${content} for ${VIOLATION_PHRASES[reason]}.`;
+    return `Moderators removed your ${content} for ${VIOLATION_PHRASES[reason]}`;
 }
 
 // None of these notices has an actor: reporters and moderators stay anonymous.
@@ -15,14 +15,14 @@ export const moderationNoticeKinds = {
         category: 'safety',
         icon: 'flag',
         isDigested: true,
-        getText: ({ data }) => `A reported ${TARGET_KIND_NOUNS[data.targetKind]} is waiting for review.`,
+        getText: ({ data }) => `A reported ${TARGET_KIND_NOUNS[data.targetKind]} is waiting for review`,
         getPath: getReportPath,
     },
     'report.childSafety': {
         category: 'safety',
         icon: 'warning',
         isUrgent: true,
-        getText: () => 'A child safety report needs review now.',
+        getText: () => 'A child safety report needs review now',
         getPath: getReportPath,
     },
     'report.decided': {
@@ -30,8 +30,8 @@ export const moderationNoticeKinds = {
         icon: 'shield-checkmark',
         getText: ({ data }) =>
             data.isUpheld
-                ? `We acted on the ${TARGET_KIND_NOUNS[data.targetKind]} you reported. Thank you.`
-                : `We reviewed the ${TARGET_KIND_NOUNS[data.targetKind]} you reported and took no further action.`,
+                ? `We acted on the ${TARGET_KIND_NOUNS[data.targetKind]} you reported`
+                : `We reviewed the ${TARGET_KIND_NOUNS[data.targetKind]} you reported and took no further action`,
         getPath: () => 'safety',
     },
     'moderation.contentRemoved': {
@@ -45,21 +45,21 @@ export const moderationNoticeKinds = {
         category: 'safety',
         icon: 'shield',
         isUrgent: true,
-        getText: ({ data }) => `Moderators suspended your business for ${VIOLATION_PHRASES[data.reason]}.`,
+        getText: ({ data }) => `Moderators suspended your business for ${VIOLATION_PHRASES[data.reason]}`,
         getPath: () => 'business',
     },
     'moderation.businessReinstated': {
         category: 'safety',
         icon: 'shield-checkmark',
         isUrgent: true,
-        getText: () => 'Your business is no longer suspended.',
+        getText: () => 'Your business is no longer suspended',
         getPath: () => 'business',
     },
     'moderation.memberReinstated': {
         category: 'safety',
         icon: 'shield-checkmark',
         isUrgent: true,
-        getText: () => 'Your account is no longer suspended. Welcome back.',
+        getText: () => 'Your account is no longer suspended',
         getPath: () => 'discover',
     },
 };
