@@ -169,6 +169,11 @@ test('reporting a group does not reveal its under-18 leader to an adult', async 
     assert.deepEqual((await adult.get('/blocks')).items, []);
 });
 
+test("a private group's preview does not name its leader to an outsider", async () => {
+    const group = await createGroup(await createMember(server), { type: 'private' });
+    assert.equal((await getPreview(await createMember(server), 'group', group)).person, null);
+});
+
 test('a member cannot report their own message', async () => {
     const { subject, message } = await createConversation();
     await assert.rejects(sendReport(subject, 'message', message), { code: 'own_content' });

@@ -3,18 +3,19 @@ import { updateThread } from '../../chat/threads.js';
 import { loadEvent, selectEventRows } from '../../events/access.js';
 import { invalidateEvent } from '../../events/audience.js';
 import { cancelEvent } from '../../events/cancelEvent.js';
+import { loadPresentedEvent } from '../../events/presentEvents.js';
 import { isAnyOf } from '../../platform/database/expressions.js';
-import { findVisiblePerson } from './visiblePerson.js';
 
 const REDACTED_COLUMNS = { title: 'Removed event', description: '', venueLabel: 'Place removed' };
 
 async function loadTarget(context, reporter, eventId) {
     const event = await loadEvent(context, reporter, eventId);
+    const { hosts } = await loadPresentedEvent(context, reporter, eventId);
     return {
         record: event,
         subjectId: event.creatorId,
         groupId: event.groupId,
-        person: await findVisiblePerson(context, reporter, event.creatorId),
+        person: hosts.find((host) => host.id === event.creatorId) ?? null,
         title: event.title,
     };
 }

@@ -1,14 +1,15 @@
 import { findGroup, loadGroup, lockGroup } from '../../groups/groupAccess.js';
 import { closeGroup } from '../../groups/groups.js';
-import { findVisiblePerson } from './visiblePerson.js';
+import { loadPresentedGroup } from '../../groups/presentGroups.js';
 
 async function loadTarget(context, reporter, groupId) {
     const group = await loadGroup(context, reporter.id, groupId);
+    const { leader } = await loadPresentedGroup(context, reporter, groupId);
     return {
         record: group,
         subjectId: group.leaderId,
         groupId,
-        person: await findVisiblePerson(context, reporter, group.leaderId),
+        person: leader,
         title: group.name,
     };
 }
