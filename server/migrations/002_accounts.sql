@@ -10,6 +10,7 @@ CREATE TABLE users (
     home_lng float8,
     city_label text,
     country text,
+    time_zone text NOT NULL DEFAULT 'UTC',
     free_times_mask integer NOT NULL DEFAULT 0,
     discoverable boolean NOT NULL DEFAULT false,
     show_age boolean NOT NULL DEFAULT false,

@@ -5,6 +5,8 @@ CREATE TABLE notices (
     kind text NOT NULL,
     actor_id uuid REFERENCES users ON DELETE SET NULL,
     data jsonb NOT NULL,
+    -- The recipient's home zone. Times at a venue in another zone are labelled.
+    viewer_time_zone text NOT NULL DEFAULT 'UTC',
     collapse_key text,
     -- False when the category is muted in the app. The row is then kept only for e-mail.
     is_listed boolean NOT NULL,

@@ -21,12 +21,14 @@ export function formatDay(instant, { timeZone, now = new Date() } = {}) {
     return RELATIVE_DAY_NAMES[dayOffset] ?? formatCalendarDate(date, { withYear });
 }
 
+export const formatZoneName = (timeZone) => `${timeZone.split('/').pop().replace(/_/g, ' ')} time`;
+
 /** Returns a label such as "Chicago time" when the viewer's clock differs at `instant`, otherwise null. */
 export function getZoneLabel(instant, timeZone, viewerTimeZone = getDeviceTimeZone()) {
     if (!timeZone || getUtcOffsetMs(instant, timeZone) === getUtcOffsetMs(instant, viewerTimeZone)) {
         return null;
     }
-    return `${timeZone.split('/').pop().replace(/_/g, ' ')} time`;
+    return formatZoneName(timeZone);
 }
 
 /** Returns "Tomorrow, 19:00", followed by a zone label when `timeZone` differs from the viewer's. */

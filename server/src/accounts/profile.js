@@ -6,6 +6,7 @@ import { commonRefusals } from '@sevenish/core/common/refusals';
 import { getFileUrl } from '@sevenish/core/files/fileUrl';
 import { snapToHomeCell } from '@sevenish/core/places/homeCell';
 import { sql } from 'kysely';
+import { getTimeZone } from '../places/timeZones.js';
 import { findNearestTown } from '../places/towns.js';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { invalidateForUsers } from '../platform/live/liveUpdates.js';
@@ -70,6 +71,7 @@ function buildProfileColumns(user, profile, now) {
         homeLng: home.lng,
         cityLabel: profile.cityLabel,
         country: findNearestTown(home).country,
+        timeZone: getTimeZone(home),
         freeTimesMask: profile.freeTimes && encodeFreeTimes(profile.freeTimes),
         discoverable: profile.discoverable ?? defaultDiscoverable,
         showAge: profile.showAge,

@@ -1,4 +1,4 @@
-import { formatCalendarDate } from '@sevenish/core/time/format';
+import { formatCalendarDate, getZoneLabel } from '@sevenish/core/time/format';
 import { toWallClock } from '@sevenish/core/time/wallClock';
 
 // Texts that notices and quiet lines share. Mail and cached lines are read later, so dates are never relative.
@@ -12,20 +12,24 @@ export const getEventData = ({ id, title, startsAt, timeZone, venueLabel }) => (
     venueLabel,
 });
 
-function formatInstant(instant, timeZone) {
+/** A notice's data has `viewerTimeZone`. A quiet line is the same for every reader, so it has no zone label. */
+function formatInstant(instant, timeZone, viewerTimeZone = timeZone) {
     const { date, time } = toWallClock(instant, timeZone);
-    return `${formatCalendarDate(date)}, ${time}`;
+    const zoneLabel = getZoneLabel(instant, timeZone, viewerTimeZone);
+    return `${formatCalendarDate(date)}, ${time}${zoneLabel ? ` ${zoneLabel}` : ''}`;
 }
 
-export const formatEventStart = ({ startsAt, timeZone }) => formatInstant(startsAt, timeZone);
+export const formatEventStart = ({ startsAt, timeZone, viewerTimeZone }) =>
+    formatInstant(startsAt, timeZone, viewerTimeZone);
 
 export const describeEvent = (event) => `${event.title} (${formatEventStart(event)})`;
 
 /** `move` holds only what changed: the new `startsAt`, `endsAt` or `venueLabel`. */
 export function describeMove({ move, hasLaterDates, ...previousEvent }) {
+    const formatNewTime = (instant) => formatInstant(instant, move.timeZone, previousEvent.viewerTimeZone);
     const changes = [
-        move.startsAt && `now starts ${formatInstant(move.startsAt, move.timeZone)}`,
-        move.endsAt && `now ends ${formatInstant(move.endsAt, move.timeZone)}`,
+        move.startsAt && `now starts ${formatNewTime(move.startsAt)}`,
+        move.endsAt && `now ends ${formatNewTime(move.endsAt)}`,
         move.venueLabel && `is now at ${move.venueLabel}`,
         move.hasNewPoint && !move.venueLabel && 'has a new spot on the map',
     ];

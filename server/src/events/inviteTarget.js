@@ -1,5 +1,6 @@
 import { eventRefusals } from '@sevenish/core/events/refusals';
 import { formatAgeRange, isOnlyForMinors, isWithinAgeRange } from '@sevenish/core/groups/ageRange';
+import { formatZoneName } from '@sevenish/core/time/format';
 import { sql } from 'kysely';
 import { isBlockedWith } from '../accounts/blockConditions.js';
 import { findMembership } from '../groups/memberships.js';
@@ -44,7 +45,8 @@ async function loadSummary(context, eventId) {
         return { title, description: '', hobbyName, facts: [ageFact] };
     }
     const facts = [
-        { icon: 'calendar', label: 'When', value: formatEventStart(event) },
+        // An invite's reader may be signed out, so their zone is unknown.
+        { icon: 'calendar', label: `When (${formatZoneName(event.timeZone)})`, value: formatEventStart(event) },
         { icon: 'location', label: 'Where', value: event.venueLabel },
         { icon: 'people', label: 'Going', value: `${event.goingCount} of ${event.capacity}` },
         ageFact,

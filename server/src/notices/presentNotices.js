@@ -23,7 +23,7 @@ export async function presentNotices(context, rows) {
     const now = context.clock.getNow();
     return rows.map((row) => {
         const { id, kind, actorId, readAt, createdAt } = row;
-        const data = dataByRow.get(row);
+        const data = { ...dataByRow.get(row), viewerTimeZone: row.viewerTimeZone };
         const { category, icon, isUrgent = false, getText, getPath } = getNoticeKind(context, kind);
         const actor = getPerson(actorId);
         return {

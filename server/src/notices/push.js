@@ -1,3 +1,4 @@
+import { groupItems } from '@sevenish/core/common/collections';
 import { NOTICE_CATEGORY_LABELS } from '@sevenish/core/notices/categories';
 import { acquireLock, runInTransaction } from '../platform/database/transactions.js';
 import { presentNotices } from './presentNotices.js';
@@ -40,10 +41,10 @@ export async function pushNotice(context, { noticeId }) {
         .select(['token', 'platform'])
         .where((eb) => eb.and({ id: noticeId, isListed: true, readAt: null }))
         .execute();
-    if (rows.length > 0) {
+    for (const zoneRows of groupItems(rows, (row) => row.viewerTimeZone).values()) {
         await context.pushSender.sendNotification({
-            devices: rows.map(({ token, platform }) => ({ token, platform })),
-            notification: await buildNotification(context, rows[0]),
+            devices: zoneRows.map(({ token, platform }) => ({ token, platform })),
+            notification: await buildNotification(context, zoneRows[0]),
         });
     }
 }

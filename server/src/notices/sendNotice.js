@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { groupItems } from '@sevenish/core/common/collections';
 import { DAY_MS, HOUR_MS } from '@sevenish/core/common/durations';
 import { sql } from 'kysely';
 import { isAnyOf } from '../platform/database/expressions.js';
@@ -24,10 +25,10 @@ async function insertNotices(tx, notice, { userIds, skipIfUnread }) {
         SELECT user_id FROM notices WHERE ${skipIfUnread} AND collapse_key = ${collapseKey} AND read_at IS NULL`;
     // ORDER BY gives concurrent calls one lock order, so they cannot deadlock.
     const { rows } = await sql`
-        INSERT INTO notices
-            (id, user_id, kind, actor_id, data, collapse_key, is_listed, created_at, digest_due_at, expires_at)
+        INSERT INTO notices (id, user_id, kind, actor_id, data, collapse_key, is_listed,
+            created_at, digest_due_at, expires_at, viewer_time_zone)
         SELECT ${id}, users.id, ${kind}, ${actorId}, ${JSON.stringify(data)}, ${collapseKey}, NOT ${isMuted},
-            ${createdAt}, ${digestDueAt}, ${tx.clock.getNowPlus(NOTICE_LIFETIME_MS)}
+            ${createdAt}, ${digestDueAt}, ${tx.clock.getNowPlus(NOTICE_LIFETIME_MS)}, users.time_zone
         FROM users
         WHERE users.id IN (${recipientIds}) AND users.is_active AND (${isUrgent} OR NOT ${hasBlockedActor})
         ORDER BY users.id
@@ -36,12 +37,16 @@ async function insertNotices(tx, notice, { userIds, skipIfUnread }) {
             is_listed = excluded.is_listed, created_at = excluded.created_at, expires_at = excluded.expires_at,
             read_at = NULL,
             digest_due_at = CASE WHEN ${isDigested} THEN least(notices.digest_due_at, excluded.digest_due_at) END
-        RETURNING user_id, is_listed`.execute(tx.db);
+        RETURNING user_id, is_listed, viewer_time_zone`.execute(tx.db);
     return rows;
 }
 
-async function announceNotice(tx, notice, userIds) {
-    await publishToUsers(tx, userIds, { type: 'notice.created', notification: await buildNotification(tx, notice) });
+async function announceNotice(tx, notice, recipients) {
+    for (const [viewerTimeZone, zoneRecipients] of groupItems(recipients, (recipient) => recipient.viewerTimeZone)) {
+        const notification = await buildNotification(tx, { ...notice, viewerTimeZone });
+        const userIds = zoneRecipients.map((recipient) => recipient.userId);
+        await publishToUsers(tx, userIds, { type: 'notice.created', notification });
+    }
     if (tx.pushSender) {
         await enqueueJob(tx, 'pushNotice', { noticeId: notice.id });
     }
@@ -63,9 +68,9 @@ export async function sendNotice(
     }
     const notice = { id: randomUUID(), kind, actorId, data, collapseKey, createdAt: tx.clock.getNow() };
     const rows = await insertNotices(tx, notice, { userIds: recipientIds, skipIfUnread });
-    const listedUserIds = rows.filter((row) => row.isListed).map((row) => row.userId);
-    if (listedUserIds.length > 0) {
-        await announceNotice(tx, notice, listedUserIds);
+    const listedRows = rows.filter((row) => row.isListed);
+    if (listedRows.length > 0) {
+        await announceNotice(tx, notice, listedRows);
     }
     if (isUrgent && rows.length > 0) {
         await enqueueJob(tx, 'enqueueUrgentMails', { noticeId: notice.id });

@@ -8,8 +8,8 @@ const getPath = ({ eventId, matchNumber }) =>
 
 const defineNoticeKind = (icon, getText) => ({ category: 'tournaments', icon, getText, getPath });
 
-const describeSlot = ({ data: { startsAt, timeZone, courtText }, now }) =>
-    `${formatDayTime(startsAt, { timeZone, viewerTimeZone: timeZone, now })}, ${courtText}`;
+const describeSlot = ({ data: { startsAt, timeZone, viewerTimeZone, courtText }, now }) =>
+    `${formatDayTime(startsAt, { timeZone, viewerTimeZone, now })}, ${courtText}`;
 
 export const tournamentNoticeKinds = {
     'tournament.teamInvite': defineNoticeKind(

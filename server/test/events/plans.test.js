@@ -187,3 +187,18 @@ test('repeating an event twice makes one copy', async () => {
     const second = await host.post(`/events/${event.id}/repeat`);
     assert.equal(second.id, first.id);
 });
+
+test("a notice labels the venue's time only for a member who lives in another zone", async () => {
+    const chicago = { lat: 41.88, lng: -87.63 };
+    const guests = [await createMember(server), await createMember(server, { homePoint: chicago })];
+    const event = await createEvent(host, { point: chicago });
+    await answerEventForAll(guests, event, 'going');
+
+    await cancelEvent(host, event);
+
+    const noticeLists = await Promise.all(guests.map((guest) => listNotices(guest, 'event.cancelled')));
+    assert.deepEqual(
+        noticeLists.map(([{ text }]) => text.includes('Chicago time')),
+        [true, false],
+    );
+});
