@@ -27,6 +27,17 @@ test('a member edits their photo, bio and hobbies', async ({ server, openApp }) 
     await expect(findText(page, 'Casual')).toBeVisible();
 });
 
+test('a rejected form scrolls to its first error', async ({ server, openApp }) => {
+    const page = await openApp(await createMember(server), '/profile');
+    await pressButton(page, 'Edit profile');
+    await findField(page, 'Your name').clear();
+    await findField(page, 'Search for your city').click();
+
+    await pressButton(page, 'Save');
+
+    await expect(findField(page, 'Your name')).toBeInViewport();
+});
+
 test('a member hides from Discover, changes their address and signs out everywhere', async ({ server, openApp }) => {
     const member = await createMember(server);
     const otherDevice = await signInDirectly(server, member.email);

@@ -4,8 +4,8 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Footer } from './Footer';
+import { FormContent } from './FormContent';
 import { Screen } from './Screen';
-import { ScrollContent } from './ScrollContent';
 
 /** A Screen of FormFields. `form` comes from useSchemaForm; `mutation` (useApiMutation) gets the parsed values. */
 export const FormScreen = ({ form, mutation, submitLabel, submitIcon, isSubmitDisabled, children, ...screenProps }) => {
@@ -27,7 +27,7 @@ export const FormScreen = ({ form, mutation, submitLabel, submitIcon, isSubmitDi
     return (
         <Screen background="card" {...screenProps}>
             <FormProvider {...form}>
-                <ScrollContent>{children}</ScrollContent>
+                <FormContent submitCount={submitCount}>{children}</FormContent>
             </FormProvider>
             <Footer>
                 {hasRejectedFields ? (
