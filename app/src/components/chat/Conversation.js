@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useChatEngine } from '../../contexts/ChatContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
@@ -10,13 +10,12 @@ import { useTimeline } from '../../hooks/chat/useTimeline';
 import { hasMessage } from '../../services/chat/timeline';
 import { Banner } from '../common/Banner';
 import { IconButton } from '../common/IconButton';
-import { Slot } from '../common/Slot';
 import { Composer } from './Composer';
 import { ConversationPlaceholder } from './ConversationPlaceholder';
 import { MessageList } from './MessageList';
 import { MessageMenuSheet } from './MessageMenuSheet';
-import { PinnedBar } from './PinnedBar';
 import { ReadersSheet } from './ReadersSheet';
+import { ThreadBars } from './ThreadBars';
 
 /** The body of the thread screen. Each new `jumpRequest` (`{ seq }`) moves the list to that message. */
 export const Conversation = ({ thread, jumpRequest }) => {
@@ -41,14 +40,8 @@ export const Conversation = ({ thread, jumpRequest }) => {
         }
     }, [jumpRequest, jumpTo]);
 
-    const openMenu = useCallback((message) => {
-        Keyboard.dismiss();
-        setSheet({ name: 'menu', message });
-    }, []);
-    const showReaders = useCallback((message) => {
-        Keyboard.dismiss();
-        setSheet({ name: 'readers', message });
-    }, []);
+    const openMenu = useCallback((message) => setSheet({ name: 'menu', message }), []);
+    const showReaders = useCallback((message) => setSheet({ name: 'readers', message }), []);
     const closeSheet = () => setSheet((current) => ({ ...current, name: null }));
 
     const showLatest = () => {
@@ -64,8 +57,7 @@ export const Conversation = ({ thread, jumpRequest }) => {
     const isLoading = !hasTarget && !target.isSettled;
     return (
         <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.conversation}>
-            <PinnedBar thread={thread} onJump={jumpTo} />
-            <Slot name="thread.top" thread={thread} onJump={jumpTo} />
+            <ThreadBars thread={thread} onJump={jumpTo} />
             <View style={styles.filling}>
                 {isLoading || rows.length === 0 ? (
                     <ConversationPlaceholder

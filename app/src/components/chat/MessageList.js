@@ -60,6 +60,7 @@ export const MessageList = ({ ref, thread, rows, target, hasNewer, sync, onAtEnd
             onEndReached={hasNewer ? () => sync.loadNewer() : undefined}
             {...followingProps}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
             contentContainerStyle={styles.content}
         />
     );

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { Button } from './Button';
@@ -59,6 +59,8 @@ export const QueryList = ({ query, items, renderItem, empty, header, hasFloating
                     // FlashList's default would leave rows added at the top out of view.
                     maintainVisibleContentPosition={{ disabled: true }}
                     keyboardShouldPersistTaps="handled"
+                    // After a search, the keyboard would cover the last rows.
+                    onScrollBeginDrag={Keyboard.dismiss}
                     contentContainerStyle={{ padding: GUTTER, paddingBottom }}
                     refreshControl={
                         <RefreshControl

@@ -1,7 +1,7 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { SheetContent } from './SheetContent';
@@ -39,6 +39,8 @@ export const Sheet = ({ isOpen, onClose, ...contentProps }) => {
         }
         const modal = modalRef.current;
         isPresentedRef.current = true;
+        // The sheet rises only for its own fields, so a keyboard that is already open would cover it.
+        Keyboard.dismiss();
         modal.present();
         return () => {
             if (isPresentedRef.current) {
