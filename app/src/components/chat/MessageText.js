@@ -4,6 +4,7 @@ import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { getTextSegments } from '../../utils/chat/textSegments';
 import { showErrorToast } from '../../utils/toasts';
 import { AppText } from '../common/AppText';
+import { InlineLink } from './InlineLink';
 
 const openLink = (url) => Linking.openURL(url).catch(() => showErrorToast({ message: "We couldn't open that link." }));
 
@@ -14,15 +15,14 @@ export const MessageText = ({ message: { body, mentions }, isOwn }) => {
 
     const renderSegment = ({ text, url, userId }, index) =>
         url || userId ? (
-            <AppText
+            <InlineLink
                 key={index}
-                role="link"
                 color={isOwn ? 'onGradient' : 'brandText'}
                 style={url ? styles.link : styles.mention}
                 onPress={() => (url ? openLink(url) : openProfile(userId))}
             >
                 {text}
-            </AppText>
+            </InlineLink>
         ) : (
             text
         );

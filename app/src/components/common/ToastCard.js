@@ -7,7 +7,7 @@ import { Row } from './Row';
 export const ToastCard = ({ icon, color, message }) => {
     const styles = useStyles();
     return (
-        <Row role="alert" aria-live="polite" gap={12} style={styles.toast}>
+        <Row role="alert" gap={12} style={styles.toast}>
             <Icon name={icon} size={24} color={color} />
             <AppText variant="small" isBold style={styles.message}>
                 {message}
