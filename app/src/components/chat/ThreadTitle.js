@@ -17,7 +17,13 @@ export const ThreadTitle = ({ thread, onPress }) => {
                 <ThreadAvatar thread={thread} size={37} />
             </View>
             <Column gap={0} fills>
-                <AppText variant={subtitle ? 'body' : 'subtitle'} color="onGradient" isBold numberOfLines={1}>
+                <AppText
+                    variant={subtitle ? 'body' : 'subtitle'}
+                    color="onGradient"
+                    isBold
+                    numberOfLines={subtitle ? 1 : 2}
+                    style={styles.title}
+                >
                     {thread.title}
                 </AppText>
                 {subtitle ? (
@@ -32,5 +38,7 @@ export const ThreadTitle = ({ thread, onPress }) => {
 
 const useStyles = createThemedStyles((colors) => ({
     button: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: MIN_TOUCH_SIZE },
+    // Keeps a right-to-left name beside its avatar.
+    title: { textAlign: 'left' },
     ring: { borderWidth: 1.5, borderRadius: 20, borderColor: colors.onGradient },
 }));

@@ -43,7 +43,7 @@ export const TimelineNote = ({ row, onUnfold }) => {
         default:
             return (
                 <View style={styles.note}>
-                    <AppText variant="caption" color="quiet" isCentered>
+                    <AppText variant="caption" color="quiet" isCentered style={styles.sentence}>
                         {row.message.body}
                     </AppText>
                 </View>
@@ -53,6 +53,8 @@ export const TimelineNote = ({ row, onUnfold }) => {
 
 const useStyles = createThemedStyles((colors) => ({
     note: { alignItems: 'center', paddingHorizontal: 24, paddingVertical: 6 },
+    // The sentence is English even when it starts with a right-to-left name.
+    sentence: { writingDirection: 'ltr' },
     divider: { paddingTop: 14 },
     rule: { flex: 1, height: 1, backgroundColor: colors.brand },
 }));

@@ -29,5 +29,6 @@ const styles = StyleSheet.create({
     title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
     display: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
     bold: { fontWeight: '600' },
-    centered: { textAlign: 'center' },
+    // Without maxWidth, a long word overflows a parent that centres its children.
+    centered: { maxWidth: '100%', textAlign: 'center' },
 });

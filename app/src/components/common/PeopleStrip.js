@@ -1,3 +1,4 @@
+import { getFirstName } from '@sevenish/core/accounts/names';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GUTTER } from '../../constants/theme';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
@@ -26,7 +27,7 @@ export const PeopleStrip = ({ people }) => {
                 >
                     <Avatar person={person} size={AVATAR_SIZE} />
                     <AppText variant="caption" numberOfLines={1}>
-                        {person.displayName.split(' ')[0]}
+                        {getFirstName(person.displayName)}
                     </AppText>
                 </Touchable>
             ))}

@@ -22,7 +22,7 @@ export const NoticeCard = ({ notice, onPress }) => {
             {notice.isRead ? null : <View style={[StyleSheet.absoluteFill, styles.unreadTint]} />}
             <NoticeAvatar notice={notice} />
             <Column gap={4} fills>
-                <AppText variant="small">
+                <AppText variant="small" style={styles.sentence}>
                     <AppText variant="small" isBold>
                         {leadingName}
                     </AppText>
@@ -39,6 +39,8 @@ export const NoticeCard = ({ notice, onPress }) => {
 
 const useStyles = createThemedStyles((colors) => ({
     card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
+    // The sentence is English even when it starts with a right-to-left name.
+    sentence: { writingDirection: 'ltr' },
     unreadTint: { borderRadius: 16, backgroundColor: getTint(colors.brand), opacity: 0.6 },
     unreadDot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.brand },
 }));

@@ -18,7 +18,7 @@ export const ProfileHero = ({ hobbyName, avatar, displayName, facts, bio, childr
             <Section>
                 <View style={styles.avatarRing}>{avatar}</View>
                 <Column gap={4}>
-                    <AppText role="heading" aria-level={2} variant="display">
+                    <AppText role="heading" aria-level={2} variant="display" style={styles.name}>
                         {displayName}
                     </AppText>
                     <FactsRow facts={facts} />
@@ -31,6 +31,8 @@ export const ProfileHero = ({ hobbyName, avatar, displayName, facts, bio, childr
 };
 
 const useStyles = createThemedStyles((colors) => ({
+    // Keeps a right-to-left name under its avatar.
+    name: { textAlign: 'left' },
     avatarRing: {
         alignSelf: 'flex-start',
         marginTop: -72,

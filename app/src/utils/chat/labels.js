@@ -1,14 +1,15 @@
+import { getFirstName } from '@sevenish/core/accounts/names';
 import { getMessagePreview } from '@sevenish/core/chat/previews';
 import { collapseWhitespace } from '@sevenish/core/common/text';
 import { formatDay, formatTime } from '@sevenish/core/time/format';
 
 export const BLOCKED_MESSAGE_TEXT = 'Message from someone you blocked';
 
-const getFirstName = (person) => (person.id ? person.displayName.split(' ')[0] : person.displayName);
+const getShortName = (person) => (person.id ? getFirstName(person.displayName) : person.displayName);
 
 /** Returns "Maya is typing…" or similar, or null when `people` is empty. */
 export function getTypingLabel(people) {
-    const names = people.map(getFirstName);
+    const names = people.map(getShortName);
     if (names.length > 2) {
         return `${names.length} people are typing…`;
     }
@@ -29,7 +30,7 @@ export function getThreadPreview({ kind, lastMessage, blockedUserIds }, userId) 
     if (lastMessage.senderId === userId) {
         return `You: ${preview}`;
     }
-    return kind === 'private' ? preview : `${getFirstName(lastMessage.sender)}: ${preview}`;
+    return kind === 'private' ? preview : `${getShortName(lastMessage.sender)}: ${preview}`;
 }
 
 /** Returns the time for today, and otherwise the day. */
