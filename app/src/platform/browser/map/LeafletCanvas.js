@@ -24,6 +24,8 @@ const getMapOptions = ({ isInteractive, zoomsOnScroll }) => ({
 
 export const LeafletCanvas = ({ label, isInteractive, zoomsOnScroll, ...contentProps }) => {
     const [map, setMap] = useState(null);
+    // Leaflet focuses the map from script on a tap, which the browser can mistake for keyboard focus.
+    const [hasPointerFocus, setHasPointerFocus] = useState(false);
     const [initialCamera] = useState(contentProps.targetCamera);
 
     const attachMap = useCallback(
@@ -40,7 +42,15 @@ export const LeafletCanvas = ({ label, isInteractive, zoomsOnScroll, ...contentP
 
     return (
         <>
-            <div ref={attachMap} role="group" aria-label={label} className="map-canvas" />
+            <div
+                ref={attachMap}
+                role="group"
+                aria-label={label}
+                className="map-canvas"
+                data-pointer-focus={hasPointerFocus}
+                onPointerDownCapture={() => setHasPointerFocus(true)}
+                onKeyUpCapture={() => setHasPointerFocus(false)}
+            />
             {map ? <LeafletContent map={map} {...contentProps} /> : null}
         </>
     );

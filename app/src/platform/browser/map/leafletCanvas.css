@@ -3,10 +3,11 @@
     inset: 0;
     z-index: 0;
     background: transparent;
+    outline: none;
 }
 
 /* The map's frame clips an ordinary outline, and Leaflet's panes would cover an inset one. */
-.map-canvas:focus-visible::after {
+.map-canvas[data-pointer-focus='false']:focus-visible::after {
     content: '';
     position: absolute;
     inset: 2px;
