@@ -1,11 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DEFAULT_MAP_FILTERS, listActiveFilterLabels, setFilter } from '../../src/map/filters.js';
+import { getDefaultMapFilters, listActiveFilterLabels, setFilter } from '../../src/map/filters.js';
 
-const privateGroupFilters = setFilter(DEFAULT_MAP_FILTERS, 'groupType', 'private');
+const adultFilters = getDefaultMapFilters(18);
+const privateGroupFilters = setFilter(adultFilters, 'groupType', 'private');
 
-test('the default filters have no labels', () => {
-    assert.deepEqual(listActiveFilterLabels(DEFAULT_MAP_FILTERS), []);
+test("an adult's default filters have no labels", () => {
+    assert.deepEqual(listActiveFilterLabels(adultFilters), []);
+});
+
+test("an under-18's default filters are limited to their age", () => {
+    assert.deepEqual(listActiveFilterLabels(getDefaultMapFilters(15)), ['Age 15']);
 });
 
 test('choosing a group type also selects groups only', () => {

@@ -1,5 +1,5 @@
 import { GROUP_TYPE_LABELS } from '@sevenish/core/groups/labels';
-import { DEFAULT_MAP_FILTERS, setFilter } from '@sevenish/core/map/filters';
+import { setFilter } from '@sevenish/core/map/filters';
 import { AgeRangeField } from '../common/AgeRangeField';
 import { ChipsField } from '../common/ChipsField';
 import { FilterSheet } from '../common/FilterSheet';
@@ -23,7 +23,7 @@ export const MapFilterSheet = ({ filters, onChange, ...sheetProps }) => {
         onChange: (value) => onChange(setFilter(filters, name, value)),
     });
     return (
-        <FilterSheet onReset={() => onChange(DEFAULT_MAP_FILTERS)} {...sheetProps}>
+        <FilterSheet {...sheetProps}>
             <RadiusField {...bindFilter('radiusKm')} />
             <ChipsField label="Show" options={KIND_OPTIONS} {...bindFilter('kind')} />
             <HobbyField anyLabel="Any hobby" {...bindFilter('hobby')} />

@@ -1,4 +1,5 @@
-import { DEFAULT_MAP_FILTERS } from '@sevenish/core/map/filters';
+import { getAge } from '@sevenish/core/accounts/age';
+import { getDefaultMapFilters } from '@sevenish/core/map/filters';
 import { getResultRadiusKm } from '@sevenish/core/map/searchArea';
 import { getViewRadiusKm } from '@sevenish/core/map/viewport';
 import { useState } from 'react';
@@ -11,8 +12,9 @@ const HOME_AREA = { center: null, viewRadiusKm: null };
 
 /** Holds the Map tab's search: its remembered filters, its area and the query for its results. */
 export function useMapSearch() {
-    const { homePoint } = useMe();
-    const [filters, setFilters, areFiltersLoaded] = useStoredState('mapFilters', DEFAULT_MAP_FILTERS);
+    const { homePoint, birthDate } = useMe();
+    const defaultFilters = getDefaultMapFilters(getAge(birthDate, new Date()));
+    const [filters, setFilters, areFiltersLoaded] = useStoredState('mapFilters', defaultFilters);
     const [area, setArea] = useState(HOME_AREA);
     const query = useMapItems(filters, area.center, { isEnabled: areFiltersLoaded });
     const circle = { center: area.center ?? homePoint, radiusKm: filters.radiusKm };
@@ -27,6 +29,7 @@ export function useMapSearch() {
     return {
         query,
         filters,
+        defaultFilters,
         circle,
         viewRadiusKm: area.viewRadiusKm ?? getResultRadiusKm(circle, query.data?.items ?? []),
         isAroundHome: area.center === null,

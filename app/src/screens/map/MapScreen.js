@@ -68,6 +68,7 @@ export const MapScreen = () => {
                 isOpen={filterSheet.isOpen}
                 filters={draftFilters}
                 onChange={setDraftFilters}
+                onReset={() => setDraftFilters(search.defaultFilters)}
                 onApply={applyDraftFilters}
                 onClose={filterSheet.close}
             />
