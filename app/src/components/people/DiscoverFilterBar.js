@@ -4,14 +4,15 @@ import { GUTTER } from '../../constants/theme';
 import { useMe } from '../../contexts/MeContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { countCriteria } from '../../hooks/people/useDiscoverFilters';
+import { listFilterShortcuts } from '../../utils/people/filterShortcuts';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 
-/** The button that opens the filter sheet, followed by a shortcut for each of the member's hobbies. */
+/** The button that opens the filter sheet, followed by shortcuts for the member's own hobbies, level and times. */
 export const DiscoverFilterBar = ({ filters, onChange, onOpenSheet }) => {
     const styles = useStyles();
-    const me = useMe();
-    const hiddenCriteriaCount = countCriteria({ ...filters, hobby: null });
+    const shortcuts = listFilterShortcuts(useMe(), filters);
+    const hiddenCriteriaCount = countCriteria(filters) - shortcuts.filter(({ isSelected }) => isSelected).length;
     const radiusLabel = `Within ${filters.radiusKm} km`;
     const label =
         hiddenCriteriaCount > 0 ? `${radiusLabel} · ${formatCount(hiddenCriteriaCount, 'filter')}` : radiusLabel;
@@ -25,14 +26,8 @@ export const DiscoverFilterBar = ({ filters, onChange, onOpenSheet }) => {
                     isCompact
                     onPress={onOpenSheet}
                 />
-                {me.hobbies.map(({ name }) => (
-                    <Chip
-                        key={name}
-                        label={name}
-                        hobbyName={name}
-                        isSelected={filters.hobby === name}
-                        onPress={() => onChange({ ...filters, hobby: filters.hobby === name ? null : name })}
-                    />
+                {shortcuts.map(({ changes, ...chipProps }) => (
+                    <Chip key={chipProps.label} onPress={() => onChange({ ...filters, ...changes })} {...chipProps} />
                 ))}
             </ScrollView>
         </View>

@@ -2,15 +2,22 @@ import { HobbyTag } from '../common/HobbyTag';
 import { Row } from '../common/Row';
 import { Tag } from '../common/Tag';
 
-const MIN_SHOWN_COUNT = 3;
+// The number of tags that usually fit on one line, including "+N".
+const LINE_TAG_COUNT = 3;
+const MAX_SHARED_TAG_COUNT = 6;
 
-/** Every shared hobby in its own colour, then a few others in grey, then "+N" for the rest. */
+/** Shared hobbies in their own colours, then a few others in grey, then "+N" for the rest. */
 export const HobbyTagRow = ({ sharedHobbies, otherHobbies = [] }) => {
-    const shownOthers = otherHobbies.slice(0, Math.max(0, MIN_SHOWN_COUNT - sharedHobbies.length));
-    const hiddenCount = otherHobbies.length - shownOthers.length;
+    const shownShared = sharedHobbies.slice(0, MAX_SHARED_TAG_COUNT);
+    const remainingTagCount = LINE_TAG_COUNT - sharedHobbies.length;
+    const shownOthers =
+        otherHobbies.length <= remainingTagCount
+            ? otherHobbies
+            : otherHobbies.slice(0, Math.max(0, remainingTagCount - 1));
+    const hiddenCount = sharedHobbies.length + otherHobbies.length - shownShared.length - shownOthers.length;
     return (
         <Row wraps gap={6}>
-            {sharedHobbies.map(({ id, name, level }) => (
+            {shownShared.map(({ id, name, level }) => (
                 <HobbyTag key={id} hobbyName={name} level={level} />
             ))}
             {shownOthers.map(({ id, name }) => (

@@ -107,6 +107,8 @@ const useStyles = createThemedStyles((colors) => ({
         borderWidth: 2,
         borderRadius: 12,
         borderColor: colors.card,
+        // In the default pink it would read as a count of unread messages.
+        backgroundColor: colors.good,
     },
     name: { flexShrink: 1 },
     action: { position: 'absolute', top: GUTTER + 8, right: GUTTER },
