@@ -1,5 +1,6 @@
 import { findButton, findText, openTab, pressButton } from '../browser/actions.js';
 import { expect, test } from '../browser/fixtures.js';
+import { createBond } from '../scenarios/bonds.js';
 import { createMember } from '../scenarios/members.js';
 import { listNotices, sendTestNotice } from '../scenarios/notices.js';
 
@@ -20,6 +21,15 @@ test('the bell counts a new notice, and tapping the notice opens its screen', as
     await expect(page).toHaveURL('/app/settings/notices');
     await pressButton(page, 'Back');
     await expect(findButton(page, /^Sunday Doubles moved/)).toBeVisible();
+});
+
+test('opening a thread marks the notice that leads to it as read', async ({ server, openApp }) => {
+    const member = await createMember(server);
+    const { threadId } = await createBond(member, await createMember(server));
+
+    await openApp(member, `/threads/${threadId}`);
+
+    await expect.poll(() => listNotices(member, 'bond.accepted')).toMatchObject([{ isRead: true }]);
 });
 
 test('Mark all as read empties the Unread tab', async ({ server, openApp }) => {

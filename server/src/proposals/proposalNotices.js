@@ -6,10 +6,10 @@ import { sendNotice, withdrawNotices } from '../notices/sendNotice.js';
 import { selectActiveMembers } from './tallies.js';
 
 const RSVP_SENTENCES = {
-    going: "You're going.",
-    waiting: "It's full, so you're on the waitlist.",
+    going: "You're going",
+    waiting: "It's full, so you're on the waitlist",
     maybe: 'You said maybe. Are you in?',
-    hosting: "You're the host.",
+    hosting: "You're the host",
 };
 
 const defineKind = (icon, getText, options) => ({

@@ -2,14 +2,17 @@ import { useNotificationPermission } from '../../hooks/notices/useNotificationPe
 import { Banner } from '../common/Banner';
 
 /** Asks for the system permission on the member's own tap. With `showsDenial`, it also explains a refusal. */
-export const PermissionBanner = ({ showsDenial = false }) => {
+export const PermissionBanner = ({
+    prompt = 'Get an alert when someone writes or a plan changes.',
+    showsDenial = false,
+}) => {
     const { permission, requestPermission, openSystemSettings } = useNotificationPermission();
     if (permission === 'prompt') {
         return (
             <Banner
                 isFlush
                 icon="notifications-outline"
-                message="Get an alert when someone writes or a plan changes."
+                message={prompt}
                 action={{ label: 'Turn on', onPress: requestPermission }}
             />
         );

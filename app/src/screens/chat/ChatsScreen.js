@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { QueryList } from '../../components/common/QueryList';
 import { SearchField } from '../../components/common/SearchField';
 import { Tabs } from '../../components/common/Tabs';
+import { PermissionBanner } from '../../components/notices/PermissionBanner';
 import { TabScreen } from '../../components/notices/TabScreen';
 import { useThreads } from '../../hooks/chat/useThreads';
 
@@ -67,6 +68,7 @@ export const ChatsScreen = ({ navigation }) => {
     return (
         <TabScreen title="Chats">
             {hasThreads ? <Tabs tabs={FILTERS} value={filterValue} onChange={setFilterValue} /> : null}
+            {hasThreads ? <PermissionBanner /> : null}
             <QueryList
                 query={query}
                 items={shownThreads}

@@ -4,12 +4,14 @@ import { ThreadTitle } from '../../components/chat/ThreadTitle';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { useThread } from '../../hooks/chat/useThread';
+import { useMarkScreenNoticesRead } from '../../hooks/notices/useMarkScreenNoticesRead';
 
 /** With the optional param `seq`, the thread opens at that message. */
 export const ThreadScreen = ({ navigation, route: { params } }) => {
     const { threadId } = params;
     const threadQuery = useThread(threadId);
     const thread = threadQuery.data;
+    useMarkScreenNoticesRead();
     // Every navigation makes a new params object, so choosing the same search hit twice jumps twice.
     const jumpRequest = useMemo(() => (params.seq > 0 ? { seq: Number(params.seq) } : null), [params]);
 

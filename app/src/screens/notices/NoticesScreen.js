@@ -20,7 +20,6 @@ const EMPTY_STATES = {
     unread: {
         icon: 'checkmark-done-outline',
         title: "You're all caught up",
-        message: 'Earlier notices are under All.',
     },
 };
 
@@ -45,6 +44,14 @@ export const NoticesScreen = ({ navigation }) => {
             onPress: () => navigation.navigate('NoticeSettings'),
         },
     ];
+    const emptyActions = {
+        all: {
+            label: 'Find people',
+            icon: 'compass-outline',
+            onPress: () => navigation.popTo('Home', { screen: 'Discover' }),
+        },
+        unread: { label: 'Show all notices', variant: 'tinted', onPress: () => setStatus('all') },
+    };
     const tabs = [
         { value: 'all', label: 'All' },
         { value: 'unread', label: 'Unread', count: unreadCount },
@@ -63,7 +70,7 @@ export const NoticesScreen = ({ navigation }) => {
                         onPress={() => openNotice({ noticeId: notice.id, path: notice.path })}
                     />
                 )}
-                empty={<EmptyState {...EMPTY_STATES[status]} />}
+                empty={<EmptyState {...EMPTY_STATES[status]} action={emptyActions[status]} />}
             />
         </Screen>
     );

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { QueryList } from '../../components/common/QueryList';
 import { Slot } from '../../components/common/Slot';
+import { PermissionBanner } from '../../components/notices/PermissionBanner';
 import { TabScreen } from '../../components/notices/TabScreen';
 import { BondRequestSheet } from '../../components/people/BondRequestSheet';
 import { DiscoverEmptyState } from '../../components/people/DiscoverEmptyState';
@@ -18,7 +19,8 @@ import { peopleQueries } from '../../services/peopleService';
 export const DiscoverScreen = ({ navigation }) => {
     const { filters, setFilters, isLoaded } = useDiscoverFilters();
     const membersQuery = useApiList(peopleQueries.discover(filters), { enabled: isLoaded });
-    const incomingCount = useApiQuery(peopleQueries.bondCounts).data?.incoming ?? 0;
+    const { data: bondCounts } = useApiQuery(peopleQueries.bondCounts);
+    const incomingCount = bondCounts?.incoming ?? 0;
     const filterSheet = useDisclosure();
     const requestSheet = useDisclosure();
     const [addressee, setAddressee] = useState(null);
@@ -41,6 +43,9 @@ export const DiscoverScreen = ({ navigation }) => {
     return (
         <TabScreen title="Discover" leadingActions={[requestsAction]}>
             <DiscoverFilterBar filters={filters} onChange={setFilters} onOpenSheet={filterSheet.open} />
+            {bondCounts?.outgoing > 0 ? (
+                <PermissionBanner prompt="Get an alert when your request is accepted." />
+            ) : null}
             <QueryList
                 // A new search starts at the top of the list.
                 key={JSON.stringify(filters)}

@@ -3,7 +3,7 @@ export const bondNoticeKinds = {
         category: 'bonds',
         icon: 'person-add',
         isDigested: true,
-        getText: ({ actorName }) => `${actorName} sent you a bond request.`,
+        getText: ({ actorName }) => `${actorName} sent you a bond request`,
         getPath: () => 'bonds',
     },
     'bond.accepted': {
