@@ -18,6 +18,7 @@ export const TextField = ({
     counterLimit,
     trailing,
     style,
+    inputStyle,
     ...props
 }) => {
     const styles = useStyles();
@@ -51,7 +52,7 @@ export const TextField = ({
                     placeholderTextColor={colors.quiet}
                     cursorColor={colors.brand}
                     keyboardAppearance={isDark ? 'dark' : 'light'}
-                    style={[styles.input, props.multiline && styles.multiline]}
+                    style={[styles.input, props.multiline && styles.multiline, inputStyle]}
                     {...props}
                 />
                 {trailing}

@@ -2,9 +2,11 @@ import { codeRequestSchema } from '@sevenish/core/accounts/schemas';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WelcomeHero } from '../../components/accounts/WelcomeHero';
+import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Column } from '../../components/common/Column';
 import { FormField } from '../../components/common/FormField';
+import { Row } from '../../components/common/Row';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { TextField } from '../../components/common/TextField';
 import { InviteCodeSheet } from '../../components/invites/InviteCodeSheet';
@@ -54,13 +56,18 @@ export const WelcomeScreen = ({ navigation }) => {
                         onSubmitEditing={submitEmail}
                     />
                     <Button label="Send me a code" isBusy={codeRequest.isPending} onPress={submitEmail} />
-                    <Button
-                        label="Have a code?"
-                        icon="ticket-outline"
-                        variant="plain"
-                        isCompact
-                        onPress={codeSheet.open}
-                    />
+                    <Row gap={0} wraps style={styles.invitePrompt}>
+                        <AppText variant="small" color="quiet">
+                            Here with an invite?
+                        </AppText>
+                        <Button
+                            label="Have a code?"
+                            icon="ticket-outline"
+                            variant="plain"
+                            isCompact
+                            onPress={codeSheet.open}
+                        />
+                    </Row>
                     {SignInFooter ? <SignInFooter /> : null}
                 </Column>
             </ScrollContent>
@@ -71,5 +78,6 @@ export const WelcomeScreen = ({ navigation }) => {
 
 const useStyles = createThemedStyles((colors) => ({
     screen: { flex: 1, backgroundColor: colors.card },
+    invitePrompt: { justifyContent: 'center' },
     form: { padding: 24, paddingTop: 16 },
 }));
