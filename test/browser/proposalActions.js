@@ -1,11 +1,12 @@
-import { findField, pressButton } from './actions.js';
+import { findButton, findField, pressButton } from './actions.js';
 import { tapPointField } from './mapActions.js';
 
 export const findSuggestedTimes = (page) => page.getByRole('group', { name: 'Suggested times' }).getByRole('checkbox');
 
 export async function openProposalForm(page) {
     await pressButton(page, 'Add to message');
-    await pressButton(page, 'Propose meetup');
+    // An empty thread shows the same button above the tray.
+    await findButton(page, 'Propose meetup').last().click();
 }
 
 /** Selects the first `timeCount` suggested times, types the place and taps its spot on the map. */

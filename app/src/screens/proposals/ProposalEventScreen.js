@@ -36,7 +36,7 @@ export const ProposalEventScreen = ({ route: { params } }) => {
                 >
                     <Banner
                         icon="people-outline"
-                        message="Everyone who said yes is going, in the order they answered. Any overflow waits."
+                        message="Everyone who said yes is going, in the order they answered. If it fills up, the rest join the waitlist."
                     />
                 </EventForm>
             )}

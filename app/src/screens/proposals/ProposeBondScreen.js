@@ -4,6 +4,7 @@ import { FormField } from '../../components/common/FormField';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { TextField } from '../../components/common/TextField';
 import { ProposalForm } from '../../components/proposals/form/ProposalForm';
+import { useMe } from '../../contexts/MeContext';
 import { useSuggestions } from '../../hooks/proposals/useSuggestions';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
@@ -16,6 +17,9 @@ const TITLE = 'Suggest a plan';
 export const ProposeBondScreen = ({ navigation, route }) => {
     const { userId, note } = route.params;
     const memberName = useApiQuery(peopleQueries.member(userId)).data?.displayName ?? 'someone';
+    const safetyAdvice = useMe().isMinor
+        ? 'Pick a public place, and tell a parent or guardian.'
+        : 'Pick a public place.';
     const suggestionsRequest = proposalQueries.memberSuggestions(userId);
     const suggestionsQuery = useSuggestions(suggestionsRequest);
     const request = useApiMutation((input) => sendBondProposal(userId, input), {
@@ -36,7 +40,7 @@ export const ProposeBondScreen = ({ navigation, route }) => {
                     header={
                         <Banner
                             icon="shield-checkmark-outline"
-                            message={`Meeting ${memberName} for the first time? Pick a public place.`}
+                            message={`Meeting ${memberName} for the first time? ${safetyAdvice}`}
                         />
                     }
                 >

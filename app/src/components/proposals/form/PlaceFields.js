@@ -12,7 +12,8 @@ const SOURCE_ICONS = { thread: 'time-outline', nearby: 'navigate-outline' };
 export const PlaceFields = ({ prefix = '', places, hobbyName }) => {
     const { field: labelField, fieldState: labelState } = useController({ name: `${prefix}label` });
     const { field: pointField, fieldState: pointState } = useController({ name: `${prefix}point` });
-    const [mapCenter, setMapCenter] = useState(pointField.value ?? places[0]?.point);
+    const previousPlace = places.find(({ source }) => source === 'thread');
+    const [mapCenter, setMapCenter] = useState(pointField.value ?? previousPlace?.point);
 
     const selectPlace = ({ label, point }) => {
         labelField.onChange(label);

@@ -20,7 +20,7 @@ export const VenueTimeFields = ({ name, suggestions, isFull }) => {
         field.onChange(field.value.includes(at) ? field.value.filter((other) => other !== at) : [...field.value, at]);
 
     const isAvailabilityKnown = suggestions.times.some(({ freeCount }) => freeCount > 0);
-    const source = isAvailabilityKnown ? 'From usual free times and your plans' : "You've no plans at these times";
+    const source = isAvailabilityKnown ? 'Based on who is usually free' : "You've no plans at these times";
     return (
         <>
             <FieldFrame
