@@ -44,7 +44,7 @@ test('a member hides from Discover, changes their address and signs out everywhe
     const newEmail = generateEmail();
     const page = await openApp(member, '/settings');
 
-    await page.getByRole('switch', { name: /^Discoverable/ }).click();
+    await page.getByRole('switch', { name: /^Discoverable/ }).press('Space');
     await pressButton(page, /^E-mail address/);
     await findField(page, 'New e-mail address').fill(newEmail);
     await pressButton(page, 'Send a code');
