@@ -24,6 +24,9 @@ export const invalidatePaths = (queryClient, paths) =>
 /** Query options for data that is never stored on the device, and is dropped when its screen closes. */
 export const UNCACHED_QUERY_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
 
+/** A `staleTime` for data that is fetched once. With "static" alone, a failed fetch is not repeated on reconnect. */
+export const getFetchOnceStaleTime = (query) => (query.state.data === undefined ? 0 : 'static');
+
 export function createQueryClient() {
     // By default TanStack Query would hold an offline request and send it later, unasked.
     const networkOptions = { networkMode: 'always', retry: false };

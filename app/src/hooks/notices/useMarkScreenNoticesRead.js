@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { noticeQueries } from '../../services/noticeService';
 import { useApiList } from '../useApiList';
 import { useApiQuery } from '../useApiQuery';
@@ -8,13 +8,17 @@ import { useNoticeNavigation } from './useNoticeNavigation';
 export function useMarkScreenNoticesRead() {
     const { isPathFocused, markRead } = useNoticeNavigation();
     const hasUnread = useApiQuery(noticeQueries.unreadCount, { refetchOnMount: false }).data?.count > 0;
-    const { data } = useApiList(noticeQueries.list('unread'), { enabled: hasUnread });
+    const { data, dataUpdatedAt } = useApiList(noticeQueries.list('unread'), { enabled: hasUnread });
 
-    // A thread's read mark withdraws its message notices. Marking one notice refetches the list, which yields the next.
-    const noticeId = data?.items.find(({ category, path }) => category !== 'messages' && isPathFocused(path))?.id;
-    useEffect(() => {
-        if (noticeId) {
-            markRead(noticeId);
+    const markMatchingNotices = useEffectEvent(() => {
+        for (const { id, category, path } of data?.items ?? []) {
+            // A thread's read mark already withdraws its message notices.
+            if (category !== 'messages' && isPathFocused(path)) {
+                markRead(id);
+            }
         }
-    }, [markRead, noticeId]);
+    });
+
+    // Runs after every fetch, so that a request that failed offline is repeated on reconnect.
+    useEffect(() => markMatchingNotices(), [dataUpdatedAt]);
 }

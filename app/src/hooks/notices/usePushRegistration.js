@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { savePushToken } from '../../services/noticeService';
+import { getFetchOnceStaleTime } from '../../services/queryCache';
 
 /**
  * Stores this device's push token, if the entry point supplied a PushService. That interface has two methods:
@@ -17,7 +18,7 @@ export function usePushRegistration() {
         queryKey: ['pushRegistration'],
         queryFn: async () => savePushToken({ token: await pushService.register(), platform: Platform.OS }),
         enabled: Boolean(pushService),
-        staleTime: 'static',
+        staleTime: getFetchOnceStaleTime,
         meta: { isPersisted: false },
     });
 }

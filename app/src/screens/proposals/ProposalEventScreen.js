@@ -8,7 +8,7 @@ import { useProposal } from '../../hooks/proposals/useProposal';
 import { useShowProposal } from '../../hooks/proposals/useShowProposal';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { proposalQueries, publishOption } from '../../services/proposalService';
-import { UNCACHED_QUERY_OPTIONS } from '../../services/queryCache';
+import { getFetchOnceStaleTime, UNCACHED_QUERY_OPTIONS } from '../../services/queryCache';
 
 const TITLE = 'Event draft';
 
@@ -19,7 +19,7 @@ export const ProposalEventScreen = ({ route: { params } }) => {
     const proposalQuery = useProposal(params.proposalId);
     const draftQuery = useApiQuery(proposalQueries.eventDraft(params), {
         ...UNCACHED_QUERY_OPTIONS,
-        staleTime: 'static',
+        staleTime: getFetchOnceStaleTime,
     });
     const publication = useEventMutation((input) => publishOption(params, input), {
         successMessage: "It's on. Everyone has been told.",
