@@ -1,0 +1,2 @@
+/** Returns `request` with the id of `record` as its `:id` parameter. */
+export const targetRecord = (record, request = {}) => ({ ...request, params: { id: record.id, ...request.params } });
