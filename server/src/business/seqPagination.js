@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { fetchPage } from '../platform/database/pagination.js';
 
 /** Runs `query` for one page, newest first by the `seq` column of `tableName`, which the query must select. */
-export async function fetchNewestFirst(query, tableName, { cursor, limit }) {
-    const lastSeq = decodeCursor(cursor, z.int());
-    const rows = await query
-        .$if(lastSeq !== null, (builder) => builder.where(`${tableName}.seq`, '<', lastSeq))
-        .orderBy(`${tableName}.seq`, 'desc')
-        .limit(limit + 1)
-        .execute();
-    return createPage(rows, limit, (row) => row.seq);
+export function fetchNewestFirst(query, tableName, pageQuery) {
+    const order = {
+        columns: [`${tableName}.seq`],
+        direction: 'desc',
+        getPosition: (row) => [row.seq],
+        positionSchemas: [z.int()],
+    };
+    return fetchPage(query, order, pageQuery);
 }

@@ -23,8 +23,8 @@ async function listNewestFirst(context, thread, query, { cursor, limit, beforeSe
     return presentPage(context, thread, page);
 }
 
-export const listMessages = (context, thread, paging) =>
-    listNewestFirst(context, thread, selectThreadMessages(context, thread), paging);
+export const listMessages = (context, thread, pageQuery) =>
+    listNewestFirst(context, thread, selectThreadMessages(context, thread), pageQuery);
 
 /** Lists the current state of each message that was added or changed after the change number `since`. */
 export async function listChanges(context, thread, { since, cursor, limit }) {
@@ -42,17 +42,17 @@ const containsWord = (word) =>
     sql`messages.search_text LIKE '%' || regexp_replace(fold_text(${word}), '[!%_]', '!\\&', 'g') || '%' ESCAPE '!'`;
 
 /** Lists the messages that contain every word of `query`, ignoring case and accents. */
-export function searchMessages(context, thread, { query, ...paging }) {
+export function searchMessages(context, thread, { query, ...pageQuery }) {
     const matches = selectThreadMessages(context, thread).where((eb) => eb.and(query.split(' ').map(containsWord)));
-    return listNewestFirst(context, thread, matches, paging);
+    return listNewestFirst(context, thread, matches, pageQuery);
 }
 
-export function listAttachments(context, thread, { type, ...paging }) {
+export function listAttachments(context, thread, { type, ...pageQuery }) {
     const attachments = selectThreadMessages(context, thread)
         .innerJoin('files as attached', 'attached.id', 'messages.fileId')
         .where('messages.fileId', 'is not', null)
         .where('attached.type', '=', type);
-    return listNewestFirst(context, thread, attachments, paging);
+    return listNewestFirst(context, thread, attachments, pageQuery);
 }
 
 export async function listPinnedMessages(context, thread) {

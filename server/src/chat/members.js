@@ -5,14 +5,12 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
 import { containsText, isAnyOf } from '../platform/database/expressions.js';
-import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { fetchPage } from '../platform/database/pagination.js';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { publishToUsers } from '../platform/live/liveUpdates.js';
 import { isVisibleMember } from './conditions.js';
 import { loadMemberThread, lockMemberThread } from './threadAccess.js';
 import { updateThread } from './threads.js';
-
-const positionSchema = z.tuple([z.boolean(), z.string(), idSchema]);
 
 const selectVisibleMembers = (context, thread) =>
     context.db
@@ -24,29 +22,27 @@ const selectVisibleMembers = (context, thread) =>
         .where(isVisibleMember(thread));
 
 /** Pages through members by name. Those for whom the SQL condition `isSortedLast` holds follow the others. */
-async function listByName(query, isSortedLast, { cursor, limit }) {
-    const position = decodeCursor(cursor, positionSchema);
-    const sortKey = sql`(${isSortedLast}, users.display_name, users.id)`;
-    const rows = await query
-        .select(sql`(${isSortedLast})`.as('isSortedLast'))
-        .$if(position !== null, (builder) => builder.where(sql`${sortKey} > (${sql.join(position)})`))
-        .orderBy(sortKey)
-        .limit(limit + 1)
-        .execute();
-    const members = rows.map((row) => ({ ...row, person: presentPerson(row) }));
-    return createPage(members, limit, (row) => [row.isSortedLast, row.displayName, row.id]);
+async function listByName(query, isSortedLast, pageQuery) {
+    const sortGroup = sql`(${isSortedLast})`;
+    const order = {
+        columns: [sortGroup, 'users.displayName', 'users.id'],
+        getPosition: (row) => [row.isSortedLast, row.displayName, row.id],
+        positionSchemas: [z.boolean(), z.string(), idSchema],
+    };
+    const page = await fetchPage(query.select(sortGroup.as('isSortedLast')), order, pageQuery);
+    return { ...page, items: page.items.map((row) => ({ ...row, person: presentPerson(row) })) };
 }
 
 /** Lists the members that the viewer may see, moderators first. Only moderators learn who is silenced. */
-export function listMembers(context, thread, { query, ...paging }) {
+export function listMembers(context, thread, { query, ...pageQuery }) {
     const members = selectVisibleMembers(context, thread)
         .select(['threadMembers.isModerator', sql`is_silenced AND ${thread.isModerator}`.as('isSilenced')])
         .$if(Boolean(query), (builder) => builder.where(containsText('users.displayName', query)));
-    return listByName(members, sql`NOT thread_members.is_moderator`, paging);
+    return listByName(members, sql`NOT thread_members.is_moderator`, pageQuery);
 }
 
 /** Lists who has read or reacted to `message`, reactions first. */
-export function listReaders(context, thread, message, paging) {
+export function listReaders(context, thread, message, pageQuery) {
     const hasRead = sql`last_read_at IS NOT NULL AND last_read_seq >= ${message.seq}
         AND users.id IS DISTINCT FROM ${message.senderId}`;
     const readers = selectVisibleMembers(context, thread)
@@ -55,7 +51,7 @@ export function listReaders(context, thread, message, paging) {
         )
         .select('emoji')
         .where(sql`(emoji IS NOT NULL OR ${hasRead})`);
-    return listByName(readers, sql`emoji IS NULL`, paging);
+    return listByName(readers, sql`emoji IS NULL`, pageQuery);
 }
 
 /** Returns those of `userIds` who are members that the viewer may see. */

@@ -1,17 +1,15 @@
 import { chatRefusals } from '@sevenish/core/chat/refusals';
 import { MAX_UNREAD_COUNT } from '@sevenish/core/chat/schemas';
-import { idSchema, instantSchema } from '@sevenish/core/common/schemas';
 import { getFileUrl } from '@sevenish/core/files/fileUrl';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { loadPersonLookup } from '../accounts/users.js';
 import { isAnyOf } from '../platform/database/expressions.js';
-import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { createTimeOrder, fetchPage } from '../platform/database/pagination.js';
 import { IS_UNREAD_FOR_VIEWER, isVisibleMember, MENTIONS_VIEWER } from './conditions.js';
 import { createMessagePresenter, selectMessages } from './presentMessages.js';
 import { findPostingRefusal, selectMemberThreads } from './threadAccess.js';
 
-const positionSchema = z.tuple([instantSchema, idSchema]);
+const THREAD_ORDER = createTimeOrder('threads.lastMessageAt', 'threads.id');
 
 const SUMMARY_COLUMNS = [
     sql`(
@@ -87,18 +85,9 @@ async function presentThreads(context, rows) {
 }
 
 /** Returns a page of threadSchema records, the most recently active first. */
-export async function listThreads(context, userId, { cursor, limit }) {
-    const position = decodeCursor(cursor, positionSchema);
-    const rows = await selectThreadSummaries(context, userId)
-        .$if(position !== null, (query) =>
-            query.where(sql`(threads.last_message_at, threads.id) < (${position[0]}, ${position[1]})`),
-        )
-        .orderBy('threads.lastMessageAt', 'desc')
-        .orderBy('threads.id', 'desc')
-        .limit(limit + 1)
-        .execute();
-    const { items, nextCursor } = createPage(rows, limit, (row) => [row.lastMessageAt, row.id]);
-    return { items: await presentThreads(context, items), nextCursor };
+export async function listThreads(context, userId, pageQuery) {
+    const page = await fetchPage(selectThreadSummaries(context, userId), THREAD_ORDER, pageQuery);
+    return { ...page, items: await presentThreads(context, page.items) };
 }
 
 export async function loadThreadSummary(context, userId, threadId) {

@@ -1,13 +1,9 @@
-import { idSchema, instantSchema } from '@sevenish/core/common/schemas';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { loadGroup } from '../groups/groupAccess.js';
-import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { createTimeOrder, fetchPage } from '../platform/database/pagination.js';
 import { isNextOccurrence, selectEvents } from './access.js';
 import { hasGroupMember, hasInvitee, hasOfferTo, isEventOpen, isHostedBy } from './conditions.js';
 import { presentEventSummaries } from './presentEvents.js';
-
-const positionSchema = z.tuple([instantSchema, idSchema]);
 
 /** Selects the visible events that `user` has some link to, starting from the user's own rows. */
 export function selectRelatedEvents(context, user) {
@@ -46,20 +42,11 @@ function buildViewCondition(context, user, view) {
 }
 
 /** Pages `eventsQuery` by start: upcoming events soonest first, and with the view "past", latest first. */
-async function listEventPage(context, user, eventsQuery, { view, cursor, limit }) {
+async function listEventPage(context, user, eventsQuery, { view, ...pageQuery }) {
     const isPast = view === 'past';
-    const direction = isPast ? 'desc' : 'asc';
-    const position = decodeCursor(cursor, positionSchema);
-    const rows = await eventsQuery
-        .where('events.endsAt', isPast ? '<=' : '>', context.clock.getNow())
-        .$if(position !== null, (query) =>
-            query.where(sql`(events.starts_at, events.id)`, isPast ? '<' : '>', sql`(${sql.join(position)})`),
-        )
-        .orderBy('events.startsAt', direction)
-        .orderBy('events.id', direction)
-        .limit(limit + 1)
-        .execute();
-    const page = createPage(rows, limit, (event) => [event.startsAt, event.id]);
+    const order = createTimeOrder('events.startsAt', 'events.id', isPast ? 'desc' : 'asc');
+    const events = eventsQuery.where('events.endsAt', isPast ? '<=' : '>', context.clock.getNow());
+    const page = await fetchPage(events, order, pageQuery);
     return { ...page, items: await presentEventSummaries(context, user, page.items) };
 }
 

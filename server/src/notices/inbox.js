@@ -1,27 +1,18 @@
-import { idSchema, instantSchema } from '@sevenish/core/common/schemas';
-import { sql } from 'kysely';
-import { z } from 'zod';
 import { isAnyOf } from '../platform/database/expressions.js';
-import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { createTimeOrder, fetchPage } from '../platform/database/pagination.js';
 import { invalidateForUsers } from '../platform/live/liveUpdates.js';
 import { presentNotices } from './presentNotices.js';
 
-const positionSchema = z.object({ createdAt: instantSchema, id: idSchema });
+const NOTICE_ORDER = createTimeOrder('createdAt', 'id');
 
 const selectInbox = (context, userId) =>
     context.db.selectFrom('notices').where((eb) => eb.and({ userId, isListed: true }));
 
-export async function listNotices(context, userId, { status, cursor, limit }) {
-    const position = decodeCursor(cursor, positionSchema);
-    const rows = await selectInbox(context, userId)
+export async function listNotices(context, userId, { status, ...pageQuery }) {
+    const notices = selectInbox(context, userId)
         .selectAll()
-        .$if(status === 'unread', (query) => query.where('readAt', 'is', null))
-        .$if(position !== null, (query) => query.where(sql`(created_at, id) < (${position.createdAt}, ${position.id})`))
-        .orderBy('createdAt', 'desc')
-        .orderBy('id', 'desc')
-        .limit(limit + 1)
-        .execute();
-    const page = createPage(rows, limit, ({ createdAt, id }) => ({ createdAt, id }));
+        .$if(status === 'unread', (query) => query.where('readAt', 'is', null));
+    const page = await fetchPage(notices, NOTICE_ORDER, pageQuery);
     return { ...page, items: await presentNotices(context, page.items) };
 }
 

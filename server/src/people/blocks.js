@@ -1,12 +1,14 @@
 import { idSchema } from '@sevenish/core/common/schemas';
 import { peopleRefusals } from '@sevenish/core/people/refusals';
 import { findUser, PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
-import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { fetchPage } from '../platform/database/pagination.js';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { invalidateForUsers } from '../platform/live/liveUpdates.js';
 import { runHooks } from '../platform/registry.js';
 import { selectOpenBondsWith } from './bonds/bondQueries.js';
 import { lockMemberPair, markBondEnded } from './bonds/bondTransitions.js';
+
+const BLOCK_ORDER = { columns: ['blocks.blockedId'], getPosition: (row) => [row.id], positionSchemas: [idSchema] };
 
 // A block changes what lists of every feature show to the blocker.
 const invalidateAllReads = (context, userId) => invalidateForUsers(context, [userId], ['/']);
@@ -45,18 +47,13 @@ export function unblockMember(context, blockerId, blockedId) {
     });
 }
 
-export async function listBlockedPeople(context, blockerId, { cursor, limit }) {
-    const lastUserId = decodeCursor(cursor, idSchema);
-    const rows = await context.db
+export async function listBlockedPeople(context, blockerId, pageQuery) {
+    const blockedUsers = context.db
         .selectFrom('blocks')
         .innerJoin('users', 'users.id', 'blocks.blockedId')
         .select([...PERSON_COLUMNS, 'blocks.createdAt'])
         .where('blocks.blockerId', '=', blockerId)
-        .where('users.isActive', '=', true)
-        .$if(lastUserId !== null, (query) => query.where('blocks.blockedId', '>', lastUserId))
-        .orderBy('blocks.blockedId')
-        .limit(limit + 1)
-        .execute();
-    const people = rows.map((row) => ({ ...presentPerson(row), blockedAt: row.createdAt }));
-    return createPage(people, limit, (person) => person.id);
+        .where('users.isActive', '=', true);
+    const page = await fetchPage(blockedUsers, BLOCK_ORDER, pageQuery);
+    return { ...page, items: page.items.map((row) => ({ ...presentPerson(row), blockedAt: row.createdAt })) };
 }

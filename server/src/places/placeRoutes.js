@@ -7,6 +7,7 @@ import {
     townSchema,
     townSearchQuerySchema,
 } from '@sevenish/core/places/schemas';
+import { createSinglePage } from '../platform/database/pagination.js';
 import { presentDistinctTowns, presentTown } from './presentTowns.js';
 import { getTimeZone } from './timeZones.js';
 import { findNearestTown, listLabelTowns } from './towns.js';
@@ -22,7 +23,7 @@ export function registerPlaceRoutes(app) {
     app.get(
         '/towns',
         buildOptions('Search towns by name', townSearchQuerySchema, createPageSchema(townSchema)),
-        ({ query }) => ({ items: presentDistinctTowns(searchTowns(query.query)), nextCursor: null }),
+        ({ query }) => createSinglePage(presentDistinctTowns(searchTowns(query.query))),
     );
 
     app.get('/towns/nearest', buildOptions('Get the town at a point', pointQuerySchema, townSchema), ({ query }) =>
@@ -32,7 +33,7 @@ export function registerPlaceRoutes(app) {
     app.get(
         '/towns/labels',
         buildOptions('List the largest towns around a point', townLabelQuerySchema, createPageSchema(townLabelSchema)),
-        ({ query: { radiusKm, ...center } }) => ({ items: listLabelTowns(center, radiusKm), nextCursor: null }),
+        ({ query: { radiusKm, ...center } }) => createSinglePage(listLabelTowns(center, radiusKm)),
     );
 
     app.get(

@@ -1,6 +1,7 @@
 import { findLeadingOption, MAX_OPEN_PROPOSAL_COUNT, MAX_OPTION_COUNT } from '@sevenish/core/proposals/rules';
 import { loadPersonLookup } from '../accounts/users.js';
 import { loadMemberThread } from '../chat/threadAccess.js';
+import { createSinglePage } from '../platform/database/pagination.js';
 import {
     canEditOption,
     canHostEvent,
@@ -76,5 +77,5 @@ export async function listOpenProposals(context, userId, threadId) {
         .limit(MAX_OPEN_PROPOSAL_COUNT)
         .execute();
     const proposals = rows.map((row) => ({ ...row, thread }));
-    return { items: await presentProposals(context, thread, proposals), nextCursor: null };
+    return createSinglePage(await presentProposals(context, thread, proposals));
 }

@@ -4,11 +4,18 @@ import { formatResult } from '@sevenish/core/tournaments/scoring';
 import { z } from 'zod';
 import { presentPerson } from '../accounts/users.js';
 import { isAnyOf } from '../platform/database/expressions.js';
-import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { fetchPage } from '../platform/database/pagination.js';
 import { selectVisiblePeople } from './entries/attendees.js';
 import { loadEntrantLookup } from './entries/presentEntrants.js';
 
 // `names` is the entrant, or both sides of the match. Entries store ids, so names are looked up when they are read.
+const ENTRY_ORDER = {
+    columns: ['id'],
+    direction: 'desc',
+    getPosition: (entry) => [entry.id],
+    positionSchemas: [z.int()],
+};
+
 const TEXT_BUILDERS = {
     drawn: () => 'Made the draw',
     draw_undone: () => 'Undid the draw',
@@ -57,15 +64,12 @@ export async function recordHistory(tx, { eventId }, actorId, entries) {
 }
 
 /** Lists a page of historyEntrySchema, newest first. An actor whom `viewer` may not see is null. */
-export async function listHistory(context, tournament, viewer, { matchNumber, cursor, limit }) {
-    const rows = await context.db
+export async function listHistory(context, tournament, viewer, { matchNumber, ...pageQuery }) {
+    const entries = context.db
         .selectFrom('tournamentHistory')
         .selectAll()
-        .where((eb) => eb.and({ eventId: tournament.eventId, matchNumber }))
-        .where('id', '<', decodeCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER)
-        .orderBy('id', 'desc')
-        .limit(limit + 1)
-        .execute();
+        .where((eb) => eb.and({ eventId: tournament.eventId, matchNumber }));
+    const { items: rows, nextCursor } = await fetchPage(entries, ENTRY_ORDER, pageQuery);
     const entrantIds = rows.flatMap(({ data }) => data.entrantIds ?? []);
     const actorIds = rows.map((row) => row.actorId);
     const findEntrant = await loadEntrantLookup(context, tournament, viewer, entrantIds);
@@ -86,5 +90,5 @@ export async function listHistory(context, tournament, viewer, { matchNumber, cu
             previousText: data.previousResult && formatResult(data.previousResult, tournament.scoring),
         }),
     });
-    return createPage(rows.map(presentEntry), limit, (entry) => entry.id);
+    return { items: rows.map(presentEntry), nextCursor };
 }

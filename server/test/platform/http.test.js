@@ -78,3 +78,17 @@ test('/openapi.json describes request bodies', async () => {
     const { schema } = paths['/push-tokens'].post.requestBody.content['application/json'];
     assert.deepEqual(schema.required, ['token', 'platform']);
 });
+
+const INVALID_CURSORS = [
+    { name: 'a NUL character', path: '/groups', position: [true, 'a\0b', member.id] },
+    { name: 'a year that PostgreSQL lacks', path: '/bonds', position: ['0000-01-01T00:00:00Z', member.id] },
+    { name: 'a missing value', path: '/notices', position: [member.id] },
+];
+
+for (const { name, path, position } of INVALID_CURSORS) {
+    test(`a cursor with ${name} is refused`, async () => {
+        const cursor = Buffer.from(JSON.stringify(position)).toString('base64url');
+
+        await assert.rejects(member.get(path, { cursor }), { status: 422, message: /cursor/ });
+    });
+}

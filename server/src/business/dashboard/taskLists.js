@@ -1,14 +1,16 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { loadPersonLookup } from '../../accounts/users.js';
-import { createPage, decodeCursor } from '../../platform/database/pagination.js';
-
-const positionSchema = z.tuple([z.int32(), z.int(), z.int()]);
+import { fetchPage } from '../../platform/database/pagination.js';
 
 // Dated tasks come first, soonest first. Undated and then finished tasks follow, newest first.
 const SORT_RANK = sql`CASE WHEN status = 'done' THEN 2 WHEN due_at IS NULL THEN 1 ELSE 0 END`;
 const SORT_VALUE = sql`CASE WHEN ${SORT_RANK} = 0 THEN date_part('epoch', due_at)::bigint ELSE -seq END`;
-const SORT_KEY = sql`${SORT_RANK}, ${SORT_VALUE}, seq`;
+const TASK_ORDER = {
+    columns: [SORT_RANK, SORT_VALUE, 'seq'],
+    getPosition: (task) => [task.sortRank, task.sortValue, task.seq],
+    positionSchemas: [z.int32(), z.int(), z.int()],
+};
 
 const isOverdue = (context) => sql`((status <> 'done' AND due_at < ${context.clock.getNow()}) IS TRUE)`;
 
@@ -29,17 +31,13 @@ export async function presentTasks(context, tasks) {
     return tasks.map((task) => ({ ...task, assignee: task.assigneeId ? getPerson(task.assigneeId) : null }));
 }
 
-export async function listTasks(context, viewerId, groupId, { filter, cursor, limit }) {
-    const position = decodeCursor(cursor, positionSchema);
-    const rows = await selectTasks(context)
+export async function listTasks(context, viewerId, groupId, { filter, ...pageQuery }) {
+    const tasks = selectTasks(context)
         .select([SORT_RANK.as('sortRank'), SORT_VALUE.as('sortValue')])
         .where('groupId', '=', groupId)
-        .where(getFilterConditions(context, viewerId)[filter])
-        .$if(position !== null, (builder) => builder.where(sql`(${SORT_KEY}) > (${sql.join(position)})`))
-        .orderBy(SORT_KEY)
-        .limit(limit + 1)
-        .execute();
-    return createPage(await presentTasks(context, rows), limit, (task) => [task.sortRank, task.sortValue, task.seq]);
+        .where(getFilterConditions(context, viewerId)[filter]);
+    const page = await fetchPage(tasks, TASK_ORDER, pageQuery);
+    return { ...page, items: await presentTasks(context, page.items) };
 }
 
 export async function countOverdueTasks(context, groupId) {

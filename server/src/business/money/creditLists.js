@@ -3,16 +3,18 @@ import { idSchema } from '@sevenish/core/common/schemas';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { containsText } from '../../platform/database/expressions.js';
-import { createPage, decodeCursor } from '../../platform/database/pagination.js';
+import { fetchPage } from '../../platform/database/pagination.js';
 import { fetchNewestFirst } from '../seqPagination.js';
 import { attachCustomers } from './chargeRecords.js';
-
-const positionSchema = z.tuple([z.boolean(), z.string(), idSchema]);
 
 // A hidden customer's name must not affect the order, match a search or appear in a cursor.
 const IS_HIDDEN = sql`users.is_active IS NOT TRUE`;
 const SORT_NAME = sql`CASE WHEN users.is_active THEN lower(users.display_name) ELSE '' END`;
-const SORT_KEY = [IS_HIDDEN, SORT_NAME, sql`credit_balances.id`];
+const BALANCE_ORDER = {
+    columns: [IS_HIDDEN, SORT_NAME, 'creditBalances.id'],
+    getPosition: (balance) => [balance.isHidden, balance.sortName, balance.id],
+    positionSchemas: [z.boolean(), z.string(), idSchema],
+};
 
 const selectBalances = (context) =>
     context.db
@@ -40,20 +42,16 @@ export async function listCustomerBalances(context, customerId) {
 }
 
 /** Lists a business's balances by customer name, with those of deleted users last. */
-export async function listBusinessBalances(context, businessId, { query, cursor, limit }) {
-    const position = decodeCursor(cursor, positionSchema);
-    const rows = await selectBalances(context)
+export async function listBusinessBalances(context, businessId, { query, ...pageQuery }) {
+    const balances = selectBalances(context)
         .leftJoin('users', 'users.id', 'creditBalances.customerId')
         .select([IS_HIDDEN.as('isHidden'), SORT_NAME.as('sortName')])
         .where('businessId', '=', businessId)
         .$if(query !== '', (builder) =>
             builder.where('users.isActive', '=', true).where(containsText('users.displayName', query)),
-        )
-        .$if(position !== null, (builder) => builder.where(sql`(${sql.join(SORT_KEY)}) > (${sql.join(position)})`))
-        .orderBy(sql.join(SORT_KEY))
-        .limit(limit + 1)
-        .execute();
-    return createPage(await attachCustomers(context, rows), limit, (row) => [row.isHidden, row.sortName, row.id]);
+        );
+    const page = await fetchPage(balances, BALANCE_ORDER, pageQuery);
+    return { ...page, items: await attachCustomers(context, page.items) };
 }
 
 export const listCreditTotals = (context, businessId) =>

@@ -1,15 +1,13 @@
-import { idSchema, instantSchema } from '@sevenish/core/common/schemas';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { loadPersonLookup } from '../../accounts/users.js';
 import { containsText } from '../../platform/database/expressions.js';
-import { createPage, decodeCursor } from '../../platform/database/pagination.js';
+import { createTimeOrder, fetchPage } from '../../platform/database/pagination.js';
 import { loadHobbyComparison } from '../hobbyComparison.js';
 import { getOtherUserId, selectVisibleBonds } from './bondQueries.js';
 
 const USER_COLUMN_BY_DIRECTION = { incoming: 'bonds.addresseeId', outgoing: 'bonds.requesterId' };
 
-const positionSchema = z.object({ createdAt: instantSchema, id: idSchema });
+const BOND_ORDER = createTimeOrder('bonds.createdAt', 'bonds.id');
 
 export const presentBondSummary = (bond, viewerId) => ({
     ...bond,
@@ -30,21 +28,13 @@ export async function presentBonds(context, viewerId, bonds) {
 }
 
 /** Lists pending and accepted bonds, newest first. */
-export async function listBonds(context, userId, { status, direction, query, cursor, limit }) {
-    const position = decodeCursor(cursor, positionSchema);
-    const rows = await selectVisibleBonds(context, userId)
+export async function listBonds(context, userId, { status, direction, query, ...pageQuery }) {
+    const matchingBonds = selectVisibleBonds(context, userId)
         .selectAll('bonds')
         .$if(Boolean(status), (bonds) => bonds.where('bonds.status', '=', status))
         .$if(Boolean(direction), (bonds) => bonds.where(USER_COLUMN_BY_DIRECTION[direction], '=', userId))
-        .$if(Boolean(query), (bonds) => bonds.where(containsText('users.displayName', query)))
-        .$if(Boolean(position), (bonds) =>
-            bonds.where(sql`(bonds.created_at, bonds.id) < (${position.createdAt}, ${position.id})`),
-        )
-        .orderBy('bonds.createdAt', 'desc')
-        .orderBy('bonds.id', 'desc')
-        .limit(limit + 1)
-        .execute();
-    const page = createPage(rows, limit, ({ createdAt, id }) => ({ createdAt, id }));
+        .$if(Boolean(query), (bonds) => bonds.where(containsText('users.displayName', query)));
+    const page = await fetchPage(matchingBonds, BOND_ORDER, pageQuery);
     return { ...page, items: await presentBonds(context, userId, page.items) };
 }
 

@@ -27,6 +27,6 @@ export function decryptCursor(context, viewerId, cursor) {
         decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
         return JSON.parse(Buffer.concat([decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()]));
     } catch {
-        throw commonRefusals.invalidInput('cursor: expected a nextCursor value from this list.');
+        throw commonRefusals.invalidCursor();
     }
 }

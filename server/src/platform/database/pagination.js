@@ -1,4 +1,7 @@
 import { commonRefusals } from '@sevenish/core/common/refusals';
+import { idSchema, instantSchema } from '@sevenish/core/common/schemas';
+import { sql } from 'kysely';
+import { z } from 'zod';
 import { assertStorableInput } from '../http/input.js';
 
 export const encodeCursor = (position) => Buffer.from(JSON.stringify(position)).toString('base64url');
@@ -13,7 +16,7 @@ export function decodeCursor(cursor, positionSchema) {
         assertStorableInput(position);
         return positionSchema.parse(position);
     } catch {
-        throw commonRefusals.invalidInput('cursor: expected a nextCursor value from this list.');
+        throw commonRefusals.invalidCursor();
     }
 }
 
@@ -22,5 +25,29 @@ export function createPage(rows, limit, getPosition) {
     const items = rows.slice(0, limit);
     return { items, nextCursor: rows.length > limit ? encodeCursor(getPosition(items.at(-1))) : null };
 }
+
+/**
+ * Runs `query` for one page. An `order` has the `columns` (names or SQL expressions) of a unique sort key, their
+ * `direction`, `getPosition(row)`, which returns a row's values of that key, and the `positionSchemas` of those values.
+ */
+export async function fetchPage(query, order, { cursor, limit }) {
+    const { columns, direction = 'asc', getPosition, positionSchemas } = order;
+    const position = decodeCursor(cursor, z.tuple(positionSchemas));
+    const sortKey = columns.map((column) => (typeof column === 'string' ? sql.ref(column) : column));
+    const operator = direction === 'asc' ? '>' : '<';
+    let pageQuery = position ? query.where(sql`(${sql.join(sortKey)})`, operator, sql`(${sql.join(position)})`) : query;
+    for (const column of sortKey) {
+        pageQuery = pageQuery.orderBy(column, direction);
+    }
+    return createPage(await pageQuery.limit(limit + 1).execute(), limit, getPosition);
+}
+
+/** Returns the order of a timestamp column, such as "bonds.createdAt", with `idColumn` to break ties. */
+export const createTimeOrder = (timeColumn, idColumn, direction = 'desc') => ({
+    columns: [timeColumn, idColumn],
+    direction,
+    getPosition: (row) => [row[timeColumn.split('.').at(-1)], row.id],
+    positionSchemas: [instantSchema, idSchema],
+});
 
 export const createSinglePage = (items) => ({ items, nextCursor: null });

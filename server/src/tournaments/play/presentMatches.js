@@ -4,9 +4,8 @@ import { matchNumberSchema } from '@sevenish/core/tournaments/inputSchemas';
 import { formatCourt, getMatchLabel, getSourceLabel } from '@sevenish/core/tournaments/labels';
 import { BRACKET_STAGES, UNPLAYED_STATUSES } from '@sevenish/core/tournaments/matches';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { isAnyOf } from '../../platform/database/expressions.js';
-import { createPage, decodeCursor } from '../../platform/database/pagination.js';
+import { fetchPage } from '../../platform/database/pagination.js';
 import { loadEntrantLookup } from '../entries/presentEntrants.js';
 import { HAS_REPORT, hasEntrant, loadMatch, selectMatches } from './matchStore.js';
 import { listEntrantIds } from './progress.js';
@@ -26,7 +25,11 @@ const STATE_CONDITIONS = {
     reported: HAS_REPORT,
 };
 
-const positionSchema = z.tuple([instantSchema, matchNumberSchema]);
+const MATCH_ORDER = {
+    columns: ['startsAt', 'number'],
+    getPosition: (match) => [match.startsAt, match.number],
+    positionSchemas: [instantSchema, matchNumberSchema],
+};
 
 function getEmptySideLabel(match, source) {
     if (source === null) {
@@ -62,20 +65,12 @@ export async function loadPresentedMatch(context, tournament, viewer, number) {
 
 /** Lists a page of the schedule for a matchesQuerySchema value. Played matches come latest first. */
 export async function listSchedule(context, tournament, viewer, { state, entrantId, cursor, limit, ...courtFilter }) {
-    const position = decodeCursor(cursor, positionSchema);
-    const [direction, operator] = state === 'played' ? ['desc', '<'] : ['asc', '>'];
-    const rows = await selectMatches(context, tournament)
+    const direction = state === 'played' ? 'desc' : 'asc';
+    const matches = selectMatches(context, tournament)
         .where(STATE_CONDITIONS[state])
         .where((eb) => eb.and(courtFilter))
-        .$if(entrantId !== undefined, (query) => query.where(hasEntrant(entrantId)))
-        .$if(position !== null, (query) =>
-            query.where((eb) => eb(eb.refTuple('startsAt', 'number'), operator, eb.tuple(...position))),
-        )
-        .orderBy('startsAt', direction)
-        .orderBy('number', direction)
-        .limit(limit + 1)
-        .execute();
-    const page = createPage(rows, limit, (match) => [match.startsAt, match.number]);
+        .$if(entrantId !== undefined, (query) => query.where(hasEntrant(entrantId)));
+    const page = await fetchPage(matches, { ...MATCH_ORDER, direction }, { cursor, limit });
     return { ...page, items: await presentMatches(context, tournament, viewer, page.items) };
 }
 
