@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../common/text.js';
+import { collapseWhitespace, truncateText } from '../common/text.js';
 import { getPlainText } from './mentions.js';
 
 export const DELETED_MESSAGE_TEXT = 'This message was deleted';
@@ -11,10 +11,10 @@ export function getMessagePreview(message) {
     if (message.deletedAt) {
         return DELETED_MESSAGE_TEXT;
     }
-    const characters = [...collapseWhitespace(getPlainText(message))];
-    if (characters.length === 0) {
+    const text = collapseWhitespace(getPlainText(message));
+    if (text === '') {
         return ATTACHMENT_LABELS[message.attachmentType] ?? 'Meetup';
     }
-    const ellipsis = characters.length > MAX_PREVIEW_LENGTH ? '…' : '';
-    return characters.slice(0, MAX_PREVIEW_LENGTH).join('') + ellipsis;
+    const preview = truncateText(text, MAX_PREVIEW_LENGTH);
+    return preview === text ? text : `${preview}…`;
 }

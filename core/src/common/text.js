@@ -7,6 +7,9 @@ export const collapseWhitespace = (text) => text.replace(/\s+/g, ' ').trim();
 export const foldText = (text) =>
     collapseWhitespace(text).normalize('NFKD').replace(LATIN_DIACRITICS, '').toLowerCase();
 
+/** Cuts between code points, because half of a surrogate pair is not valid text. */
+export const truncateText = (text, maxLength) => [...text].slice(0, maxLength).join('');
+
 export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /**

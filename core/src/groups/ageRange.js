@@ -26,4 +26,15 @@ export const isOnlyForMinors = ({ maxAge }) => maxAge < ADULT_AGE;
 
 export const isOnlyForAdults = ({ minAge }) => minAge >= ADULT_AGE;
 
+/**
+ * Returns the one of `refusals` that someone gets for leading or hosting `ageRange`, or null. An under-18 cannot
+ * run something only for adults, and only a business's adults can run something only for under-18s.
+ */
+export function findOrganiserAgeRefusal(ageRange, { isMinor, groupType }, refusals) {
+    if (isMinor) {
+        return isOnlyForAdults(ageRange) ? refusals.onlyForAdults() : null;
+    }
+    return isOnlyForMinors(ageRange) && groupType !== 'business' ? refusals.onlyForMinors() : null;
+}
+
 export const formatAgeRange = ({ minAge, maxAge }) => `${minAge}–${maxAge}`;

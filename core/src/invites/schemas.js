@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, timestampSchema } from '../common/schemas.js';
+import { truncateText } from '../common/text.js';
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from './codes.js';
 import { parseEmailAddresses } from './emailAddresses.js';
 
@@ -12,7 +13,7 @@ const INVITEE_COUNT_ERROR = `Invite up to ${MAX_INVITEE_COUNT} people at a time.
 function findAddressListError(text) {
     const { addresses, invalidWords } = parseEmailAddresses(text);
     if (invalidWords.length > 0) {
-        return `“${[...invalidWords[0]].slice(0, MAX_QUOTED_LENGTH).join('')}” isn't a valid e-mail address.`;
+        return `“${truncateText(invalidWords[0], MAX_QUOTED_LENGTH)}” isn't a valid e-mail address.`;
     }
     if (addresses.length === 0) {
         return 'Enter at least one e-mail address, like name@example.com.';

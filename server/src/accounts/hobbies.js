@@ -1,6 +1,11 @@
 import { describeHobby } from '@sevenish/core/hobbies/catalog';
 import { isAnyOf } from '../platform/database/expressions.js';
 
+/** The columns that presentHobby reads beside `hobbyId`, for queries that join `hobbies`. */
+export const HOBBY_COLUMNS = ['hobbies.name as hobbyName', 'hobbies.category as hobbyCategory'];
+
+export const presentHobby = (row) => ({ id: row.hobbyId, name: row.hobbyName, category: row.hobbyCategory });
+
 async function loadHobbiesByKey(context, keys) {
     const rows = await context.db.selectFrom('hobbies').selectAll().where(isAnyOf('key', keys)).execute();
     return new Map(rows.map((row) => [row.key, row]));

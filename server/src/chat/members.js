@@ -9,17 +9,11 @@ import { fetchPage } from '../platform/database/pagination.js';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { publishToUsers } from '../platform/live/liveUpdates.js';
 import { isVisibleMember } from './conditions.js';
-import { loadMemberThread, lockMemberThread } from './threadAccess.js';
+import { loadMemberThread, lockMemberThread, selectActiveThreadMembers } from './threadAccess.js';
 import { updateThread } from './threads.js';
 
 const selectVisibleMembers = (context, thread) =>
-    context.db
-        .selectFrom('threadMembers')
-        .innerJoin('users', 'users.id', 'threadMembers.userId')
-        .select(PERSON_COLUMNS)
-        .where('threadMembers.threadId', '=', thread.id)
-        .where('users.isActive', '=', true)
-        .where(isVisibleMember(thread));
+    selectActiveThreadMembers(context, thread.id).select(PERSON_COLUMNS).where(isVisibleMember(thread));
 
 /** Pages through members by name. Those for whom the SQL condition `isSortedLast` holds follow the others. */
 async function listByName(query, isSortedLast, pageQuery) {

@@ -53,3 +53,20 @@ export function assertCanPost(memberThread) {
         throw memberThread.postingRefusal;
     }
 }
+
+/** Selects from `thread_members` and `users` the members of a thread whose accounts are active. */
+export const selectActiveThreadMembers = (context, threadId) =>
+    context.db
+        .selectFrom('threadMembers')
+        .innerJoin('users', 'users.id', 'threadMembers.userId')
+        .where('threadMembers.threadId', '=', threadId)
+        .where('users.isActive', '=', true);
+
+export async function listThreadMemberIds(context, threadId) {
+    const members = await context.db
+        .selectFrom('threadMembers')
+        .select('userId')
+        .where('threadId', '=', threadId)
+        .execute();
+    return members.map((member) => member.userId);
+}

@@ -1,7 +1,7 @@
 import { publishToBus } from '../platform/live/bus.js';
 import { publishToUsers } from '../platform/live/liveUpdates.js';
 import { withdrawThreadNotices } from './messageNotices.js';
-import { lockThread } from './threadAccess.js';
+import { listThreadMemberIds, lockThread } from './threadAccess.js';
 
 /** Creates a thread without members and returns its row. `kind` is "private", "group" or "event". */
 export function createThread(tx, { kind, groupId, eventId, title, hobbyName, photoFileId }) {
@@ -30,8 +30,7 @@ async function announceAccessLoss(tx, threadId, userIds) {
 /** Hides a thread from its members and refuses every use of it. Its messages are kept as evidence. */
 export async function closeThread(tx, threadId) {
     await updateThread(tx, { threadId, closedAt: tx.clock.getNow() });
-    const members = await tx.db.selectFrom('threadMembers').select('userId').where('threadId', '=', threadId).execute();
-    const userIds = members.map((member) => member.userId);
+    const userIds = await listThreadMemberIds(tx, threadId);
     await announceAccessLoss(tx, threadId, userIds);
 }
 

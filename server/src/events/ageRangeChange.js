@@ -1,6 +1,6 @@
 import { isOnlyForMinors } from '@sevenish/core/groups/ageRange';
+import { isUserAdult } from '../accounts/ageConditions.js';
 import { listHostIds, listParticipantIds } from './audience.js';
-import { isUserAdult } from './conditions.js';
 import { sendEventNotice } from './eventNotices.js';
 import { syncThreadMembers } from './eventThread.js';
 import { deleteAttendance } from './rsvps.js';

@@ -1,7 +1,8 @@
 import { isMinor } from '@sevenish/core/accounts/age';
 import { ROLES_BY_PERMISSION } from '@sevenish/core/groups/permissions';
 import { sql } from 'kysely';
-import { hasAnswerFrom, hasBondWith, hasGroupMember, isHostedBy, isUserAdult, USER_ID_COLUMN } from './conditions.js';
+import { isUserAdult } from '../accounts/ageConditions.js';
+import { hasAnswerFrom, hasBondWith, hasGroupMember, isHostedBy, USER_ID_COLUMN } from './conditions.js';
 
 /** A host still sees someone they blocked, in order to remove them. */
 const passesBlockRule = (viewer) => sql`(

@@ -1,19 +1,16 @@
 import { isMinor } from '@sevenish/core/accounts/age';
 import { eventRefusals } from '@sevenish/core/events/refusals';
-import { getDefaultAgeRange, isOnlyForAdults, isOnlyForMinors } from '@sevenish/core/groups/ageRange';
+import { findOrganiserAgeRefusal, getDefaultAgeRange } from '@sevenish/core/groups/ageRange';
 import { findOrCreateHobbies } from '../accounts/hobbies.js';
 import { getTimeZone } from '../places/timeZones.js';
 import { findNearestTown } from '../places/towns.js';
 import { assertAcceptableText } from '../platform/wordFilter.js';
 
-/** The same rule as for leading a group: only a business's adults host events that are only for under-18s. */
 export function assertCanHostAgeRange(context, user, ageRange, groupType) {
-    const isHostMinor = isMinor(user.birthDate, context.clock.getNow());
-    if (isHostMinor && isOnlyForAdults(ageRange)) {
-        throw eventRefusals.onlyForAdults();
-    }
-    if (!isHostMinor && isOnlyForMinors(ageRange) && groupType !== 'business') {
-        throw eventRefusals.onlyForMinors();
+    const organiser = { isMinor: isMinor(user.birthDate, context.clock.getNow()), groupType };
+    const refusal = findOrganiserAgeRefusal(ageRange, organiser, eventRefusals);
+    if (refusal) {
+        throw refusal;
     }
 }
 

@@ -6,19 +6,12 @@ import { canOfferPlaces, MAX_OFFERS_PER_WEEK, OFFER_RADIUS_KM } from '@sevenish/
 import { getEventStatus, getFreePlaceCount } from '@sevenish/core/events/status';
 import { LEVELS } from '@sevenish/core/hobbies/schemas';
 import { sql } from 'kysely';
+import { isUserAdult, isUserWithinAgeRange } from '../accounts/ageConditions.js';
 import { isBlockedWith } from '../accounts/blockConditions.js';
 import { acquireLock } from '../platform/database/transactions.js';
 import { lockHostedEvent } from './access.js';
 import { invalidateEvent } from './audience.js';
-import {
-    excludesUser,
-    hasAnswerFrom,
-    hasOfferTo,
-    isHostedBy,
-    isUserAdult,
-    isUserWithinAgeRange,
-    USER_ID_COLUMN,
-} from './conditions.js';
+import { excludesUser, hasAnswerFrom, hasOfferTo, isHostedBy, USER_ID_COLUMN } from './conditions.js';
 import { sendEventNotice } from './eventNotices.js';
 
 const RECIPIENTS_PER_PLACE = 8;

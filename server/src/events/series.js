@@ -1,6 +1,7 @@
 import { eventRefusals } from '@sevenish/core/events/refusals';
 import { sql } from 'kysely';
 import { findUser } from '../accounts/users.js';
+import { lockGroupRow } from '../groups/groupAccess.js';
 import { runHooks } from '../platform/registry.js';
 import { loadHostedEvent, lockEvent, selectEventRows } from './access.js';
 import { invalidateEvent, listHostIds } from './audience.js';
@@ -21,7 +22,7 @@ export const lockSeries = (tx, seriesId) =>
  */
 export async function lockOccurrences(tx, { id, groupId, seriesId, seriesIndex }, scope) {
     if (groupId) {
-        await tx.db.selectFrom('groups').select('id').where('id', '=', groupId).forNoKeyUpdate().execute();
+        await lockGroupRow(tx, groupId);
     }
     if (seriesId) {
         await lockSeries(tx, seriesId);

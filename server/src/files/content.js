@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import path from 'node:path';
+import { truncateText } from '@sevenish/core/common/text';
 import { fileRefusals } from '@sevenish/core/files/refusals';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
@@ -14,7 +15,7 @@ const TEXT_EXTENSIONS = new Set(['txt', 'csv', 'tsv', 'md', 'pgn']);
 /** The extension always matches the content, so a download cannot open as another type. */
 function buildFileName(uploadedName, extension) {
     const baseName = path.parse(uploadedName).name.replace(/[\p{Cc}\p{Bidi_Control}\\/]/gu, '');
-    return `${[...baseName.trim()].slice(0, MAX_BASE_NAME_LENGTH).join('') || 'file'}.${extension}`;
+    return `${truncateText(baseName.trim(), MAX_BASE_NAME_LENGTH) || 'file'}.${extension}`;
 }
 
 /** Re-encoding applies the EXIF orientation and drops all metadata, GPS tags included. */

@@ -1,7 +1,7 @@
-import { ADULT_AGE, getLatestBirthDate } from '@sevenish/core/accounts/age';
 import { isOnlyForMinors } from '@sevenish/core/groups/ageRange';
 import { canTransferLeadership } from '@sevenish/core/groups/permissions';
 import { sql } from 'kysely';
+import { isUserAdult } from '../accounts/ageConditions.js';
 import { findUser } from '../accounts/users.js';
 import { findGroup } from './groupAccess.js';
 import { closeGroup } from './groups.js';
@@ -12,7 +12,6 @@ import { transferLeadership } from './roles.js';
 
 /** Prefers `chosenUserId`, then the longest-serving adult or, in a group for under-18s, the longest-serving minor. */
 function findSuccessor(tx, group, chosenUserId = null) {
-    const isAdult = sql`users.birth_date <= ${getLatestBirthDate(ADULT_AGE, tx.clock.getNow())}`;
     return tx.db
         .selectFrom('memberships')
         .innerJoin('users', 'users.id', 'memberships.userId')
@@ -20,7 +19,7 @@ function findSuccessor(tx, group, chosenUserId = null) {
         .where((eb) => eb.and({ groupId: group.id, status: 'active', isActive: true }))
         .where('role', '<>', 'leader')
         .orderBy(sql`users.id IS NOT DISTINCT FROM ${chosenUserId}`, 'desc')
-        .orderBy(isAdult, isOnlyForMinors(group) ? 'asc' : 'desc')
+        .orderBy(isUserAdult(tx), isOnlyForMinors(group) ? 'asc' : 'desc')
         .orderBy('joinedAt')
         .limit(1)
         .executeTakeFirst();

@@ -2,6 +2,7 @@ import { commonRefusals } from '@sevenish/core/common/refusals';
 import { hasPermission } from '@sevenish/core/groups/permissions';
 import { groupRefusals } from '@sevenish/core/groups/refusals';
 import { sql } from 'kysely';
+import { HOBBY_COLUMNS } from '../accounts/hobbies.js';
 
 /** Selects open groups with their hobby and the relation of `userId`. `role` is null unless the user is active. */
 export const selectGroups = (context, userId) =>
@@ -13,8 +14,7 @@ export const selectGroups = (context, userId) =>
         )
         .selectAll('groups')
         .select([
-            'hobbies.name as hobbyName',
-            'hobbies.category as hobbyCategory',
+            ...HOBBY_COLUMNS,
             'own.status as membershipStatus',
             'own.bannedAt',
             sql`CASE WHEN own.status = 'active' THEN own.role END`.as('role'),
@@ -39,10 +39,14 @@ export async function loadGroup(context, userId, groupId, permission = null) {
     return group;
 }
 
-/** Like loadGroup, and holds the row lock that serialises every change to the group and its memberships. */
+/** Takes the row lock that serialises every change to a group and its memberships. */
+export const lockGroupRow = (tx, groupId) =>
+    tx.db.selectFrom('groups').select('id').where('id', '=', groupId).forNoKeyUpdate().execute();
+
+/** Like loadGroup, and holds the group's row lock. */
 export async function lockGroup(tx, userId, groupId, permission = null) {
     // A separate statement, so that the caller's membership is read after any wait for the lock.
-    await tx.db.selectFrom('groups').select('id').where('id', '=', groupId).forNoKeyUpdate().execute();
+    await lockGroupRow(tx, groupId);
     return loadGroup(tx, userId, groupId, permission);
 }
 

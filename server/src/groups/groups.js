@@ -1,6 +1,6 @@
 import { isMinor } from '@sevenish/core/accounts/age';
 import { foldText } from '@sevenish/core/common/text';
-import { isOnlyForAdults, isOnlyForMinors } from '@sevenish/core/groups/ageRange';
+import { findOrganiserAgeRefusal } from '@sevenish/core/groups/ageRange';
 import { getDefaultMembersCreateEvents } from '@sevenish/core/groups/permissions';
 import { groupRefusals } from '@sevenish/core/groups/refusals';
 import { groupInputSchema } from '@sevenish/core/groups/schemas';
@@ -17,12 +17,10 @@ import { writeLogEntry } from './logEntries.js';
 import { listMemberIds, saveMembership } from './memberships.js';
 
 function assertCanLeadAgeRange(tx, user, input) {
-    const isLeaderMinor = isMinor(user.birthDate, tx.clock.getNow());
-    if (isLeaderMinor && isOnlyForAdults(input)) {
-        throw groupRefusals.onlyForAdults();
-    }
-    if (!isLeaderMinor && isOnlyForMinors(input) && input.type !== 'business') {
-        throw groupRefusals.onlyForMinors();
+    const organiser = { isMinor: isMinor(user.birthDate, tx.clock.getNow()), groupType: input.type };
+    const refusal = findOrganiserAgeRefusal(input, organiser, groupRefusals);
+    if (refusal) {
+        throw refusal;
     }
 }
 

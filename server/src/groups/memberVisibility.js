@@ -1,6 +1,6 @@
-import { ADULT_AGE, getLatestBirthDate } from '@sevenish/core/accounts/age';
 import { ROLES_BY_PERMISSION } from '@sevenish/core/groups/permissions';
 import { sql } from 'kysely';
+import { isUserAdult } from '../accounts/ageConditions.js';
 import { isBlockedWith } from '../accounts/blockConditions.js';
 
 /**
@@ -12,13 +12,12 @@ export function isMemberVisibleTo(context, viewerId) {
         SELECT group_id FROM memberships
         WHERE user_id = ${viewerId} AND status = 'active' AND role = ANY(${ROLES_BY_PERMISSION[permission]})
     )`;
-    const isAdult = sql`users.birth_date <= ${getLatestBirthDate(ADULT_AGE, context.clock.getNow())}`;
     return sql`(users.is_active AND (
         users.id = ${viewerId}
         OR ${hasViewerPermission('viewAllMembers')}
         OR (
             memberships.is_listed
-            AND (${hasViewerPermission('participate')} OR (groups.type = 'public' AND ${isAdult}))
+            AND (${hasViewerPermission('participate')} OR (groups.type = 'public' AND ${isUserAdult(context)}))
             AND NOT ${isBlockedWith(viewerId, 'users.id')}
         )
     ))`;

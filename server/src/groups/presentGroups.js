@@ -2,6 +2,7 @@ import { getFileUrl } from '@sevenish/core/files/fileUrl';
 import { hasPermission } from '@sevenish/core/groups/permissions';
 import { formatDistance, getDistanceKm } from '@sevenish/core/places/distance';
 import { sql } from 'kysely';
+import { presentHobby } from '../accounts/hobbies.js';
 import { getHomePoint, PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
 import { isAnyOf } from '../platform/database/expressions.js';
 import { loadGroup } from './groupAccess.js';
@@ -58,7 +59,7 @@ function presentGroup(user, group, { previewMembers, invite, requestCount }) {
     return {
         ...group,
         point,
-        hobby: { id: group.hobbyId, name: group.hobbyName, category: group.hobbyCategory },
+        hobby: presentHobby(group),
         distanceLabel: formatDistance(getDistanceKm(getHomePoint(user), point)),
         coverUrl: getFileUrl(group.coverFileId),
         leader,

@@ -1,4 +1,5 @@
 import { groupItems } from '@sevenish/core/common/collections';
+import { truncateText } from '@sevenish/core/common/text';
 import { NOTICE_CATEGORY_LABELS } from '@sevenish/core/notices/categories';
 import { acquireLock, runInTransaction } from '../platform/database/transactions.js';
 import { presentNotices } from './presentNotices.js';
@@ -14,7 +15,7 @@ export async function buildNotification(context, row) {
         tag: row.collapseKey ?? id,
         category,
         title: NOTICE_CATEGORY_LABELS[category],
-        body: Array.from(text).slice(0, MAX_BODY_LENGTH).join(''),
+        body: truncateText(text, MAX_BODY_LENGTH),
         path,
     };
 }

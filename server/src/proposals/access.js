@@ -1,6 +1,7 @@
 import { canCreateEvents } from '@sevenish/core/groups/permissions';
 import { proposalRefusals } from '@sevenish/core/proposals/refusals';
 import { sql } from 'kysely';
+import { HOBBY_COLUMNS } from '../accounts/hobbies.js';
 import { addPostingRights, selectMemberThreads } from '../chat/threadAccess.js';
 import { findGroup } from '../groups/groupAccess.js';
 
@@ -26,7 +27,7 @@ export const selectProposals = (context) =>
         .innerJoin('hobbies', 'hobbies.id', 'proposals.hobbyId')
         .leftJoin('messages', 'messages.id', 'proposals.messageId')
         .selectAll('proposals')
-        .select(['hobbies.name as hobbyName', 'hobbies.category as hobbyCategory'])
+        .select(HOBBY_COLUMNS)
         .select(['messages.seq', buildStatus(context).as('status')]);
 
 export const selectOpenProposals = (context, threadId) =>

@@ -1,6 +1,7 @@
 import { commonRefusals } from '@sevenish/core/common/refusals';
 import { peopleRefusals } from '@sevenish/core/people/refusals';
 import { isUpcomingOption } from '@sevenish/core/proposals/rules';
+import { presentHobby } from '../accounts/hobbies.js';
 import { selectEventRows } from '../events/access.js';
 import { cancelEvent } from '../events/cancelEvent.js';
 import { isEventOpen } from '../events/conditions.js';
@@ -11,7 +12,6 @@ import { selectOpenProposals, selectProposals } from './access.js';
 import { closeProposal } from './closing.js';
 import { createProposal, insertProposal } from './createProposal.js';
 import { listOptions, loadUpcomingOption } from './options.js';
-import { presentHobby } from './presentProposals.js';
 import { postProposalCard } from './proposalCard.js';
 import { loadPairScope } from './threadScope.js';
 import { castVote } from './voting.js';

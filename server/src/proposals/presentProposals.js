@@ -1,4 +1,5 @@
 import { findLeadingOption, MAX_OPEN_PROPOSAL_COUNT, MAX_OPTION_COUNT } from '@sevenish/core/proposals/rules';
+import { presentHobby } from '../accounts/hobbies.js';
 import { loadPersonLookup } from '../accounts/users.js';
 import { loadMemberThread } from '../chat/threadAccess.js';
 import { createSinglePage } from '../platform/database/pagination.js';
@@ -13,12 +14,6 @@ import {
 } from './access.js';
 import { listOptions } from './options.js';
 import { addTallies } from './tallies.js';
-
-export const presentHobby = ({ hobbyId, hobbyName, hobbyCategory }) => ({
-    id: hobbyId,
-    name: hobbyName,
-    category: hobbyCategory,
-});
 
 function presentProposal(proposal, { options, canHost, getPerson, now }) {
     const { requiredYesCount, deadlineAt, thread } = proposal;

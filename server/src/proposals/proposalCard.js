@@ -1,6 +1,7 @@
 import { summarizeProposal } from '@sevenish/core/proposals/summary';
 import { recordMessageChanges } from '../chat/changeLog.js';
 import { postCard, updateCard } from '../chat/posts.js';
+import { listThreadMemberIds } from '../chat/threadAccess.js';
 import { invalidateForUsers } from '../platform/live/liveUpdates.js';
 
 export const toMeetup = ({ point, label, at }) => ({ point, label, at });
@@ -12,8 +13,7 @@ export const updateProposal = (tx, proposalId, columns) =>
 
 /** Makes the apps of the thread's members refetch the proposal and the thread's pinned proposals. */
 export async function invalidateProposal(tx, { id, threadId }) {
-    const members = await tx.db.selectFrom('threadMembers').select('userId').where('threadId', '=', threadId).execute();
-    const userIds = members.map((member) => member.userId);
+    const userIds = await listThreadMemberIds(tx, threadId);
     await invalidateForUsers(tx, userIds, [`/proposals/${id}`, `/threads/${threadId}/proposals`]);
 }
 

@@ -1,9 +1,9 @@
 import { summarizeProposal } from '@sevenish/core/proposals/summary';
 import { sql } from 'kysely';
 import { isBlockedWith } from '../accounts/blockConditions.js';
+import { selectActiveThreadMembers } from '../chat/threadAccess.js';
 import { describeEvent } from '../events/eventTexts.js';
 import { sendNotice, withdrawNotices } from '../notices/sendNotice.js';
-import { selectActiveMembers } from './tallies.js';
 
 const RSVP_SENTENCES = {
     going: "You're going",
@@ -64,7 +64,7 @@ export async function listFollowerIds(context, proposal, actorId = null) {
             WHERE proposal_id = ${proposal.id}
         )
     )`;
-    const users = await selectActiveMembers(context, proposal.threadId)
+    const users = await selectActiveThreadMembers(context, proposal.threadId)
         .select('users.id')
         .where(isFollower)
         .where(sql`NOT ${isBlockedWith(actorId, 'users.id')}`)

@@ -3,14 +3,14 @@ import { DAY_MS } from '@sevenish/core/common/durations';
 import { PAIR_SIZE } from '@sevenish/core/proposals/rules';
 import { SUGGESTION_DAY_COUNT, suggestTimes } from '@sevenish/core/proposals/suggestTimes';
 import { sql } from 'kysely';
-import { loadMemberThread } from '../chat/threadAccess.js';
+import { loadMemberThread, selectActiveThreadMembers } from '../chat/threadAccess.js';
 import { isEventOpen, isHostedBy } from '../events/conditions.js';
 import { selectRelatedEvents } from '../events/plans.js';
 import { loadMember } from '../people/members.js';
 import { getTimeZone } from '../places/timeZones.js';
 import { canHostEvent } from './access.js';
 import { suggestPlaces } from './suggestPlaces.js';
-import { isMemberShownTo, selectActiveMembers } from './tallies.js';
+import { isMemberShownTo } from './tallies.js';
 import { loadPairScope, loadThreadScope } from './threadScope.js';
 
 /** Only the proposer's own plans are read, so a missing suggestion says nothing about anyone else's. */
@@ -42,7 +42,7 @@ async function buildSuggestions(context, user, { thread, scope, memberFreeTimes,
 
 export async function loadThreadSuggestions(context, user, threadId, hobbyName) {
     const thread = await loadMemberThread(context, user.id, threadId);
-    const members = await selectActiveMembers(context, threadId)
+    const members = await selectActiveThreadMembers(context, threadId)
         .select('users.freeTimesMask')
         .where(isMemberShownTo(thread))
         .execute();

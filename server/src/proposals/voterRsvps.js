@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
+import { isUserWithinAgeRange } from '../accounts/ageConditions.js';
+import { selectActiveThreadMembers } from '../chat/threadAccess.js';
 import { invalidateEvent } from '../events/audience.js';
-import { excludesUser, isHostedBy, isUserWithinAgeRange, USER_ID_COLUMN } from '../events/conditions.js';
+import { excludesUser, isHostedBy, USER_ID_COLUMN } from '../events/conditions.js';
 import { syncThreadMembers } from '../events/eventThread.js';
 import { runHooks } from '../platform/registry.js';
-import { isMemberShownTo, selectActiveMembers, selectCountedVotes } from './tallies.js';
+import { isMemberShownTo, selectCountedVotes } from './tallies.js';
 
 // `hostThread` is the host's row of loadMemberThread. A host sees the event's invitees and RSVPs, so a member who is
 // hidden from the host in the thread is added only if they said yes or maybe.
@@ -17,7 +19,7 @@ const canAttend = (context, event) => sql`EXISTS (
 )`;
 
 export async function listInviteeIds(context, event, hostThread) {
-    const users = await selectActiveMembers(context, hostThread.id)
+    const users = await selectActiveThreadMembers(context, hostThread.id)
         .select('users.id')
         .where(canAttend(context, event))
         .where(isMemberShownTo(hostThread))

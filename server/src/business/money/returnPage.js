@@ -1,5 +1,6 @@
 import { html } from 'ghtml';
 import { sendHtmlPage } from '../../platform/http/htmlPage.js';
+import { PHONE_APP_URL } from '../../platform/phoneAppUrl.js';
 
 export const RETURN_SCREENS = ['payments', 'business'];
 
@@ -12,5 +13,5 @@ export const sendReturnPage = (reply, screen) =>
         title: 'Back to the app',
         bodyHtml: html`<h1>You can go back to the app</h1>
             <p class="quiet">Sevenish shows the result as soon as the payment service reports it.</p>
-            <a class="button" href="sevenish://app/${screen}">Open Sevenish</a>`,
+            <a class="button" href="${PHONE_APP_URL}/${screen}">Open Sevenish</a>`,
     });

@@ -1,5 +1,6 @@
 import { getPostingRefusal } from '@sevenish/core/chat/permissions';
 import { PERSON_COLUMNS, presentPerson } from '../../accounts/users.js';
+import { selectActiveThreadMembers } from '../threadAccess.js';
 
 /**
  * Returns a thread's `{ version, membersById }`: who receives its events and who may post. A closed thread has
@@ -13,12 +14,8 @@ export async function loadAudience(context, threadId, cachedAudience) {
     if (thread.audienceVersion === cachedAudience?.version) {
         return cachedAudience;
     }
-    const rows = await context.db
-        .selectFrom('threadMembers')
-        .innerJoin('users', 'users.id', 'threadMembers.userId')
+    const rows = await selectActiveThreadMembers(context, threadId)
         .select([...PERSON_COLUMNS, 'threadMembers.isModerator', 'isListed', 'isSilenced'])
-        .where('threadId', '=', threadId)
-        .where('users.isActive', '=', true)
         .execute();
     const hasPartner = rows.length > 1;
     const toMember = (row) => ({

@@ -3,10 +3,8 @@ import { findStatusRefusal, getInviteLeadIn } from '@sevenish/core/invites/invit
 import { inviteRefusals } from '@sevenish/core/invites/refusals';
 import { html } from 'ghtml';
 import { sendHtmlPage } from '../../platform/http/htmlPage.js';
+import { PHONE_APP_URL } from '../../platform/phoneAppUrl.js';
 import { findInvitePreview } from './redemption.js';
-
-// The scheme is declared in app/app.config.js.
-const PHONE_APP_URL = 'sevenish://app';
 
 const STYLES = `
 main { max-width: 440px; }
