@@ -26,7 +26,7 @@ const toCalendarEvent = (context, event) => ({
     // The library escapes LF and CRLF but not a lone CR, which some parsers read as a line break.
     description: event.description.replace(/\r\n?/g, '\n'),
     location: { title: event.venueLabel, geo: { lat: event.lat, lon: event.lng } },
-    url: `${context.settings.publicUrl}/app/events/${event.id}`,
+    url: `${context.settings.webAppUrl}/events/${event.id}`,
     status: getCalendarStatus(event),
 });
 

@@ -1,6 +1,6 @@
 import { proposalRefusals } from '@sevenish/core/proposals/refusals';
 import { postLine } from '../chat/posts.js';
-import { runInTransaction } from '../platform/database/transactions.js';
+import { processRows } from '../platform/database/processRows.js';
 import { canManageProposal, findProposal, isPrivateProposal, lockOpenProposal, lockProposalRow } from './access.js';
 import { recordProposalChange, updateProposal } from './proposalCard.js';
 import { listFollowerIds, sendProposalNotice, withdrawProposalNotices } from './proposalNotices.js';
@@ -59,7 +59,5 @@ export async function closeDueProposals(context) {
         .where('outcome', 'is', null)
         .where('closesAt', '<=', context.clock.getNow())
         .execute();
-    for (const { id } of dueProposals) {
-        await runInTransaction(context, (tx) => closeDueProposal(tx, id));
-    }
+    await processRows(context, dueProposals, (tx, { id }) => closeDueProposal(tx, id));
 }

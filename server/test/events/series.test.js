@@ -22,7 +22,7 @@ const NOW = '2027-03-20T12:00:00.000Z';
 const FIRST_START = '2027-03-23T19:00:00.000Z';
 const CHICAGO = { lat: 41.88, lng: -87.63 };
 
-const server = await startSuiteServer();
+const server = await startSuiteServer({ variables: { WEB_APP_URL: 'https://app.sevenish.example/app' } });
 const host = await createMember(server);
 
 beforeEach(() => server.clock.setNow(NOW));
@@ -215,4 +215,10 @@ test('a revoked feed address stays invalid after a new one is made', async () =>
     await host.delete('/calendar-feed');
     await host.post('/calendar-feed');
     assert.equal((await fetch(url)).status, 404);
+});
+
+test('a calendar entry links to the event at WEB_APP_URL', async () => {
+    const event = await createSingleEvent();
+
+    assert.equal((await exportEvent(event)).url, `https://app.sevenish.example/app/events/${event.id}`);
 });

@@ -4,7 +4,7 @@ import { getEventStatus } from '@sevenish/core/events/status';
 import { loadEvent } from '../../events/access.js';
 import { lockGroup } from '../../groups/groupAccess.js';
 import { saveMembership, setMemberPrivacy } from '../../groups/memberships.js';
-import { runInTransaction } from '../../platform/database/transactions.js';
+import { processRows } from '../../platform/database/processRows.js';
 import { enqueueJob } from '../../platform/jobs.js';
 import { invalidateForUsers } from '../../platform/live/liveUpdates.js';
 import { assertNotSuspended, loadBusinessGroup } from '../access.js';
@@ -67,9 +67,7 @@ async function endExpiredShare(tx, { groupId, userId }) {
 
 /** Switches sharing off wherever the event is over or the member is no longer Going. */
 export async function endExpiredShares(context) {
-    for (const membership of await selectExpiredShares(context).execute()) {
-        await runInTransaction(context, (tx) => endExpiredShare(tx, membership));
-    }
+    await processRows(context, await selectExpiredShares(context).execute(), endExpiredShare);
 }
 
 /** A job does the work, because the caller holds the event's lock, and a group must be locked before its events. */

@@ -1,4 +1,4 @@
-import { runInTransaction } from '../platform/database/transactions.js';
+import { runInTransaction } from './transactions.js';
 
 /** Runs `callback(tx, row)` in a transaction for each row. A failed row is logged and left for the next run. */
 export async function processRows(context, rows, callback) {
@@ -6,7 +6,7 @@ export async function processRows(context, rows, callback) {
         try {
             await runInTransaction(context, (tx) => callback(tx, row));
         } catch (error) {
-            context.log.error({ err: error, rowId: row.id }, 'Event job failed for one row');
+            context.log.error({ err: error, rowId: row.id }, 'A job failed for one row');
         }
     }
 }
