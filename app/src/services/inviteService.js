@@ -1,3 +1,4 @@
+import { UNCACHED_QUERY_OPTIONS } from './queryCache';
 import { api } from './api';
 
 export const inviteQueries = {
@@ -6,7 +7,7 @@ export const inviteQueries = {
 };
 
 /** An invite's status decides where the app navigates, so it is never read from a cache. */
-export const INVITE_QUERY_OPTIONS = { gcTime: 0, meta: { isPersisted: false } };
+export const INVITE_QUERY_OPTIONS = UNCACHED_QUERY_OPTIONS;
 
 export const checkInviteCode = (code) => api.get(inviteQueries.publicPreview(code).path);
 

@@ -15,7 +15,6 @@ const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_PINNED_COUNT = 20;
 export const MAX_UNREAD_COUNT = 100;
 export const MIN_SEARCH_LENGTH = 2;
-export const MAX_SEARCH_LENGTH = 100;
 export const MESSAGE_PAGE_SIZE = 50;
 export const MAX_MESSAGE_PAGE_SIZE = 200;
 

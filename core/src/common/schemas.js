@@ -5,6 +5,7 @@ export const MIN_RADIUS_KM = 1;
 export const MAX_RADIUS_KM = 200;
 export const DEFAULT_RADIUS_KM = 25;
 
+export const MAX_SEARCH_LENGTH = 100;
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 100;
 const MIN_COORDINATE_DEGREES = 1e-9;
@@ -56,6 +57,11 @@ export const createTextSchema = (limits) => applyLengthLimits(z.string(`${limits
 export const pageQuerySchema = z.object({
     cursor: z.string().max(1000).optional(),
     limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+
+/** The query string of a list that can be searched. An empty `query` matches every item. */
+export const searchQuerySchema = pageQuerySchema.extend({
+    query: createLineSchema({ label: 'A search', max: MAX_SEARCH_LENGTH }).default(''),
 });
 
 export const createPageSchema = (itemSchema) =>

@@ -6,6 +6,7 @@ import {
     instantSchema,
     pageQuerySchema,
     pointSchema,
+    searchQuerySchema,
 } from '../common/schemas.js';
 import { foldText } from '../common/text.js';
 import { ageLimitSchema, ageOrderCheck } from '../groups/ageRange.js';
@@ -142,9 +143,8 @@ export const resultInputSchema = z.object({
         .max(MAX_TEAM_COUNT),
 });
 
-export const attendeeQuerySchema = pageQuerySchema.extend({
+export const attendeeQuerySchema = searchQuerySchema.extend({
     answer: z.enum([...answerSchema.options, 'none']).default('going'),
-    query: createLineSchema({ label: 'A search', max: 100 }).default(''),
 });
 
 export const planQuerySchema = pageQuerySchema.extend({

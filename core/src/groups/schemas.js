@@ -4,9 +4,9 @@ import {
     createLineSchema,
     createTextSchema,
     idSchema,
-    pageQuerySchema,
     pointSchema,
     radiusKmSchema,
+    searchQuerySchema,
     timestampSchema,
 } from '../common/schemas.js';
 import { hobbyInputSchema, hobbySchema } from '../hobbies/schemas.js';
@@ -16,7 +16,6 @@ import { ROLES } from './permissions.js';
 
 export const MAX_GROUP_NAME_LENGTH = 60;
 export const MAX_GROUP_DESCRIPTION_LENGTH = 1000;
-export const MAX_SEARCH_LENGTH = 100;
 export const MAX_REQUEST_NOTE_LENGTH = 300;
 export const MIN_GROUP_SIZE = 2;
 export const MAX_GROUP_SIZE = 10_000;
@@ -54,16 +53,12 @@ export const joinInputSchema = z.object({
     note: createTextSchema({ label: 'Your note', max: MAX_REQUEST_NOTE_LENGTH }).default(''),
 });
 
-export const groupSearchSchema = pageQuerySchema.extend({
-    query: createLineSchema({ label: 'A search', max: MAX_SEARCH_LENGTH }).default(''),
-});
-
-export const nearbyGroupSearchSchema = groupSearchSchema.extend({
+export const nearbyGroupSearchSchema = searchQuerySchema.extend({
     radiusKm: radiusKmSchema,
     onlyMyHobbies: z.stringbool().default(false),
 });
 
-export const memberSearchSchema = groupSearchSchema.extend({
+export const memberSearchSchema = searchQuerySchema.extend({
     status: z.enum(['active', 'requested', 'invited', 'banned']).default('active'),
 });
 

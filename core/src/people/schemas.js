@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { freeTimesSchema, personSchema } from '../accounts/schemas.js';
-import { createTextSchema, idSchema, pageQuerySchema, radiusKmSchema, timestampSchema } from '../common/schemas.js';
+import {
+    createTextSchema,
+    idSchema,
+    pageQuerySchema,
+    radiusKmSchema,
+    searchQuerySchema,
+    timestampSchema,
+} from '../common/schemas.js';
 import { hobbyNameSchema, LEVELS, levelSchema, memberHobbySchema } from '../hobbies/schemas.js';
 
 export const MAX_BOND_NOTE_LENGTH = 200;
@@ -26,10 +33,9 @@ export const bondRequestSchema = z.object({
 
 const directionSchema = z.enum(['incoming', 'outgoing']);
 
-export const bondsQuerySchema = pageQuerySchema.extend({
+export const bondsQuerySchema = searchQuerySchema.extend({
     status: z.enum(['pending', 'accepted']).optional(),
     direction: directionSchema.optional(),
-    query: z.string().trim().max(100).optional(),
 });
 
 /** `direction` is relative to the caller. `threadId` is null unless the bond is accepted. */

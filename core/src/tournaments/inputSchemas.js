@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { createLineSchema, idSchema, instantSchema, pageQuerySchema, pointSchema } from '../common/schemas.js';
+import {
+    createLineSchema,
+    idSchema,
+    instantSchema,
+    pageQuerySchema,
+    pointSchema,
+    searchQuerySchema,
+} from '../common/schemas.js';
 import { COURT_LABELS, ENTRANT_NOUNS, FORMAT_LABELS } from './labels.js';
 import { MAX_DAY_COUNT } from './playingHours.js';
 import { SCORING_PRESETS, SIDE_NAMES } from './scoring.js';
@@ -177,7 +184,6 @@ export const matchesQuerySchema = pageQuerySchema.extend({
 
 export const historyQuerySchema = pageQuerySchema.extend({ matchNumber: matchNumberSchema.optional() });
 
-export const peopleQuerySchema = pageQuerySchema.extend({
-    query: z.string().trim().max(MAX_ENTRANT_NAME_LENGTH).default(''),
+export const peopleQuerySchema = searchQuerySchema.extend({
     withoutTeam: z.stringbool().default(false),
 });

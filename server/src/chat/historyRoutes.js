@@ -1,12 +1,17 @@
 import {
     counterSchema,
     MAX_MESSAGE_PAGE_SIZE,
-    MAX_SEARCH_LENGTH,
     MESSAGE_PAGE_SIZE,
     messagePageSchema,
     MIN_SEARCH_LENGTH,
 } from '@sevenish/core/chat/schemas';
-import { createLineSchema, emptySchema, idParamsSchema, pageQuerySchema } from '@sevenish/core/common/schemas';
+import {
+    createLineSchema,
+    emptySchema,
+    idParamsSchema,
+    MAX_SEARCH_LENGTH,
+    pageQuerySchema,
+} from '@sevenish/core/common/schemas';
 import { fileSchema } from '@sevenish/core/files/schemas';
 import { z } from 'zod';
 import { listAttachments, listChanges, listMessages, listPinnedMessages, searchMessages } from './history.js';

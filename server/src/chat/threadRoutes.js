@@ -1,10 +1,11 @@
-import { MAX_SEARCH_LENGTH, threadMemberSchema, threadSchema } from '@sevenish/core/chat/schemas';
+import { threadMemberSchema, threadSchema } from '@sevenish/core/chat/schemas';
 import {
     createPageSchema,
     emptySchema,
     idParamsSchema,
     idSchema,
     pageQuerySchema,
+    searchQuerySchema,
 } from '@sevenish/core/common/schemas';
 import { z } from 'zod';
 import { listMembers, setAnnouncementsOnly, setMemberSilenced, setThreadMuted } from './members.js';
@@ -41,7 +42,7 @@ export function registerThreadRoutes(app) {
             schema: {
                 summary: 'List the members of a thread that you may see',
                 params: idParamsSchema,
-                querystring: pageQuerySchema.extend({ query: z.string().max(MAX_SEARCH_LENGTH).optional() }),
+                querystring: searchQuerySchema,
                 response: { 200: createPageSchema(threadMemberSchema) },
             },
         },

@@ -1,9 +1,8 @@
-import { createPageSchema, emptySchema, idParamsSchema } from '@sevenish/core/common/schemas';
+import { createPageSchema, emptySchema, idParamsSchema, searchQuerySchema } from '@sevenish/core/common/schemas';
 import {
     groupChangesSchema,
     groupInputSchema,
     groupSchema,
-    groupSearchSchema,
     joinInputSchema,
     nearbyGroupSearchSchema,
 } from '@sevenish/core/groups/schemas';
@@ -25,7 +24,7 @@ export function registerGroupRoutes(app) {
         {
             schema: {
                 summary: 'List my groups, invitations and requests',
-                querystring: groupSearchSchema,
+                querystring: searchQuerySchema,
                 response: PAGE_RESPONSE,
             },
         },

@@ -1,3 +1,4 @@
+import { skipErrorToast } from '../../utils/toasts';
 import { getDistanceKm } from '@sevenish/core/places/distance';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -18,7 +19,7 @@ export const HomeFields = () => {
     const { field: cityField, fieldState } = useController({ name: 'cityLabel' });
     const [area, setArea] = useState({ homePoint: pointField.value, cityLabel: cityField.value });
     // The failure is shown beside the button, because it tells the member what to do next.
-    const positionLookup = useApiMutation(locateHome, { onError: () => {} });
+    const positionLookup = useApiMutation(locateHome, { onError: skipErrorToast });
     const townLookup = useApiMutation(fetchNearestTown);
 
     const setHome = ({ homePoint, cityLabel }) => {

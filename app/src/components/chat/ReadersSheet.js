@@ -1,7 +1,7 @@
+import { ShowMoreButton } from '../common/ShowMoreButton';
 import { useApiList } from '../../hooks/useApiList';
 import { chatQueries } from '../../services/chatService';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { Column } from '../common/Column';
 import { PersonRow } from '../common/PersonRow';
 import { QueryView } from '../common/QueryView';
@@ -25,14 +25,7 @@ export const ReadersSheet = ({ isOpen, message, onClose }) => {
                                 Nobody has read this yet.
                             </AppText>
                         ) : null}
-                        {query.hasNextPage ? (
-                            <Button
-                                label="Show more"
-                                variant="plain"
-                                isBusy={query.isFetchingNextPage}
-                                onPress={() => query.fetchNextPage()}
-                            />
-                        ) : null}
+                        <ShowMoreButton query={query} />
                     </Column>
                 )}
             </QueryView>

@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@sevenish/core/common/schemas';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
@@ -8,6 +9,7 @@ export const SearchField = ({ label, value, onChange, ...props }) => (
         icon="search-outline"
         value={value}
         onChange={onChange}
+        maxLength={MAX_SEARCH_LENGTH}
         autoCorrect={false}
         enterKeyHint="search"
         trailing={

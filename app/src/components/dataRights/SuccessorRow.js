@@ -1,7 +1,5 @@
-import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
-import { useApiList } from '../../hooks/useApiList';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { ShowMoreButton } from '../common/ShowMoreButton';
+import { useSearchableList } from '../../hooks/useSearchableList';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { groupQueries } from '../../services/groupService';
 import { PersonRow } from '../common/PersonRow';
@@ -13,11 +11,8 @@ import { Sheet } from '../common/Sheet';
 /** Shows who will lead `group`, and lets its leader choose. `successor` is a person, or undefined for the default. */
 export const SuccessorRow = ({ group, successor, onChange }) => {
     const sheet = useDisclosure();
-    const [query, setQuery] = useState('');
-    const membersQuery = useApiList(groupQueries.members(group.id, { query: useDebouncedValue(query) }), {
-        enabled: sheet.isOpen,
-        placeholderData: keepPreviousData,
-    });
+    const getMembersRequest = (searchQuery) => groupQueries.members(group.id, { query: searchQuery });
+    const { query, searchProps } = useSearchableList(getMembersRequest, { enabled: sheet.isOpen });
 
     const choosePerson = (person) => {
         onChange(person);
@@ -38,8 +33,9 @@ export const SuccessorRow = ({ group, successor, onChange }) => {
                 onPress={sheet.open}
             />
             <Sheet title="Choose the next leader" isOpen={sheet.isOpen} onClose={sheet.close}>
-                <SearchField label="Search members" value={query} onChange={setQuery} />
-                <QueryView query={membersQuery}>{renderCandidates}</QueryView>
+                <SearchField label="Search members" {...searchProps} />
+                <QueryView query={query}>{renderCandidates}</QueryView>
+                <ShowMoreButton query={query} />
             </Sheet>
         </>
     );

@@ -1,10 +1,9 @@
+import { useSelectedItem } from '../../hooks/useSelectedItem';
 import { isOpenStatus } from '@sevenish/core/events/status';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useEventMutation } from '../../hooks/events/useEventMutation';
 import { useNudge } from '../../hooks/events/useNudge';
 import { useApiList } from '../../hooks/useApiList';
-import { useDisclosure } from '../../hooks/useDisclosure';
 import { eventQueries, setCheckIn } from '../../services/eventService';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -40,16 +39,10 @@ export const AttendeeList = ({ event, answer, searchQuery }) => {
     });
     const checkIn = useEventMutation((input) => setCheckIn(event.id, input));
     const nudge = useNudge(event.id);
-    const menu = useDisclosure();
-    const [selectedPerson, setSelectedPerson] = useState(null);
+    const selection = useSelectedItem();
     const canManage = event.isHost && isOpenStatus(event.status);
     const canCheckIn = event.isHost && answer === 'going' && event.status !== 'cancelled';
     const hasPeople = query.data?.items.length > 0;
-
-    const openMenu = (person) => {
-        setSelectedPerson(person);
-        menu.open();
-    };
 
     const renderAttendee = (attendee) => {
         const toggleCheckIn = () => checkIn.mutate({ userId: attendee.person.id, isCheckedIn: !attendee.isCheckedIn });
@@ -58,7 +51,7 @@ export const AttendeeList = ({ event, answer, searchQuery }) => {
                 attendee={attendee}
                 teams={event.teams}
                 onToggleCheckIn={canCheckIn ? toggleCheckIn : null}
-                onOpenMenu={canManage && !attendee.isHost ? () => openMenu(attendee.person) : null}
+                onOpenMenu={canManage && !attendee.isHost ? () => selection.select(attendee.person) : null}
             />
         );
     };
@@ -91,8 +84,13 @@ export const AttendeeList = ({ event, answer, searchQuery }) => {
                     />
                 </Footer>
             ) : null}
-            {selectedPerson ? (
-                <AttendeeMenuSheet event={event} person={selectedPerson} isOpen={menu.isOpen} onClose={menu.close} />
+            {selection.item ? (
+                <AttendeeMenuSheet
+                    event={event}
+                    person={selection.item}
+                    isOpen={selection.isOpen}
+                    onClose={selection.close}
+                />
             ) : null}
         </>
     );

@@ -1,9 +1,8 @@
+import { useSelectedItem } from '../../hooks/useSelectedItem';
 import { isOpenStatus } from '@sevenish/core/events/status';
-import { useState } from 'react';
 import { useMe } from '../../contexts/MeContext';
 import { useEventMutation } from '../../hooks/events/useEventMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useDisclosure } from '../../hooks/useDisclosure';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { eventQueries, setPlayerTeam } from '../../services/eventService';
 import { FieldFrame } from '../common/FieldFrame';
@@ -22,15 +21,13 @@ export const TeamsSection = ({ event }) => {
     const openProfile = useOpenProfile();
     const players = useApiQuery(eventQueries.players(event.id)).data?.items ?? [];
     const assignment = useEventMutation((input) => setPlayerTeam(event.id, input));
-    const playerSheet = useDisclosure();
-    const [selectedPlayer, setSelectedPlayer] = useState(null);
+    const selection = useSelectedItem();
     const canJoin = isOpenStatus(event.status) && event.myAnswer === 'going' && event.playersChooseTeams;
     const hasResult = event.teams.some((team) => team.score !== null);
 
     const handlePlayerPress = (player) => {
         if (event.isHost) {
-            setSelectedPlayer(player);
-            playerSheet.open();
+            selection.select(player);
         } else {
             openProfile(player.person.id);
         }
@@ -68,13 +65,13 @@ export const TeamsSection = ({ event }) => {
                 </FieldFrame>
             ) : null}
             {event.isHost ? <MatchActions event={event} hasResult={hasResult} /> : null}
-            {selectedPlayer ? (
+            {selection.item ? (
                 <PlayerTeamSheet
-                    player={selectedPlayer}
+                    player={selection.item}
                     teams={event.teams}
-                    isOpen={playerSheet.isOpen}
-                    onClose={playerSheet.close}
-                    onSelect={(teamId) => assignment.mutate({ userId: selectedPlayer.person.id, teamId })}
+                    isOpen={selection.isOpen}
+                    onClose={selection.close}
+                    onSelect={(teamId) => assignment.mutate({ userId: selection.item.person.id, teamId })}
                 />
             ) : null}
         </Section>

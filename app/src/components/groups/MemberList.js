@@ -1,10 +1,9 @@
+import { useSelectedItem } from '../../hooks/useSelectedItem';
 import { canRemoveMember, hasPermission } from '@sevenish/core/groups/permissions';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useGroupMutation } from '../../hooks/groups/useGroupMutation';
 import { useMemberMenuActions } from '../../hooks/groups/useMemberMenuActions';
 import { useApiList } from '../../hooks/useApiList';
-import { useDisclosure } from '../../hooks/useDisclosure';
 import { groupQueries, manageMember } from '../../services/groupService';
 import { ActionSheet } from '../common/ActionSheet';
 import { EmptyState } from '../common/EmptyState';
@@ -19,14 +18,8 @@ export const MemberList = ({ group, status, searchQuery }) => {
         placeholderData: keepPreviousData,
     });
     const management = useGroupMutation(manageMember);
-    const menu = useDisclosure();
-    const [selectedMember, setSelectedMember] = useState(null);
-    const menuActions = useMemberMenuActions(group, selectedMember);
-
-    const openMenu = (member) => {
-        setSelectedMember(member);
-        menu.open();
-    };
+    const selection = useSelectedItem();
+    const menuActions = useMemberMenuActions(group, selection.item);
 
     const listButtons = (userId) =>
         buttons
@@ -48,7 +41,7 @@ export const MemberList = ({ group, status, searchQuery }) => {
                 member={member}
                 sinceLabel={sinceLabel}
                 buttons={listButtons(member.person.id)}
-                onOpenMenu={hasMenu ? () => openMenu(member) : null}
+                onOpenMenu={hasMenu ? () => selection.select(member) : null}
             />
         );
     };
@@ -72,10 +65,10 @@ export const MemberList = ({ group, status, searchQuery }) => {
                 }
             />
             <ActionSheet
-                title={selectedMember?.person.displayName}
+                title={selection.item?.person.displayName}
                 actions={menuActions}
-                isOpen={menu.isOpen}
-                onClose={menu.close}
+                isOpen={selection.isOpen}
+                onClose={selection.close}
             />
         </>
     );

@@ -1,9 +1,9 @@
+import { ShowMoreButton } from '../common/ShowMoreButton';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useApiList } from '../../hooks/useApiList';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { Column } from '../common/Column';
 import { FieldFrame } from '../common/FieldFrame';
 import { PersonCheckbox } from '../common/PersonCheckbox';
@@ -57,14 +57,7 @@ export const PersonPicker = ({ getRequest, noun, emptyMessage, value, onChange, 
                 <SearchField label={`Search ${noun}s`} value={searchText} onChange={setSearchText} />
             ) : null}
             <QueryView query={peopleQuery}>{renderOptions}</QueryView>
-            {peopleQuery.hasNextPage ? (
-                <Button
-                    label={`Show more ${noun}s`}
-                    variant="plain"
-                    isBusy={peopleQuery.isFetchingNextPage}
-                    onPress={() => peopleQuery.fetchNextPage()}
-                />
-            ) : null}
+            <ShowMoreButton query={peopleQuery} label={`Show more ${noun}s`} />
         </FieldFrame>
     );
 };

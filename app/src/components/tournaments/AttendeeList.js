@@ -1,29 +1,19 @@
-import { MAX_ENTRANT_NAME_LENGTH } from '@sevenish/core/tournaments/inputSchemas';
-import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
-import { useApiList } from '../../hooks/useApiList';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { ShowMoreButton } from '../common/ShowMoreButton';
+import { useSearchableList } from '../../hooks/useSearchableList';
 import { tournamentQueries } from '../../services/tournamentService';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { Column } from '../common/Column';
 import { QueryView } from '../common/QueryView';
 import { SearchField } from '../common/SearchField';
 
 /** A searchable list of the people who are going, for a sheet. `renderPerson` returns a keyed row. */
 export const AttendeeList = ({ tournament, withoutTeam = false, emptyMessage, renderPerson }) => {
-    const [searchText, setSearchText] = useState('');
-    const searchQuery = useDebouncedValue(searchText);
-    const request = tournamentQueries.attendees(tournament.eventId, { query: searchQuery, withoutTeam });
-    const query = useApiList(request, { placeholderData: keepPreviousData });
+    const { query, isSearching, searchProps } = useSearchableList((searchQuery) =>
+        tournamentQueries.attendees(tournament.eventId, { query: searchQuery, withoutTeam }),
+    );
     return (
         <>
-            <SearchField
-                label="Search people going"
-                value={searchText}
-                onChange={setSearchText}
-                maxLength={MAX_ENTRANT_NAME_LENGTH}
-            />
+            <SearchField label="Search people going" {...searchProps} />
             <QueryView query={query}>
                 {({ items }) =>
                     items.length > 0 ? (
@@ -32,19 +22,12 @@ export const AttendeeList = ({ tournament, withoutTeam = false, emptyMessage, re
                         <Banner
                             icon="people-outline"
                             color="quiet"
-                            message={searchQuery ? 'Nobody has that name.' : emptyMessage}
+                            message={isSearching ? 'Nobody has that name.' : emptyMessage}
                         />
                     )
                 }
             </QueryView>
-            {query.hasNextPage ? (
-                <Button
-                    label="Show more"
-                    variant="plain"
-                    isBusy={query.isFetchingNextPage}
-                    onPress={() => query.fetchNextPage()}
-                />
-            ) : null}
+            <ShowMoreButton query={query} />
         </>
     );
 };

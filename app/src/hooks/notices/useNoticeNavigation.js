@@ -1,3 +1,4 @@
+import { skipErrorToast } from '../../utils/toasts';
 import {
     findFocusedRoute,
     getStateFromPath,
@@ -26,7 +27,7 @@ export function useNoticeNavigation() {
     const navigation = useContext(NavigationContainerRefContext);
     const linkingConfig = useContext(LinkingContext).options.config;
     // On failure the notice stays unread, which needs no toast over the screen that it opened.
-    const markRead = useApiMutation(markNoticeRead, { invalidates: [NOTICES_PATH], onError: () => {} });
+    const markRead = useApiMutation(markNoticeRead, { invalidates: [NOTICES_PATH], onError: skipErrorToast });
 
     function isPathFocused(path) {
         const target = resolvePath(path, linkingConfig);

@@ -1,6 +1,6 @@
-import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '@sevenish/core/chat/schemas';
+import { useSearch } from '../../hooks/useSearch';
+import { MIN_SEARCH_LENGTH } from '@sevenish/core/chat/schemas';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { MessageHitCard } from '../../components/chat/MessageHitCard';
@@ -12,7 +12,6 @@ import { GUTTER } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useThread } from '../../hooks/chat/useThread';
 import { useApiList } from '../../hooks/useApiList';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { chatQueries } from '../../services/chatService';
 import { excludeBlockedMessages } from '../../utils/chat/messageRows';
 
@@ -20,10 +19,9 @@ export const ThreadSearchScreen = ({ route }) => {
     const styles = useStyles();
     const { threadId } = route.params;
     const thread = useThread(threadId).data;
-    const [text, setText] = useState('');
-    const searchText = useDebouncedValue(text.trim());
-    const isSearching = searchText.length >= MIN_SEARCH_LENGTH;
-    const query = useApiList(chatQueries.search(threadId, searchText), {
+    const { searchQuery, searchProps } = useSearch();
+    const isSearching = searchQuery.length >= MIN_SEARCH_LENGTH;
+    const query = useApiList(chatQueries.search(threadId, searchQuery), {
         enabled: isSearching,
         placeholderData: keepPreviousData,
         meta: { isPersisted: false },
@@ -32,13 +30,7 @@ export const ThreadSearchScreen = ({ route }) => {
     return (
         <Screen title="Search">
             <View style={styles.bar}>
-                <SearchField
-                    label="Search messages"
-                    value={text}
-                    onChange={setText}
-                    maxLength={MAX_SEARCH_LENGTH}
-                    autoFocus
-                />
+                <SearchField label="Search messages" {...searchProps} autoFocus />
             </View>
             <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.results}>
                 {isSearching ? (
@@ -52,7 +44,7 @@ export const ThreadSearchScreen = ({ route }) => {
                                 message="Try fewer or shorter words."
                             />
                         }
-                        renderItem={(message) => <MessageHitCard message={message} query={searchText} />}
+                        renderItem={(message) => <MessageHitCard message={message} query={searchQuery} />}
                     />
                 ) : (
                     <EmptyState

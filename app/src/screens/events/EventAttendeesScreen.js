@@ -1,6 +1,5 @@
-import { MAX_DISPLAY_NAME_LENGTH } from '@sevenish/core/accounts/schemas';
+import { useSearch } from '../../hooks/useSearch';
 import { ANSWER_LABELS } from '@sevenish/core/events/labels';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PillTabs } from '../../components/common/PillTabs';
 import { QueryView } from '../../components/common/QueryView';
@@ -9,7 +8,6 @@ import { SearchField } from '../../components/common/SearchField';
 import { AttendeeList } from '../../components/events/AttendeeList';
 import { GUTTER } from '../../constants/theme';
 import { useEvent } from '../../hooks/events/useEvent';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
 function listTabs({ goingCount, maybeCount, waitingCount, isHost }) {
     const hostTabs = [
@@ -26,8 +24,7 @@ function listTabs({ goingCount, maybeCount, waitingCount, isHost }) {
 
 export const EventAttendeesScreen = ({ navigation, route }) => {
     const eventQuery = useEvent(route.params.eventId);
-    const [searchText, setSearchText] = useState('');
-    const searchQuery = useDebouncedValue(searchText);
+    const { searchQuery, searchProps } = useSearch();
 
     const renderAttendees = (event) => {
         const tabs = listTabs(event);
@@ -35,13 +32,7 @@ export const EventAttendeesScreen = ({ navigation, route }) => {
         return (
             <>
                 <PillTabs tabs={tabs} value={answer} onChange={(tab) => navigation.setParams({ tab })} />
-                <SearchField
-                    label="Search by name"
-                    maxLength={MAX_DISPLAY_NAME_LENGTH}
-                    value={searchText}
-                    onChange={setSearchText}
-                    style={styles.search}
-                />
+                <SearchField label="Search by name" {...searchProps} style={styles.search} />
                 <AttendeeList key={answer} event={event} answer={answer} searchQuery={searchQuery} />
             </>
         );

@@ -1,6 +1,5 @@
+import { useSearch } from '../../hooks/useSearch';
 import { hasPermission } from '@sevenish/core/groups/permissions';
-import { MAX_SEARCH_LENGTH } from '@sevenish/core/groups/schemas';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PillTabs } from '../../components/common/PillTabs';
 import { QueryView } from '../../components/common/QueryView';
@@ -10,7 +9,6 @@ import { MemberList } from '../../components/groups/MemberList';
 import { MEMBER_TABS } from '../../components/groups/memberTabs';
 import { GUTTER } from '../../constants/theme';
 import { useGroup } from '../../hooks/groups/useGroup';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
 const listTabs = (group) =>
     Object.entries(MEMBER_TABS).map(([value, { label, icon }]) => ({
@@ -23,8 +21,7 @@ const listTabs = (group) =>
 export const GroupMembersScreen = ({ navigation, route }) => {
     const { groupId, tab } = route.params;
     const groupQuery = useGroup(groupId);
-    const [searchText, setSearchText] = useState('');
-    const searchQuery = useDebouncedValue(searchText);
+    const { searchQuery, searchProps } = useSearch();
     const canManage = hasPermission(groupQuery.data?.role, 'manageMembers');
     const status = canManage && Object.hasOwn(MEMBER_TABS, tab) ? tab : 'active';
     const isSearchable = status === 'active';
@@ -42,13 +39,7 @@ export const GroupMembersScreen = ({ navigation, route }) => {
                             />
                         ) : null}
                         {isSearchable ? (
-                            <SearchField
-                                label="Search members"
-                                maxLength={MAX_SEARCH_LENGTH}
-                                value={searchText}
-                                onChange={setSearchText}
-                                style={styles.search}
-                            />
+                            <SearchField label="Search members" {...searchProps} style={styles.search} />
                         ) : null}
                         <MemberList
                             key={status}

@@ -1,5 +1,4 @@
-import { MAX_SEARCH_LENGTH } from '@sevenish/core/groups/schemas';
-import { useState } from 'react';
+import { useSearch } from '../../hooks/useSearch';
 import { StyleSheet } from 'react-native';
 import { ActionSheet } from '../../components/common/ActionSheet';
 import { FloatingButton } from '../../components/common/FloatingButton';
@@ -10,7 +9,6 @@ import { OwnGroupList } from '../../components/groups/OwnGroupList';
 import { InviteCodeSheet } from '../../components/invites/InviteCodeSheet';
 import { TabScreen } from '../../components/notices/TabScreen';
 import { GUTTER } from '../../constants/theme';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDisclosure } from '../../hooks/useDisclosure';
 
 const TABS = [
@@ -20,8 +18,7 @@ const TABS = [
 
 export const GroupsScreen = ({ navigation, route }) => {
     const tab = route.params?.tab === 'nearby' ? 'nearby' : 'own';
-    const [searchText, setSearchText] = useState('');
-    const searchQuery = useDebouncedValue(searchText);
+    const { searchQuery, searchProps } = useSearch();
     const createSheet = useDisclosure();
     const codeSheet = useDisclosure();
     const selectTab = (value) => navigation.setParams({ tab: value });
@@ -50,9 +47,7 @@ export const GroupsScreen = ({ navigation, route }) => {
             <SearchField
                 label="Search groups"
                 placeholder="Search by name, hobby or area"
-                maxLength={MAX_SEARCH_LENGTH}
-                value={searchText}
-                onChange={setSearchText}
+                {...searchProps}
                 style={styles.search}
             />
             {tab === 'own' ? (

@@ -1,6 +1,5 @@
 import { customerSchema, dashboardSchema, privacySchema } from '@sevenish/core/business/dashboardSchemas';
-import { createPageSchema, idParamsSchema } from '@sevenish/core/common/schemas';
-import { groupSearchSchema } from '@sevenish/core/groups/schemas';
+import { createPageSchema, idParamsSchema, searchQuerySchema } from '@sevenish/core/common/schemas';
 import { findMembership, setMemberPrivacy } from '../../groups/memberships.js';
 import { runInTransaction } from '../../platform/database/transactions.js';
 import { loadBusinessGroup } from '../access.js';
@@ -39,7 +38,7 @@ export function registerDashboardRoutes(app) {
             schema: {
                 summary: "List a business group's members with their roles and privacy settings",
                 params: idParamsSchema,
-                querystring: groupSearchSchema,
+                querystring: searchQuerySchema,
                 response: { 200: createPageSchema(customerSchema) },
             },
         },

@@ -1,6 +1,5 @@
 import { chargeSchema, chargeStatusSchema, chargeTotalsSchema } from '@sevenish/core/business/chargeSchemas';
-import { createPageSchema, idParamsSchema } from '@sevenish/core/common/schemas';
-import { groupSearchSchema } from '@sevenish/core/groups/schemas';
+import { createPageSchema, idParamsSchema, searchQuerySchema } from '@sevenish/core/common/schemas';
 import { timeZoneQuerySchema } from '@sevenish/core/time/schemas';
 import { createSinglePage } from '../../platform/database/pagination.js';
 import { loadBusinessGroup, loadExportableGroup } from '../access.js';
@@ -26,7 +25,7 @@ export function registerGroupChargeRoutes(app) {
             schema: {
                 summary: "List a business group's charges",
                 params: idParamsSchema,
-                querystring: groupSearchSchema.extend({ status: chargeStatusSchema.optional() }),
+                querystring: searchQuerySchema.extend({ status: chargeStatusSchema.optional() }),
                 response: { 200: createPageSchema(chargeSchema) },
             },
         },

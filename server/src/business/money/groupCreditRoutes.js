@@ -8,8 +8,7 @@ import {
     eventSpendInputSchema,
     eventSpendResultSchema,
 } from '@sevenish/core/business/creditSchemas';
-import { createPageSchema, idParamsSchema } from '@sevenish/core/common/schemas';
-import { groupSearchSchema } from '@sevenish/core/groups/schemas';
+import { createPageSchema, idParamsSchema, searchQuerySchema } from '@sevenish/core/common/schemas';
 import { timeZoneQuerySchema } from '@sevenish/core/time/schemas';
 import { createSinglePage } from '../../platform/database/pagination.js';
 import { runInTransaction } from '../../platform/database/transactions.js';
@@ -38,7 +37,7 @@ export function registerGroupCreditRoutes(app) {
             schema: {
                 summary: "List the credit balances of a group's business",
                 params: idParamsSchema,
-                querystring: groupSearchSchema,
+                querystring: searchQuerySchema,
                 response: { 200: createPageSchema(balanceSchema) },
             },
         },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSearchableList } from '../../../hooks/business/useSearchableList';
+import { useSearchableList } from '../../../hooks/useSearchableList';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { paymentQueries } from '../../../services/paymentService';

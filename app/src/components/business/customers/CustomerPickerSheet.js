@@ -1,4 +1,4 @@
-import { useSearchableList } from '../../../hooks/business/useSearchableList';
+import { useSearchableList } from '../../../hooks/useSearchableList';
 import { businessQueries } from '../../../services/businessService';
 import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@sevenish/core/common/text';
-import { useSearchableList } from '../../../hooks/business/useSearchableList';
-import { useSelectedItem } from '../../../hooks/business/useSelectedItem';
+import { useSearchableList } from '../../../hooks/useSearchableList';
+import { useSelectedItem } from '../../../hooks/useSelectedItem';
 import { businessQueries } from '../../../services/businessService';
 import { Banner } from '../../common/Banner';
 import { EmptyState } from '../../common/EmptyState';

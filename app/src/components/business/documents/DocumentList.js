@@ -1,4 +1,4 @@
-import { useSelectedItem } from '../../../hooks/business/useSelectedItem';
+import { useSelectedItem } from '../../../hooks/useSelectedItem';
 import { useApiList } from '../../../hooks/useApiList';
 import { businessQueries } from '../../../services/businessService';
 import { Card } from '../../common/Card';

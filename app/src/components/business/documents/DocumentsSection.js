@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasPermission } from '@sevenish/core/groups/permissions';
-import { useSelectedItem } from '../../../hooks/business/useSelectedItem';
+import { useSelectedItem } from '../../../hooks/useSelectedItem';
 import { useApiList } from '../../../hooks/useApiList';
 import { businessQueries } from '../../../services/businessService';
 import { Section } from '../../common/Section';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { CHARGE_STATUSES } from '@sevenish/core/business/chargeSchemas';
 import { useState } from 'react';
-import { useSearchableList } from '../../../hooks/business/useSearchableList';
-import { useSelectedItem } from '../../../hooks/business/useSelectedItem';
+import { useSearchableList } from '../../../hooks/useSearchableList';
+import { useSelectedItem } from '../../../hooks/useSelectedItem';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { paymentQueries } from '../../../services/paymentService';
 import { Avatar } from '../../common/Avatar';

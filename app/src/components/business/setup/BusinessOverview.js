@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { findCountry } from '@sevenish/core/business/countries';
 import { StyleSheet } from 'react-native';
-import { useSelectedItem } from '../../../hooks/business/useSelectedItem';
+import { useSelectedItem } from '../../../hooks/useSelectedItem';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
