@@ -27,6 +27,24 @@ const SERVER_FEATURES = [
     'dataRights',
 ];
 
+const APP_FEATURES = [
+    'common',
+    'notices',
+    'map',
+    'invites',
+    'accounts',
+    'chat',
+    'people',
+    'settings',
+    'groups',
+    'events',
+    'proposals',
+    'tournaments',
+    'business',
+    'safety',
+    'dataRights',
+];
+
 const forbidWorkspaces = (...names) => ({
     regex: `^(@sevenish/|(\\.\\./)+)(${[...names, 'dev', 'test', 'bench'].join('|')})(/|$)`,
     message: 'Production code imports only its own workspace and core.',
@@ -83,7 +101,7 @@ const BROWSER_ONLY_GLOBALS_OFF = Object.fromEntries(
         .map((name) => [name, 'off']),
 );
 
-const featureOrderRules = SERVER_FEATURES.slice(0, -1).map((feature, index) =>
+const serverFeatureRules = SERVER_FEATURES.slice(0, -1).map((feature, index) =>
     restrictImports([`server/src/${feature}/**`], {
         patterns: [
             forbidWorkspaces('app'),
@@ -94,6 +112,15 @@ const featureOrderRules = SERVER_FEATURES.slice(0, -1).map((feature, index) =>
         ],
     }),
 );
+
+const listAppDirectories = (feature) =>
+    ['components', 'hooks', 'screens', 'utils'].map((layer) => `app/src/${layer}/${feature}`);
+
+const appFeatureZones = APP_FEATURES.slice(0, -1).map((feature, index) => ({
+    target: listAppDirectories(feature),
+    from: APP_FEATURES.slice(index + 1).flatMap(listAppDirectories),
+    message: 'An app feature imports only earlier features. Use a slot.',
+}));
 
 export default defineConfig([
     globalIgnores(['**/dist', '**/.expo', 'app/ios', 'app/android', 'test-results', '.data']),
@@ -126,6 +153,7 @@ export default defineConfig([
             'import/no-named-as-default': 'off',
             'import/no-named-as-default-member': 'off',
             'import/named': 'error',
+            'import/no-restricted-paths': ['error', { zones: appFeatureZones, basePath: import.meta.dirname }],
         },
         settings: { 'import/ignore': ['node_modules'] },
     },
@@ -173,5 +201,5 @@ export default defineConfig([
         patterns: [forbidWorkspaces('server')],
     }),
     restrictImports(['server/*.js', 'server/src/**'], { patterns: [forbidWorkspaces('app')] }),
-    ...featureOrderRules,
+    ...serverFeatureRules,
 ]);
