@@ -1,5 +1,5 @@
-import { UNCACHED_QUERY_OPTIONS } from './queryCache';
 import { api } from './api';
+import { UNCACHED_QUERY_OPTIONS } from './queryCache';
 
 export const inviteQueries = {
     invite: (code) => ({ path: `/invites/${encodeURIComponent(code)}` }),

@@ -1,9 +1,9 @@
-import { skipErrorToast } from '../../utils/toasts';
 import { getDistanceKm } from '@sevenish/core/places/distance';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { fetchNearestTown, locateHome } from '../../services/locationService';
+import { skipErrorToast } from '../../utils/toasts';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Column } from '../common/Column';

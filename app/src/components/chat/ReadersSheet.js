@@ -1,4 +1,3 @@
-import { ShowMoreButton } from '../common/ShowMoreButton';
 import { useApiList } from '../../hooks/useApiList';
 import { chatQueries } from '../../services/chatService';
 import { AppText } from '../common/AppText';
@@ -6,6 +5,7 @@ import { Column } from '../common/Column';
 import { PersonRow } from '../common/PersonRow';
 import { QueryView } from '../common/QueryView';
 import { Sheet } from '../common/Sheet';
+import { ShowMoreButton } from '../common/ShowMoreButton';
 
 /** Who has read a message, each with their reaction. */
 export const ReadersSheet = ({ isOpen, message, onClose }) => {

@@ -1,12 +1,12 @@
-import { ShowMoreButton } from '../common/ShowMoreButton';
-import { useSearchableList } from '../../hooks/useSearchableList';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useSearchableList } from '../../hooks/useSearchableList';
 import { groupQueries } from '../../services/groupService';
 import { PersonRow } from '../common/PersonRow';
 import { QueryView } from '../common/QueryView';
 import { SearchField } from '../common/SearchField';
 import { SettingsRow } from '../common/SettingsRow';
 import { Sheet } from '../common/Sheet';
+import { ShowMoreButton } from '../common/ShowMoreButton';
 
 /** Shows who will lead `group`, and lets its leader choose. `successor` is a person, or undefined for the default. */
 export const SuccessorRow = ({ group, successor, onChange }) => {

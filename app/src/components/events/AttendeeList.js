@@ -1,9 +1,9 @@
-import { useSelectedItem } from '../../hooks/useSelectedItem';
 import { isOpenStatus } from '@sevenish/core/events/status';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEventMutation } from '../../hooks/events/useEventMutation';
 import { useNudge } from '../../hooks/events/useNudge';
 import { useApiList } from '../../hooks/useApiList';
+import { useSelectedItem } from '../../hooks/useSelectedItem';
 import { eventQueries, setCheckIn } from '../../services/eventService';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';

@@ -1,9 +1,9 @@
-import { useSelectedItem } from '../../hooks/useSelectedItem';
 import { isOpenStatus } from '@sevenish/core/events/status';
 import { useMe } from '../../contexts/MeContext';
 import { useEventMutation } from '../../hooks/events/useEventMutation';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
+import { useSelectedItem } from '../../hooks/useSelectedItem';
 import { eventQueries, setPlayerTeam } from '../../services/eventService';
 import { FieldFrame } from '../common/FieldFrame';
 import { Section } from '../common/Section';

@@ -1,9 +1,9 @@
-import { useSelectedItem } from '../../hooks/useSelectedItem';
 import { canRemoveMember, hasPermission } from '@sevenish/core/groups/permissions';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useGroupMutation } from '../../hooks/groups/useGroupMutation';
 import { useMemberMenuActions } from '../../hooks/groups/useMemberMenuActions';
 import { useApiList } from '../../hooks/useApiList';
+import { useSelectedItem } from '../../hooks/useSelectedItem';
 import { groupQueries, manageMember } from '../../services/groupService';
 import { ActionSheet } from '../common/ActionSheet';
 import { EmptyState } from '../common/EmptyState';

@@ -1,4 +1,3 @@
-import { ShowMoreButton } from '../common/ShowMoreButton';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useApiList } from '../../hooks/useApiList';
@@ -9,6 +8,7 @@ import { FieldFrame } from '../common/FieldFrame';
 import { PersonCheckbox } from '../common/PersonCheckbox';
 import { QueryView } from '../common/QueryView';
 import { SearchField } from '../common/SearchField';
+import { ShowMoreButton } from '../common/ShowMoreButton';
 
 const MIN_PERSON_COUNT_FOR_SEARCH = 8;
 

@@ -1,10 +1,10 @@
-import { ShowMoreButton } from '../common/ShowMoreButton';
 import { useSearchableList } from '../../hooks/useSearchableList';
 import { tournamentQueries } from '../../services/tournamentService';
 import { Banner } from '../common/Banner';
 import { Column } from '../common/Column';
 import { QueryView } from '../common/QueryView';
 import { SearchField } from '../common/SearchField';
+import { ShowMoreButton } from '../common/ShowMoreButton';
 
 /** A searchable list of the people who are going, for a sheet. `renderPerson` returns a keyed row. */
 export const AttendeeList = ({ tournament, withoutTeam = false, emptyMessage, renderPerson }) => {

@@ -1,4 +1,3 @@
-import { skipErrorToast } from '../../utils/toasts';
 import {
     findFocusedRoute,
     getStateFromPath,
@@ -8,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useContext } from 'react';
 import { markNoticeRead, NOTICES_PATH } from '../../services/noticeService';
+import { skipErrorToast } from '../../utils/toasts';
 import { useApiMutation } from '../useApiMutation';
 
 /** Returns `{ name, params, isTab }`, or null for a `path` that this version of the app has no screen for. */

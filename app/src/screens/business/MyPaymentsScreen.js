@@ -12,9 +12,9 @@ import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ShowMoreButton } from '../../components/common/ShowMoreButton';
 import { Touchable } from '../../components/common/Touchable';
-import { useSelectedItem } from '../../hooks/useSelectedItem';
 import { useApiList } from '../../hooks/useApiList';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useSelectedItem } from '../../hooks/useSelectedItem';
 import { paymentQueries } from '../../services/paymentService';
 
 export const MyPaymentsScreen = ({ navigation }) => {

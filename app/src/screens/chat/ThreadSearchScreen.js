@@ -1,4 +1,3 @@
-import { useSearch } from '../../hooks/useSearch';
 import { MIN_SEARCH_LENGTH } from '@sevenish/core/chat/schemas';
 import { keepPreviousData } from '@tanstack/react-query';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import { GUTTER } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useThread } from '../../hooks/chat/useThread';
 import { useApiList } from '../../hooks/useApiList';
+import { useSearch } from '../../hooks/useSearch';
 import { chatQueries } from '../../services/chatService';
 import { excludeBlockedMessages } from '../../utils/chat/messageRows';
 

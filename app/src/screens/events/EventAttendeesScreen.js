@@ -1,4 +1,3 @@
-import { useSearch } from '../../hooks/useSearch';
 import { ANSWER_LABELS } from '@sevenish/core/events/labels';
 import { StyleSheet } from 'react-native';
 import { PillTabs } from '../../components/common/PillTabs';
@@ -8,6 +7,7 @@ import { SearchField } from '../../components/common/SearchField';
 import { AttendeeList } from '../../components/events/AttendeeList';
 import { GUTTER } from '../../constants/theme';
 import { useEvent } from '../../hooks/events/useEvent';
+import { useSearch } from '../../hooks/useSearch';
 
 function listTabs({ goingCount, maybeCount, waitingCount, isHost }) {
     const hostTabs = [

@@ -1,4 +1,3 @@
-import { useSearch } from '../../hooks/useSearch';
 import { hasPermission } from '@sevenish/core/groups/permissions';
 import { StyleSheet } from 'react-native';
 import { PillTabs } from '../../components/common/PillTabs';
@@ -9,6 +8,7 @@ import { MemberList } from '../../components/groups/MemberList';
 import { MEMBER_TABS } from '../../components/groups/memberTabs';
 import { GUTTER } from '../../constants/theme';
 import { useGroup } from '../../hooks/groups/useGroup';
+import { useSearch } from '../../hooks/useSearch';
 
 const listTabs = (group) =>
     Object.entries(MEMBER_TABS).map(([value, { label, icon }]) => ({

@@ -1,4 +1,3 @@
-import { useSearch } from '../../hooks/useSearch';
 import { StyleSheet } from 'react-native';
 import { ActionSheet } from '../../components/common/ActionSheet';
 import { FloatingButton } from '../../components/common/FloatingButton';
@@ -10,6 +9,7 @@ import { InviteCodeSheet } from '../../components/invites/InviteCodeSheet';
 import { TabScreen } from '../../components/notices/TabScreen';
 import { GUTTER } from '../../constants/theme';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useSearch } from '../../hooks/useSearch';
 
 const TABS = [
     { value: 'own', label: 'My groups' },

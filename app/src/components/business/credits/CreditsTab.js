@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSearchableList } from '../../../hooks/useSearchableList';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useSearchableList } from '../../../hooks/useSearchableList';
 import { paymentQueries } from '../../../services/paymentService';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';

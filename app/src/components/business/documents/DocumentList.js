@@ -1,5 +1,5 @@
-import { useSelectedItem } from '../../../hooks/useSelectedItem';
 import { useApiList } from '../../../hooks/useApiList';
+import { useSelectedItem } from '../../../hooks/useSelectedItem';
 import { businessQueries } from '../../../services/businessService';
 import { Card } from '../../common/Card';
 import { EmptyState } from '../../common/EmptyState';

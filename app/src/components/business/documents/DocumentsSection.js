@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasPermission } from '@sevenish/core/groups/permissions';
-import { useSelectedItem } from '../../../hooks/useSelectedItem';
 import { useApiList } from '../../../hooks/useApiList';
+import { useSelectedItem } from '../../../hooks/useSelectedItem';
 import { businessQueries } from '../../../services/businessService';
 import { Section } from '../../common/Section';
 import { Touchable } from '../../common/Touchable';

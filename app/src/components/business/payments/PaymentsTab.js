@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { CHARGE_STATUSES } from '@sevenish/core/business/chargeSchemas';
 import { useState } from 'react';
+import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useSearchableList } from '../../../hooks/useSearchableList';
 import { useSelectedItem } from '../../../hooks/useSelectedItem';
-import { useApiQuery } from '../../../hooks/useApiQuery';
 import { paymentQueries } from '../../../services/paymentService';
 import { Avatar } from '../../common/Avatar';
 import { EmptyState } from '../../common/EmptyState';
