@@ -77,6 +77,6 @@ export class TournamentClient {
 }
 
 /** The better seed wins 1-0. */
-export function getSeededResult({ sides: [home, away] }) {
+function getSeededResult({ sides: [home, away] }) {
     return { scores: [home.entrant.seed < away.entrant.seed ? [1, 0] : [0, 1]] };
 }

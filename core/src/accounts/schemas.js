@@ -5,7 +5,7 @@ import { getAge, MIN_AGE } from './age.js';
 import { FREE_TIMES } from './freeTimes.js';
 import { accountRefusals } from './refusals.js';
 
-export const MAX_DISPLAY_NAME_LENGTH = 40;
+const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_BIO_LENGTH = 300;
 export const MAX_HOBBY_COUNT = 20;
 export const CODE_LENGTH = 6;

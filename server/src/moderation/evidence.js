@@ -2,12 +2,14 @@ import { listMentionedIds, replaceMentions } from '@sevenish/core/chat/mentions'
 import { z } from 'zod';
 import { presentFile } from '../files/files.js';
 import { isAnyOf } from '../platform/database/expressions.js';
-import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { fetchPage } from '../platform/database/pagination.js';
 import { copyEvidenceFiles } from './evidenceFiles.js';
 import { loadPartyLookup } from './parties.js';
 
 // Keeps a statement below PostgreSQL's limit of 65,535 parameters.
 const INSERT_BATCH_SIZE = 1000;
+
+const EVIDENCE_ORDER = { columns: ['sortIndex'], getPosition: (row) => [row.sortIndex], positionSchemas: [z.int32()] };
 
 const listFileIds = (entries) => entries.map((entry) => entry.fileId).filter(Boolean);
 
@@ -52,12 +54,8 @@ export async function hasConversation(context, reportId) {
     return row !== undefined;
 }
 
-export async function listConversation(context, reportId, { cursor, limit }) {
-    const rows = await selectEvidence(context, reportId)
-        .where('field', '=', 'message')
-        .where('sortIndex', '>', decodeCursor(cursor, z.int32()) ?? -1)
-        .limit(limit + 1)
-        .execute();
-    const page = createPage(rows, limit, (row) => row.sortIndex);
+export async function listConversation(context, reportId, pageQuery) {
+    const messages = selectEvidence(context, reportId).clearOrderBy().where('field', '=', 'message');
+    const page = await fetchPage(messages, EVIDENCE_ORDER, pageQuery);
     return { ...page, items: await presentEvidence(context, page.items) };
 }

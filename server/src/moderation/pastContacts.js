@@ -1,10 +1,8 @@
-import { idSchema, instantSchema } from '@sevenish/core/common/schemas';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
-import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { createTimeOrder, fetchPage } from '../platform/database/pagination.js';
 
-const positionSchema = z.object({ endedAt: instantSchema, id: idSchema });
+const CONTACT_ORDER = createTimeOrder('contacts.endedAt', 'users.id');
 
 /** A past contact may have blocked the viewer, so their current photo is withheld. */
 export const presentPastContact = (user) => ({ ...presentPerson(user), photoUrl: null });
@@ -25,16 +23,7 @@ export function selectPastContacts(context, userId) {
         .select([...PERSON_COLUMNS, 'contacts.wasBonded', 'contacts.endedAt']);
 }
 
-export async function listPastContacts(context, userId, { cursor, limit }) {
-    const position = decodeCursor(cursor, positionSchema);
-    const rows = await selectPastContacts(context, userId)
-        .$if(position !== null, (query) =>
-            query.where(sql`(ended_at, users.id) < (${position.endedAt}, ${position.id})`),
-        )
-        .orderBy('contacts.endedAt', 'desc')
-        .orderBy('users.id', 'desc')
-        .limit(limit + 1)
-        .execute();
-    const contacts = rows.map((row) => ({ ...row, person: presentPastContact(row) }));
-    return createPage(contacts, limit, ({ endedAt, id }) => ({ endedAt, id }));
+export async function listPastContacts(context, userId, pageQuery) {
+    const page = await fetchPage(selectPastContacts(context, userId), CONTACT_ORDER, pageQuery);
+    return { ...page, items: page.items.map((row) => ({ ...row, person: presentPastContact(row) })) };
 }

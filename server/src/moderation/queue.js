@@ -1,30 +1,31 @@
 import { instantSchema } from '@sevenish/core/common/schemas';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { fetchPage } from '../platform/database/pagination.js';
 import { listAvailableActions } from './decisions.js';
 import { hasConversation, listReportedContent } from './evidence.js';
 import { isModerator } from './moderators.js';
 import { loadPartyLookup } from './parties.js';
 import { loadReport, selectReviewableReports } from './reportAccess.js';
 
-const positionSchema = z.object({
-    priority: z.int().min(0).max(1),
-    seq: z.int(),
-    closedAt: instantSchema.nullable(),
-});
-
 // Open reports list child safety first, and then the oldest. Closed reports list the latest decision first.
 const LISTS_BY_STATUS = {
     open: {
         condition: sql`closed_at IS NULL`,
-        order: sql`priority, seq`,
-        isAfter: ({ priority, seq }) => sql`(priority, seq) > (${priority}, ${seq})`,
+        order: {
+            columns: ['priority', 'seq'],
+            getPosition: (report) => [report.priority, report.seq],
+            positionSchemas: [z.int().min(0).max(1), z.int()],
+        },
     },
     closed: {
         condition: sql`closed_at IS NOT NULL`,
-        order: sql`closed_at DESC, seq DESC`,
-        isAfter: ({ closedAt, seq }) => sql`(closed_at, seq) < (${closedAt}, ${seq})`,
+        order: {
+            columns: ['closedAt', 'seq'],
+            direction: 'desc',
+            getPosition: (report) => [report.closedAt, report.seq],
+            positionSchemas: [instantSchema, z.int()],
+        },
     },
 };
 
@@ -55,16 +56,9 @@ async function presentSummaries(context, reports) {
     }));
 }
 
-export async function listReports(context, moderator, { status, cursor, limit }) {
-    const { condition, order, isAfter } = LISTS_BY_STATUS[status];
-    const position = decodeCursor(cursor, positionSchema);
-    const rows = await selectReviewableReports(context, moderator)
-        .where(condition)
-        .$if(position !== null, (query) => query.where(isAfter(position)))
-        .orderBy(order)
-        .limit(limit + 1)
-        .execute();
-    const page = createPage(rows, limit, ({ priority, seq, closedAt }) => ({ priority, seq, closedAt }));
+export async function listReports(context, moderator, { status, ...pageQuery }) {
+    const { condition, order } = LISTS_BY_STATUS[status];
+    const page = await fetchPage(selectReviewableReports(context, moderator).where(condition), order, pageQuery);
     return { ...page, items: await presentSummaries(context, page.items) };
 }
 

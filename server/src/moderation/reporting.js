@@ -1,7 +1,7 @@
 import { DAY_MS } from '@sevenish/core/common/durations';
 import { moderationRefusals } from '@sevenish/core/moderation/refusals';
 import { sql } from 'kysely';
-import { blockMember } from '../people/blocks.js';
+import { blockMember, hasBlocked } from '../people/blocks.js';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { consumeQuota } from '../platform/quotas.js';
 import { saveEvidence } from './evidence.js';
@@ -26,15 +26,7 @@ async function loadTarget(context, reporter, { targetKind, targetId }) {
 
 /** The block list shows names, so only a subject whom the reporter may see can be blocked. */
 async function canBlockSubject(context, reporter, { person }) {
-    if (!person?.id) {
-        return false;
-    }
-    const existingBlock = await context.db
-        .selectFrom('blocks')
-        .select('blockedId')
-        .where((eb) => eb.and({ blockerId: reporter.id, blockedId: person.id }))
-        .executeTakeFirst();
-    return existingBlock === undefined;
+    return Boolean(person?.id) && !(await hasBlocked(context, reporter.id, person.id));
 }
 
 export async function loadTargetPreview(context, reporter, targetReference) {

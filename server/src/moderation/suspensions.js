@@ -1,20 +1,18 @@
 import { commonRefusals } from '@sevenish/core/common/refusals';
-import { idSchema, instantSchema } from '@sevenish/core/common/schemas';
 import { VIOLATION_PHRASES } from '@sevenish/core/moderation/labels';
 import { moderationRefusals } from '@sevenish/core/moderation/refusals';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { endSessions } from '../accounts/sessions.js';
 import { findUser } from '../accounts/users.js';
 import { setBusinessSuspension } from '../business/businesses.js';
 import { sendNotice } from '../notices/sendNotice.js';
-import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { createTimeOrder, fetchPage } from '../platform/database/pagination.js';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { enqueueJob } from '../platform/jobs.js';
 import { runHooks } from '../platform/registry.js';
 import { invalidateModerationReads } from './moderators.js';
 
-const positionSchema = z.object({ suspendedAt: instantSchema, id: idSchema });
+const SUSPENSION_ORDER = createTimeOrder('suspendedAt', 'id');
 
 const describeSuspension = (context, user) =>
     `Moderators suspended your account for ${VIOLATION_PHRASES[user.suspensionReason ?? 'other']}. ` +
@@ -91,18 +89,8 @@ function selectSuspensions(context, moderator) {
         .where('ownerId', 'is distinct from', moderator.id);
 }
 
-export async function listSuspensions(context, moderator, { cursor, limit }) {
-    const position = decodeCursor(cursor, positionSchema);
-    const rows = await selectSuspensions(context, moderator)
-        .$if(position !== null, (query) =>
-            query.where(sql`(suspended_at, id) < (${position.suspendedAt}, ${position.id})`),
-        )
-        .orderBy('suspendedAt', 'desc')
-        .orderBy('id', 'desc')
-        .limit(limit + 1)
-        .execute();
-    return createPage(rows, limit, ({ suspendedAt, id }) => ({ suspendedAt, id }));
-}
+export const listSuspensions = (context, moderator, pageQuery) =>
+    fetchPage(selectSuspensions(context, moderator), SUSPENSION_ORDER, pageQuery);
 
 export function endSuspension(context, moderator, { kind, id }) {
     return runInTransaction(context, async (tx) => {

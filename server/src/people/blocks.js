@@ -57,3 +57,12 @@ export async function listBlockedPeople(context, blockerId, pageQuery) {
     const page = await fetchPage(blockedUsers, BLOCK_ORDER, pageQuery);
     return { ...page, items: page.items.map((row) => ({ ...presentPerson(row), blockedAt: row.createdAt })) };
 }
+
+export async function hasBlocked(context, blockerId, blockedId) {
+    const block = await context.db
+        .selectFrom('blocks')
+        .select('blockerId')
+        .where((eb) => eb.and({ blockerId, blockedId }))
+        .executeTakeFirst();
+    return block !== undefined;
+}

@@ -3,6 +3,7 @@ import { decodeFreeTimes } from '@sevenish/core/accounts/freeTimes';
 import { peopleRefusals } from '@sevenish/core/people/refusals';
 import { formatDistance, getDistanceKm } from '@sevenish/core/places/distance';
 import { findUser, getHomePoint, presentPerson } from '../accounts/users.js';
+import { hasBlocked } from './blocks.js';
 import { presentBondSummary } from './bonds/bondLists.js';
 import { getOtherUserId, selectOpenBondsWith } from './bonds/bondQueries.js';
 import { findRequestRefusal } from './bonds/requestRules.js';
@@ -38,15 +39,6 @@ export async function loadMemberPresenter(context, viewer, userIds) {
             bond: bond ? presentBondSummary(bond, viewer.id) : null,
         };
     };
-}
-
-async function hasBlocked(context, blockerId, blockedId) {
-    const block = await context.db
-        .selectFrom('blocks')
-        .select('blockerId')
-        .where((eb) => eb.and({ blockerId, blockedId }))
-        .executeTakeFirst();
-    return block !== undefined;
 }
 
 /** Whether `otherUserId` is listed to `userId` in the thread of a group or an event. */

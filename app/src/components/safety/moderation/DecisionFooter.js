@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { decideReport, MODERATION_PATHS } from '../../../services/safetyService';
@@ -10,7 +9,6 @@ import { DecisionSheet } from './DecisionSheet';
 
 export const DecisionFooter = ({ report }) => {
     const navigation = useNavigation();
-    const confirm = useConfirm();
     const sheet = useDisclosure();
     const decision = useApiMutation((actions) => decideReport(report.id, actions), {
         invalidates: MODERATION_PATHS,
@@ -18,15 +16,13 @@ export const DecisionFooter = ({ report }) => {
         onSuccess: () => navigation.goBack(),
     });
 
-    const confirmDismissal = async () => {
-        const isConfirmed = await confirm({
+    const confirmDismissal = () => {
+        const question = {
             title: 'Dismiss this report?',
             message: "Nothing is removed, and the reporter is told. It can't be reopened.",
             confirmLabel: 'Dismiss',
-        });
-        if (isConfirmed) {
-            decision.mutate([]);
-        }
+        };
+        decision.confirmAndMutate(question, []);
     };
 
     return (

@@ -1,6 +1,5 @@
 import { REASON_LABELS } from '@sevenish/core/moderation/labels';
 import { formatDay } from '@sevenish/core/time/format';
-import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useApiList } from '../../../hooks/useApiList';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { UNCACHED_QUERY_OPTIONS } from '../../../services/queryCache';
@@ -21,18 +20,19 @@ const REINSTATEMENT_EFFECTS = {
 };
 
 export const SuspensionList = () => {
-    const confirm = useConfirm();
     const suspensionsQuery = useApiList(safetyQueries.suspensions, UNCACHED_QUERY_OPTIONS);
     const reinstatement = useApiMutation(endSuspension, {
         invalidates: MODERATION_PATHS,
         successMessage: 'Reinstated.',
     });
 
-    const confirmReinstatement = async (suspension) => {
-        const message = REINSTATEMENT_EFFECTS[suspension.kind];
-        if (await confirm({ title: `Reinstate ${suspension.name}?`, message, confirmLabel: 'Reinstate' })) {
-            reinstatement.mutate(suspension);
-        }
+    const confirmReinstatement = (suspension) => {
+        const question = {
+            title: `Reinstate ${suspension.name}?`,
+            message: REINSTATEMENT_EFFECTS[suspension.kind],
+            confirmLabel: 'Reinstate',
+        };
+        reinstatement.confirmAndMutate(question, suspension);
     };
 
     const renderSuspension = (suspension) => {
