@@ -33,8 +33,9 @@ export const FORGED_CURSORS = [
     [1, MAX_SAFE_INTEGER, MAX_SAFE_INTEGER],
     [true, '\0', UNKNOWN_ID],
     [1, '\0', UNKNOWN_ID],
-    { id: UNKNOWN_ID, createdAt: OVERPRECISE_TIME, endedAt: OVERPRECISE_TIME, suspendedAt: OVERPRECISE_TIME },
-    { priority: 0, seq: MAX_SAFE_INTEGER, closedAt: OVERPRECISE_TIME },
+    [MAX_SAFE_INTEGER],
+    [0, MAX_SAFE_INTEGER],
+    [UNKNOWN_ID],
 ].map(encodeCursor);
 
 function listExtremeTexts({ format, maxLength = DEFAULT_MAX_LENGTH }, knownIds) {
