@@ -10,11 +10,11 @@ import { useTimeline } from '../../hooks/chat/useTimeline';
 import { hasMessage } from '../../services/chat/timeline';
 import { Banner } from '../common/Banner';
 import { IconButton } from '../common/IconButton';
-import { Composer } from './Composer';
+import { Composer } from './composer/Composer';
 import { ConversationPlaceholder } from './ConversationPlaceholder';
 import { MessageList } from './MessageList';
-import { MessageMenuSheet } from './MessageMenuSheet';
-import { ReadersSheet } from './ReadersSheet';
+import { MessageMenuSheet } from './messages/MessageMenuSheet';
+import { ReadersSheet } from './messages/ReadersSheet';
 import { ThreadBars } from './ThreadBars';
 
 /** The body of the thread screen. Each new `jumpRequest` (`{ seq }`) moves the list to that message. */

@@ -9,9 +9,9 @@ import { getDeliveryMark } from '../../utils/chat/labels';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Touchable } from '../common/Touchable';
-import { MessageBubble } from './MessageBubble';
-import { MessageFooter } from './MessageFooter';
-import { ReactionSummary } from './ReactionSummary';
+import { MessageBubble } from './messages/MessageBubble';
+import { MessageFooter } from './messages/MessageFooter';
+import { ReactionSummary } from './messages/ReactionSummary';
 
 const AVATAR_SIZE = 32;
 const AVATAR_HIT_SLOP = 6;

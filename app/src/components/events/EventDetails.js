@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { canRepeatEvent } from '@sevenish/core/events/rules';
 import { isOpenStatus } from '@sevenish/core/events/status';
 import { AppText } from '../common/AppText';
+import { IconLine } from '../common/IconLine';
 import { ScrollContent } from '../common/ScrollContent';
 import { Section } from '../common/Section';
 import { SettingsRow } from '../common/SettingsRow';
 import { Slot } from '../common/Slot';
 import { MapPreview } from '../map/MapPreview';
-import { IconLine } from '../people/IconLine';
-import { AttendeesSection } from './AttendeesSection';
+import { AttendeesSection } from './attendance/AttendeesSection';
 import { BondSuggestionsSection } from './BondSuggestionsSection';
 import { EventOverview } from './EventOverview';
 import { HostToolsSection } from './HostToolsSection';
 import { RepeatSection } from './RepeatSection';
 import { SeriesSection } from './SeriesSection';
-import { TeamsSection } from './TeamsSection';
+import { TeamsSection } from './teams/TeamsSection';
 
 export const EventDetails = ({ event }) => {
     const navigation = useNavigation();

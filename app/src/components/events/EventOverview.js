@@ -16,10 +16,10 @@ import { Section } from '../common/Section';
 import { Slot } from '../common/Slot';
 import { Tag } from '../common/Tag';
 import { TileGrid } from '../common/TileGrid';
+import { RsvpPanel } from './attendance/RsvpPanel';
 import { FORMAT_ICONS, formatGoingCount, formatTimeRange, VISIBILITY_ICONS } from './eventDisplay';
 import { EventShortcuts } from './EventShortcuts';
 import { EventStatusTag } from './EventStatusTag';
-import { RsvpPanel } from './RsvpPanel';
 
 function describeHosts(hosts) {
     const coHostNames = hosts.slice(1).map((host) => host.displayName);

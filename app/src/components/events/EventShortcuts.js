@@ -6,7 +6,7 @@ import { useShareFile } from '../../hooks/useShareFile';
 import { getCalendarFile } from '../../services/eventService';
 import { Button } from '../common/Button';
 import { Row } from '../common/Row';
-import { GuestsSheet } from './GuestsSheet';
+import { GuestsSheet } from './attendance/GuestsSheet';
 
 /** The viewer's next steps: the chat, their calendar and their guests. */
 export const EventShortcuts = ({ event }) => {

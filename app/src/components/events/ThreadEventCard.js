@@ -6,8 +6,8 @@ import { Card } from '../common/Card';
 import { SettingsRow } from '../common/SettingsRow';
 import { Slot } from '../common/Slot';
 import { Touchable } from '../common/Touchable';
+import { RsvpPanel } from './attendance/RsvpPanel';
 import { EventSummary } from './EventSummary';
-import { RsvpPanel } from './RsvpPanel';
 
 /** An event's live card in a thread. Until the event has loaded, it shows the message's own text. */
 export const ThreadEventCard = ({ id, message }) => {

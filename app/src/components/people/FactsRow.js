@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { IconLine } from './IconLine';
+import { IconLine } from '../common/IconLine';
 
 /** A wrapping row of `facts`, which are IconLine props. Falsy entries are skipped. */
 export const FactsRow = ({ facts }) => (

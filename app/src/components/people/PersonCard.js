@@ -11,10 +11,10 @@ import { Card } from '../common/Card';
 import { Column } from '../common/Column';
 import { CountBadge } from '../common/CountBadge';
 import { IconButton } from '../common/IconButton';
+import { IconLine } from '../common/IconLine';
 import { Row } from '../common/Row';
 import { FactsRow } from './FactsRow';
 import { HobbyTagRow } from './HobbyTagRow';
-import { IconLine } from './IconLine';
 
 const STATUS_LINES = {
     incoming: { icon: 'hand-left-outline', text: 'Wants to bond', color: 'brandText' },

@@ -1,7 +1,7 @@
 import { formatOptionTime } from '../../utils/proposals/labels';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Column';
-import { IconLine } from '../people/IconLine';
+import { IconLine } from '../common/IconLine';
 
 /** An option's time and place. It fills the Row that holds it. */
 export const OptionHeadline = ({ option }) => (

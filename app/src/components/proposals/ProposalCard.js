@@ -1,5 +1,5 @@
 import { useProposal } from '../../hooks/proposals/useProposal';
-import { MessageText } from '../chat/MessageText';
+import { MessageText } from '../chat/messages/MessageText';
 import { ThreadEventCard } from '../events/ThreadEventCard';
 import { AgreedMeetupCard } from './AgreedMeetupCard';
 import { ClosedProposalCard } from './ClosedProposalCard';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { ThreadFilesTab } from '../../components/chat/ThreadFilesTab';
-import { ThreadMembersTab } from '../../components/chat/ThreadMembersTab';
-import { ThreadPhotosTab } from '../../components/chat/ThreadPhotosTab';
-import { ThreadPinsTab } from '../../components/chat/ThreadPinsTab';
+import { ThreadFilesTab } from '../../components/chat/details/ThreadFilesTab';
+import { ThreadMembersTab } from '../../components/chat/details/ThreadMembersTab';
+import { ThreadPhotosTab } from '../../components/chat/details/ThreadPhotosTab';
+import { ThreadPinsTab } from '../../components/chat/details/ThreadPinsTab';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { Tabs } from '../../components/common/Tabs';

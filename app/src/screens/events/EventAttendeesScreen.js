@@ -4,7 +4,7 @@ import { PillTabs } from '../../components/common/PillTabs';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
-import { AttendeeList } from '../../components/events/AttendeeList';
+import { AttendeeList } from '../../components/events/attendance/AttendeeList';
 import { GUTTER } from '../../constants/theme';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useSearch } from '../../hooks/useSearch';

@@ -1,4 +1,5 @@
 import { AppText } from '../../components/common/AppText';
+import { IconLine } from '../../components/common/IconLine';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -8,7 +9,6 @@ import { GroupMembersSection } from '../../components/groups/GroupMembersSection
 import { GroupMenuSheet } from '../../components/groups/GroupMenuSheet';
 import { GroupOverview } from '../../components/groups/GroupOverview';
 import { MapPreview } from '../../components/map/MapPreview';
-import { IconLine } from '../../components/people/IconLine';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useDisclosure } from '../../hooks/useDisclosure';
 

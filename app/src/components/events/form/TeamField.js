@@ -7,7 +7,7 @@ import { IconButton } from '../../common/IconButton';
 import { Row } from '../../common/Row';
 import { TextField } from '../../common/TextField';
 import { Touchable } from '../../common/Touchable';
-import { TeamShirt } from '../TeamShirt';
+import { TeamShirt } from '../teams/TeamShirt';
 
 /** One team's name and shirt colour. `onRemove` is absent while the match has only the minimum of teams. */
 export const TeamField = ({ label, team, error, onChange, onRemove }) => {

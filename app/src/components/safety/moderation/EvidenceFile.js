@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { DocumentAttachment } from '../../chat/DocumentAttachment';
+import { DocumentAttachment } from '../../chat/messages/DocumentAttachment';
 import { Button } from '../../common/Button';
 import { RemoteImage } from '../../common/RemoteImage';
 
