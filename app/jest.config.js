@@ -1,7 +1,3 @@
-const path = require('node:path');
-
-const BABEL_CONFIG_PATH = path.join(__dirname, 'babel.config.js');
-
 // Packages that ship only ES modules, JSX or Flow, which Jest cannot run untransformed.
 const UNCOMPILED_PACKAGES = [
     '(jest-)?react-native',
@@ -16,23 +12,20 @@ const UNCOMPILED_PACKAGES = [
     'kdbush',
 ];
 
-const createProject = (platform, testMatch) => ({
+const createProject = (platform, testMatch, setupFiles = []) => ({
     preset: `jest-expo/${platform}`,
     testMatch,
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/test/support/nativeMocks.js'],
-    transform: {
-        '\\.[jt]sx?$': [
-            'babel-jest',
-            { configFile: BABEL_CONFIG_PATH, caller: { name: 'metro', bundler: 'jest', platform } },
-        ],
-    },
+    // Metro resolves this package's "react-native" entry. The worklets of its "main" build do not run.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    setupFilesAfterEnv: ['<rootDir>/test/support/nativeMocks.js', ...setupFiles],
+    transform: { '\\.[jt]sx?$': ['<rootDir>/test/support/babelTransformer.js', { platform }] },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
 });
 
 /** Renders the real screens against a real server. */
 const createPhoneProject = (platform) => ({
-    ...createProject(platform, ['<rootDir>/test/phone/*.test.js']),
+    ...createProject(platform, ['<rootDir>/test/phone/*.test.js'], ['<rootDir>/test/support/phoneSetup.js']),
     globalSetup: '<rootDir>/test/support/globalSetup.js',
     globalTeardown: '<rootDir>/test/support/globalTeardown.js',
 });
@@ -44,5 +37,7 @@ const syncProject = { ...createProject('ios', ['<rootDir>/test/sync/*.test.js'])
 
 module.exports = {
     testTimeout: 60_000,
+    // One for each platform's scenes. The default leaves a core idle, and more workers compile the same files.
+    maxWorkers: 2,
     projects: [unitProject, syncProject, createPhoneProject('ios'), createPhoneProject('android')],
 };

@@ -10,7 +10,8 @@ const sceneFiles = await importDirectory(new URL('./', import.meta.url), '.scene
  * - `getMember(demo)`: the signed-in ApiClient, or null. The default is the demo's main member.
  * - `getPath(demo)`: the screen's path without the /app prefix.
  * - `expectedText`: part of a text that shows once that path has loaded.
- * - `interact(page, demo)`: optional browser steps that follow, such as opening a sheet.
+ * - `interact(page, demo)`: optional steps that follow, such as opening a sheet. The phone tests replay them.
+ * - `hasBrowserOnlySteps`: true if the phone tests cannot replay them (see support/recordSceneSteps.js).
  */
 export const SCENES = sceneFiles.flatMap(([featureName, { scenes }]) =>
     scenes.map((scene) => ({

@@ -7,17 +7,19 @@ export const scenes = [
     {
         ...mapScene,
         name: 'radius',
+        hasBrowserOnlySteps: true,
         interact: (page) => findButton(page, 'Zoom out').click({ clickCount: 3 }),
     },
     {
         ...mapScene,
         name: 'preview',
+        hasBrowserOnlySteps: true,
         interact: (page) =>
             page
                 .getByRole('button', { name: /, .+ (group|event)$/ })
                 .first()
                 .click(),
     },
-    { ...mapScene, name: 'list', interact: (page) => pressButton(page, 'List') },
+    { ...mapScene, name: 'list', hasBrowserOnlySteps: true, interact: (page) => pressButton(page, 'List') },
     { ...mapScene, name: 'filters', interact: (page) => pressButton(page, 'Filters') },
 ];

@@ -1,20 +1,22 @@
 import { seedDemo } from '@sevenish/dev/demo/seedDemo';
 import { SCENES } from '../scenes/index.js';
+import { recordSceneSteps } from './recordSceneSteps.js';
 import { startTestServer } from './testServer.js';
 
 // Jest forks this script, because its module loader cannot run the server.
 
-const server = await startTestServer();
+const server = await startTestServer({ isDurable: false });
 process.once('disconnect', server.close);
 
 const demo = await seedDemo(server);
-const scenesByState = new Map();
-for (const { name, expectedText, getMember, getPath } of SCENES) {
-    const token = (await getMember(demo))?.token ?? null;
-    const path = await getPath(demo);
-    // Scenes that differ only in their browser steps start from the same screen.
-    if (!scenesByState.has(token + path)) {
-        scenesByState.set(token + path, { name, expectedText, token, path });
-    }
+const scenes = [];
+for (const scene of SCENES) {
+    scenes.push({
+        name: scene.name,
+        expectedText: scene.expectedText,
+        token: (await scene.getMember(demo))?.token ?? null,
+        path: await scene.getPath(demo),
+        steps: await recordSceneSteps(scene, demo),
+    });
 }
-process.send({ apiUrl: server.url, scenes: [...scenesByState.values()] });
+process.send({ apiUrl: server.url, scenes });

@@ -1,15 +1,11 @@
 import '../support/nodeNetwork';
 import { randomUUID } from 'node:crypto';
 import { fireTestNotification, localPushService } from '@sevenish/dev/app/localPushService';
-import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
 import { api } from '../../src/services/api';
 import { renderApp, scenes } from '../support/renderApp';
-
-// TanStack Query notifies its observers from a timer, outside the test's own `act` calls.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 const inboxScene = scenes.find((scene) => scene.name === 'notices-inbox');
 const settingsScene = scenes.find((scene) => scene.name === 'notices-settings');

@@ -1,9 +1,11 @@
 import './nodeNetwork';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { Linking } from 'react-native';
 import { createApp } from '../../App';
 import { phonePlatform } from '../../src/platform/phone';
+import { reportStrayTexts } from './strayText';
 
 export const { apiUrl, scenes } = JSON.parse(process.env.SCENE_SERVER);
 
@@ -14,6 +16,11 @@ export async function renderApp({ token, path }, platformOverrides) {
     const crashReporter = { reportError: jest.fn() };
     const tokenStore = { ...phonePlatform.tokenStore, load: async () => token };
     const App = createApp({ ...phonePlatform, apiUrl, crashReporter, tokenStore, ...platformOverrides });
-    render(<App />);
+    let view = null;
+    view = render(
+        <Profiler id="app" onRender={() => reportStrayTexts(view?.toJSON())}>
+            <App />
+        </Profiler>,
+    );
     return { crashReporter };
 }
