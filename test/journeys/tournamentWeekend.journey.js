@@ -1,4 +1,5 @@
-import { getDemoTime } from '@sevenish/dev/demo/city';
+import { formatDay } from '@sevenish/core/time/format';
+import { DEMO_CITY, getDemoTime } from '@sevenish/dev/demo/city';
 import { confirmDialog, findButton, findField, findText, openTab, pressButton } from '../browser/actions.js';
 import { expect, test } from '../browser/fixtures.js';
 import { createMembers } from '../scenarios/members.js';
@@ -51,7 +52,9 @@ test('24-team weekend', async ({ server, openApp }) => {
         await pressButton(page, 'Running late');
         await pressButton(page, 'Move the matches');
         await pressButton(captainPage, 'Back');
-        await expect(findButton(captainPage, /^Your next match: Tomorrow, 09:15, pitch 1/)).toBeVisible();
+        // "Tomorrow" becomes "Today" when midnight passes during the journey.
+        const day = formatDay(tournament.event.startsAt, { timeZone: DEMO_CITY.timeZone });
+        await expect(findButton(captainPage, new RegExp(`^Your next match: ${day}, 09:15, pitch 1`))).toBeVisible();
     });
 
     await test.step('one captain reports and the other confirms', async () => {
