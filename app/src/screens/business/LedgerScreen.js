@@ -65,6 +65,8 @@ export const LedgerScreen = ({ navigation, route }) => {
             <QueryView query={balanceQuery}>
                 {(balance) => (
                     <QueryList
+                        // No row takes focus, so a keyboard scrolls the list itself.
+                        tabIndex={0}
                         query={entriesQuery}
                         header={renderHeader(balance)}
                         renderItem={(entry) => <CreditEntryCard entry={entry} />}

@@ -14,6 +14,8 @@ export const ReportConversationScreen = ({ route }) => {
     return (
         <Screen title="Conversation" background="card">
             <QueryList
+                // No row takes focus, so a keyboard scrolls the list itself.
+                tabIndex={0}
                 query={messagesQuery}
                 header={
                     <Banner

@@ -63,6 +63,8 @@ export const LogTab = ({ dashboard }) => {
                 <ChipScroller label="Kind" options={kindOptions} value={kind} onChange={setKind} />
             </Toolbar>
             <QueryList
+                // No row takes focus, so a keyboard scrolls the list itself.
+                tabIndex={0}
                 key={JSON.stringify(filters)}
                 query={query}
                 renderItem={(entry, index) => (
