@@ -5,6 +5,12 @@ import { ApiClient } from '@sevenish/dev/client/ApiClient';
 import { createTemporaryDatabase, dropDatabase } from '@sevenish/dev/environment/databases';
 import { startLocalServer } from '@sevenish/dev/server/localServer';
 import { sql } from 'kysely';
+import { waitUntil } from './waitUntil.js';
+
+async function areAllJobsUnlocked({ db }) {
+    const { rows } = await sql`SELECT 1 FROM graphile_worker.jobs WHERE locked_at IS NOT NULL`.execute(db);
+    return rows.length === 0;
+}
 
 /** graphile-worker compares with the database's clock, so jobs that are due on the test clock are moved up. */
 async function runDueJobs(server) {
@@ -14,6 +20,8 @@ async function runDueJobs(server) {
             run_at => now()
         )`.execute(server.context.db);
     await server.runPendingJobs();
+    // The worker returns before it has stored the outcome of its last job.
+    await waitUntil(() => areAllJobsUnlocked(server.context));
 }
 
 /** Starts a local server on a temporary database. Jobs run only through `runDueJobs`, `runJob` or `startJobs`. */
