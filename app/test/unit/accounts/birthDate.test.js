@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ThemeProvider } from '../../../src/contexts/ThemeContext';
 import { DateInput } from '../../../src/platform/phone/DateInput';
 
+jest.mock('../../../src/components/common/Icon', () => ({ Icon: () => null }));
 jest.mock('../../../src/components/common/Sheet', () => ({ Sheet: ({ children }) => children }));
 
 test('a birth date picked at 00:30 in Asia/Kolkata keeps its day', async () => {
