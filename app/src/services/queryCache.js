@@ -55,8 +55,27 @@ function serializeBoundedCache(persistedClient) {
     return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
 }
 
+/** The start of a fetch is also a cache event, and a save at that moment would delay the tap that caused it. */
+function skipUnchangedSaves(persister) {
+    let savedVersion = null;
+    return {
+        ...persister,
+        async persistClient(persistedClient) {
+            const version = persistedClient.clientState.queries
+                .map(({ queryHash, state }) => [queryHash, state.dataUpdatedAt, state.dataUpdateCount])
+                .join();
+            if (version !== savedVersion) {
+                savedVersion = version;
+                await persister.persistClient(persistedClient);
+            }
+        },
+    };
+}
+
 export const PERSIST_OPTIONS = {
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'queries', serialize: serializeBoundedCache }),
+    persister: skipUnchangedSaves(
+        createAsyncStoragePersister({ storage: AsyncStorage, key: 'queries', serialize: serializeBoundedCache }),
+    ),
     maxAge: 30 * DAY_MS,
     dehydrateOptions: {
         shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.isPersisted !== false,

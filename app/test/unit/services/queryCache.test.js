@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MutationObserver, onlineManager, QueryObserver } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import {
@@ -79,6 +80,15 @@ test('a query with isPersisted false is not stored', async () => {
     await queryClient.prefetchQuery({ queryKey, queryFn: () => 'private', meta: { isPersisted: false } });
     await saveCache();
     expect(getState(await restoreCache(), '/positions')).toBeUndefined();
+});
+
+test('a cache event that changes no data writes nothing', async () => {
+    cacheData('/groups', 'cached');
+    await saveCache();
+    AsyncStorage.setItem.mockClear();
+    await invalidatePaths(queryClient, ['/groups']);
+    await saveCache();
+    expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
 
 test('clearQueryCache also removes the persisted cache', async () => {
