@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEndFollowing } from '../../hooks/chat/useEndFollowing';
 import { MessageRow } from './MessageRow';
@@ -18,7 +18,19 @@ function findInitialIndex(rows, seq) {
 }
 
 /** Starts at `target` (see useScrollTarget), so its parent mounts a new list for each target. */
-export const MessageList = ({ ref, thread, rows, target, hasNewer, sync, onAtEndChange, onUnfold, ...rowHandlers }) => {
+export const MessageList = ({
+    ref,
+    thread,
+    rows,
+    target,
+    hasNewer,
+    sync,
+    onAtEndChange,
+    onUnfold,
+    onOpenMenu,
+    onShowReaders,
+    onJump,
+}) => {
     const [initialIndex] = useState(() => findInitialIndex(rows, target.seq));
     const followingProps = useEndFollowing(ref, {
         startsAtEnd: initialIndex === undefined,
@@ -26,25 +38,31 @@ export const MessageList = ({ ref, thread, rows, target, hasNewer, sync, onAtEnd
         onAtEndChange,
     });
 
-    const renderRow = ({ item: row }) => {
-        if (row.type !== 'message') {
-            return <TimelineNote row={row} onUnfold={onUnfold} />;
-        }
-        const { message } = row;
-        return (
-            <MessageRow
-                message={message}
-                canPost={thread.canPost}
-                isFirstOfRun={row.isFirstOfRun}
-                isLastOfRun={row.isLastOfRun}
-                showsName={thread.kind !== 'private'}
-                isRead={message.seq <= thread.othersReadSeq}
-                isHighlighted={target.isHighlighted && target.seq === message.seq}
-                isQuoteBlocked={thread.blockedUserIds.includes(message.replyTo?.sender.id)}
-                {...rowHandlers}
-            />
-        );
-    };
+    const { kind, canPost, othersReadSeq, blockedUserIds } = thread;
+    const renderRow = useCallback(
+        ({ item: row }) => {
+            if (row.type !== 'message') {
+                return <TimelineNote row={row} onUnfold={onUnfold} />;
+            }
+            const { message } = row;
+            return (
+                <MessageRow
+                    message={message}
+                    canPost={canPost}
+                    isFirstOfRun={row.isFirstOfRun}
+                    isLastOfRun={row.isLastOfRun}
+                    showsName={kind !== 'private'}
+                    isRead={message.seq <= othersReadSeq}
+                    isHighlighted={target.isHighlighted && target.seq === message.seq}
+                    isQuoteBlocked={blockedUserIds.includes(message.replyTo?.sender.id)}
+                    onOpenMenu={onOpenMenu}
+                    onShowReaders={onShowReaders}
+                    onJump={onJump}
+                />
+            );
+        },
+        [blockedUserIds, canPost, kind, onJump, onOpenMenu, onShowReaders, onUnfold, othersReadSeq, target],
+    );
 
     return (
         <FlashList

@@ -1,7 +1,10 @@
 import { MINUTE_MS } from '@sevenish/core/common/durations';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { isSameDay } from 'date-fns/isSameDay';
 
 const MAX_RUN_GAP_MS = 10 * MINUTE_MS;
+
+const rowsByMessage = new WeakMap();
 
 /** Gives an outbox entry the fields of a message, so one bubble draws both. */
 export const toPendingMessage = (entry, me) => ({
@@ -48,6 +51,15 @@ function appendFoldedRow(rows, { seq }) {
     }
 }
 
+/** Returns the message's previous row if it equals `row`, because FlashList renders a cell again for a new object. */
+function reuseEqualRow(row) {
+    if (!row.message) {
+        return row;
+    }
+    rowsByMessage.set(row.message, replaceEqualDeep(rowsByMessage.get(row.message), row));
+    return rowsByMessage.get(row.message);
+}
+
 /**
  * Returns the rows of a thread screen. A row has a `key`, the `seq` of the message it holds or precedes, and a
  * `type`: "day", "unread", "line", "folded" (messages of blocked people, unless in `unfoldedSeqs`) or "message".
@@ -80,7 +92,7 @@ export function buildMessageRows(messages, { userId, blockedUserIds, unfoldedSeq
             appendMessageRow(rows, message);
         }
     });
-    return rows;
+    return rows.map(reuseEqualRow);
 }
 
 export const excludeBlockedMessages = (thread, messages = []) =>
