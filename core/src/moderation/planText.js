@@ -31,7 +31,7 @@ export function buildPlanText(event, { viewerId, viewerTimeZone }) {
         `Here's where I'll be: ${event.title}`,
         `When: ${formatPlanTime(event, viewerTimeZone)}`,
         `Where: ${event.venueLabel}`,
-        `Map: https://www.google.com/maps/search/?api=1&query=${lat.toFixed(5)}%2C${lng.toFixed(5)}`,
+        `Coordinates: ${lat.toFixed(5)}, ${lng.toFixed(5)}`,
         ...describeCompany(event, viewerId),
         "It was arranged on Sevenish. Please check on me if you haven't heard from me afterwards.",
     ].join('\n');

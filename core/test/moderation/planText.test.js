@@ -24,7 +24,7 @@ test('a plan gives the time, the place, a map link and the other person', () => 
     assert.deepEqual(buildText().split('\n').slice(1, -1), [
         'When: Tue 6 Jul, 19:00 to 21:00',
         'Where: Harbour café',
-        'Map: https://www.google.com/maps/search/?api=1&query=51.45450%2C-2.58790',
+        'Coordinates: 51.45450, -2.58790',
         'With: Ben',
     ]);
 });
