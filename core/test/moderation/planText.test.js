@@ -20,7 +20,7 @@ const MEETUP = {
 const buildText = (overrides, viewerTimeZone = 'Europe/London') =>
     buildPlanText({ ...MEETUP, ...overrides }, { viewerId: ANA.id, viewerTimeZone });
 
-test('a plan gives the time, the place, a map link and the other person', () => {
+test('a plan gives the time, the place, its coordinates and the other person', () => {
     assert.deepEqual(buildText().split('\n').slice(1, -1), [
         'When: Tue 6 Jul, 19:00 to 21:00',
         'Where: Harbour café',
