@@ -47,8 +47,14 @@ export async function createDatabaseIfMissing(databaseUrl) {
 }
 
 export async function dropDatabase(databaseUrl) {
-    const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-    await runAdminQuery(databaseUrl, `DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`);
+    const name = getDatabaseName(databaseUrl);
+    // WITH (FORCE) fails for a role that is no superuser whenever an autovacuum worker is connected.
+    await runAdminQuery(
+        databaseUrl,
+        'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+        [name],
+    );
+    await runAdminQuery(databaseUrl, `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
 }
 
 /**
