@@ -3,7 +3,46 @@ import { eventRefusals } from '@sevenish/core/events/refusals';
 import { getEventStatus } from '@sevenish/core/events/status';
 import { sql } from 'kysely';
 import { findUser } from '../accounts/users.js';
+import { markAsPrepared } from '../platform/database/preparedStatements.js';
 import { excludesUser, hasAnswerFrom, hasGroupMember, hasInvitee, isHostedBy } from './conditions.js';
+
+// Every column, by name, because a prepared statement cannot use `events.*`.
+const EVENT_COLUMNS = [
+    'id',
+    'groupId',
+    'creatorId',
+    'title',
+    'description',
+    'hobbyId',
+    'level',
+    'format',
+    'visibility',
+    'minAge',
+    'maxAge',
+    'startsAt',
+    'endsAt',
+    'timeZone',
+    'lat',
+    'lng',
+    'venueLabel',
+    'country',
+    'capacity',
+    'maxGuests',
+    'playersChooseTeams',
+    'goingCount',
+    'maybeCount',
+    'waitingCount',
+    'threadId',
+    'hasOwnThread',
+    'seriesId',
+    'seriesIndex',
+    'repeatEventId',
+    'revision',
+    'nextNoticeAt',
+    'cancelledAt',
+    'cancellationReason',
+    'createdAt',
+].map((name) => `events.${name}`);
 
 /** The SQL condition on `events` for the events that `user` may see. */
 export function isEventVisibleTo(context, user) {
@@ -36,7 +75,7 @@ export const selectEventRows = (context) =>
         .selectFrom('events')
         .innerJoin('hobbies', 'hobbies.id', 'events.hobbyId')
         .leftJoin('groups', 'groups.id', 'events.groupId')
-        .selectAll('events')
+        .select(EVENT_COLUMNS)
         .select(['hobbies.name as hobbyName', 'hobbies.category as hobbyCategory'])
         .select(['groups.name as groupName', 'groups.type as groupType', 'groups.threadId as groupThreadId']);
 
@@ -48,9 +87,12 @@ export const selectEvents = (context, user) =>
         .select(['own.answerNumber as myAnswerNumber', isHostedBy(user.id).as('isHost')])
         .where(isEventVisibleTo(context, user));
 
+const findEvent = (context, user, eventId) =>
+    selectEvents(context, user).where('events.id', '=', eventId).$call(markAsPrepared).executeTakeFirst();
+
 /** Loads an event through the relation of `user`, or throws a 404 refusal. */
 export async function loadEvent(context, user, eventId) {
-    const event = await selectEvents(context, user).where('events.id', '=', eventId).executeTakeFirst();
+    const event = await findEvent(context, user, eventId);
     if (!event) {
         throw eventRefusals.notFound();
     }
@@ -67,7 +109,11 @@ export async function loadHostedEvent(context, user, eventId) {
 
 /** Takes the row lock that serialises every change to an event and its RSVPs. Returns the row, if any. */
 export const lockEvent = (tx, eventId) =>
-    selectEventRows(tx).where('events.id', '=', eventId).forNoKeyUpdate('events').executeTakeFirst();
+    selectEventRows(tx)
+        .where('events.id', '=', eventId)
+        .forNoKeyUpdate('events')
+        .$call(markAsPrepared)
+        .executeTakeFirst();
 
 /** Keeps the memberships of the event's group unchanged until commit. Call it before lockEvent. */
 export const lockEventGroup = (tx, eventId) =>
@@ -95,5 +141,5 @@ export function assertEventOpen(context, event) {
 
 export async function canWatchEvent(context, userId, eventId) {
     const user = await findUser(context, userId);
-    return Boolean(await selectEvents(context, user).where('events.id', '=', eventId).executeTakeFirst());
+    return Boolean(await findEvent(context, user, eventId));
 }

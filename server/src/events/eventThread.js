@@ -8,6 +8,7 @@ import { addPostingRights, selectMemberThreads } from '../chat/threadAccess.js';
 import { createThread, removeThreadMember, setThreadMember } from '../chat/threads.js';
 import { findMembership } from '../groups/memberships.js';
 import { isAnyOf } from '../platform/database/expressions.js';
+import { markAsPrepared } from '../platform/database/preparedStatements.js';
 import { selectEvents } from './access.js';
 import { listParticipantIds } from './audience.js';
 import { isHostedBy } from './conditions.js';
@@ -61,6 +62,7 @@ const loadThreadRelation = (tx, user, threadId) =>
             ),
         ])
         .where('events.threadId', '=', threadId)
+        .$call(markAsPrepared)
         .executeTakeFirstOrThrow();
 
 async function getThreadRights(tx, event, user, isHost) {

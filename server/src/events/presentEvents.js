@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
 import { selectMemberThreads } from '../chat/threadAccess.js';
 import { isAnyOf } from '../platform/database/expressions.js';
+import { markAsPrepared } from '../platform/database/preparedStatements.js';
 import { isEventVisibleTo, loadEvent } from './access.js';
 import { isAttendeeVisibleTo } from './attendeeVisibility.js';
 import { isEventOpen } from './conditions.js';
@@ -28,6 +29,7 @@ const listPreviewAttendees = (context, viewer, eventIds) =>
         .where(isAnyOf('events.id', eventIds))
         .where(isAttendeeVisibleTo(context, viewer))
         .orderBy('rsvps.answerNumber')
+        .$call(markAsPrepared)
         .execute();
 
 /** Converts rows of selectEvents to eventSummarySchema for `viewer`, in one query. */
@@ -55,6 +57,7 @@ const listVisibleHosts = (context, viewer, event) =>
         .where(event.isHost ? sql`users.is_active` : isAttendeeVisibleTo(context, viewer))
         .orderBy(sql`users.id = events.creator_id`, 'desc')
         .orderBy('users.displayName')
+        .$call(markAsPrepared)
         .execute();
 
 const listClashes = (context, viewer, event) =>

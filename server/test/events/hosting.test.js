@@ -14,6 +14,8 @@ import {
 import { createGroupWithMembers } from '@sevenish/test/scenarios/groups';
 import { createMember } from '@sevenish/test/scenarios/members';
 import { startSuiteServer } from '@sevenish/test/support/suiteServer';
+import { sql } from 'kysely';
+import { loadEvent } from '../../src/events/access.js';
 import { runInTransaction } from '../../src/platform/database/transactions.js';
 import { runHooks } from '../../src/platform/registry.js';
 
@@ -221,4 +223,24 @@ test('a finished event outlives its erased host', async () => {
     await server.context.db.deleteFrom('users').where('id', '=', leaver.id).execute();
     const { hosts, status } = await getEvent(ana, event);
     assert.deepEqual({ hosts, status }, { hosts: [], status: 'finished' });
+});
+
+test('a loaded event has every column of the table', async () => {
+    const { id } = await createGroupEvent();
+    const row = await server.context.db.selectFrom('events').selectAll().executeTakeFirstOrThrow();
+    const event = await loadEvent(server.context, host.user, id);
+    assert.deepEqual(
+        Object.keys(row).filter((name) => !(name in event)),
+        [],
+    );
+});
+
+test('the prepared event query still runs after a migration adds a column', async () => {
+    const { id } = await createGroupEvent();
+    await runInTransaction(server.context, async (tx) => {
+        const expectedEvent = await loadEvent(tx, host.user, id);
+        await sql`ALTER TABLE events ADD COLUMN added_column text`.execute(tx.db);
+        assert.deepEqual(await loadEvent(tx, host.user, id), expectedEvent);
+        await sql`ALTER TABLE events DROP COLUMN added_column`.execute(tx.db);
+    });
 });

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@sevenish/core/common/durations';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { PreparingClient } from './preparedStatements.js';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
@@ -23,6 +24,7 @@ function createTypeOverrides() {
 
 export function createPool(databaseUrl, log) {
     const pool = new pg.Pool({
+        Client: PreparingClient,
         connectionString: databaseUrl,
         max: POOL_SIZE,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
