@@ -1,10 +1,15 @@
 CREATE EXTENSION IF NOT EXISTS cube;
 CREATE EXTENSION IF NOT EXISTS unaccent;
 
--- A comparison key that ignores case and accents. Naming the dictionary makes it safe to index.
+-- A comparison key that ignores case and accents. It is STABLE like unaccent, so that the planner inlines it.
+CREATE FUNCTION fold_text_inline(value text)
+RETURNS text LANGUAGE sql STABLE PARALLEL SAFE
+RETURN lower(unaccent('unaccent'::regdictionary, value));
+
+-- The same key for stored columns and constants. The named dictionary makes it safe to declare IMMUTABLE.
 CREATE FUNCTION fold_text(value text)
 RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN lower(unaccent('unaccent'::regdictionary, value));
+RETURN fold_text_inline(value);
 
 -- Haversine, equal to getDistanceKm in core.
 CREATE FUNCTION get_distance_km(from_lat float8, from_lng float8, to_lat float8, to_lng float8)

@@ -123,7 +123,8 @@ CREATE TABLE rsvps (
     PRIMARY KEY (event_id, user_id),
     CHECK (answer = 'going' OR (team_id IS NULL AND checked_in_at IS NULL))
 );
-CREATE INDEX rsvps_answer ON rsvps (event_id, answer, answer_number);
+-- user_id makes the scan index-only, which the planner prefers to sorting all of an event's rows.
+CREATE INDEX rsvps_answer ON rsvps (event_id, answer, answer_number) INCLUDE (user_id);
 CREATE INDEX rsvps_user ON rsvps (user_id);
 CREATE INDEX rsvps_team ON rsvps (team_id) WHERE team_id IS NOT NULL;
 

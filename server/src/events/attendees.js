@@ -11,7 +11,7 @@ import { runHooks } from '../platform/registry.js';
 import { assertEventOpen, loadEvent, lockHostedEvent } from './access.js';
 import { isAttendeeVisibleTo } from './attendeeVisibility.js';
 import { invalidateEvent, listHostIds, listUnansweredIds, selectUnansweredUsers } from './audience.js';
-import { isHostedBy, USER_ID_COLUMN } from './conditions.js';
+import { isUserHostOf } from './conditions.js';
 import { sendEventNotice } from './eventNotices.js';
 
 const NUDGE_QUOTA = {
@@ -21,7 +21,8 @@ const NUDGE_QUOTA = {
     message: "They've had two nudges today. Try again tomorrow.",
 };
 
-const ATTENDEE_COLUMNS = [...PERSON_COLUMNS, isHostedBy(USER_ID_COLUMN).as('isHost')];
+/** With isHostedBy, which is correlated on `events.id`, the planner hashes the hosts of all events. */
+const buildAttendeeColumns = (eventId) => [...PERSON_COLUMNS, isUserHostOf(eventId).as('isHost')];
 
 /** The lateral join makes the planner read RSVPs in index order and stop at the page's end, instead of sorting all. */
 const selectAnsweredUsers = (context, event, answer, userCondition) =>
@@ -77,7 +78,7 @@ export async function listAttendees(context, viewer, eventId, { answer, query, c
     const { usersQuery, sortColumn, positionSchema } = buildAttendeeSource(context, event, answer, userCondition);
     const position = decodeCursor(cursor, positionSchema);
     const rows = await usersQuery
-        .select(ATTENDEE_COLUMNS)
+        .select(buildAttendeeColumns(eventId))
         .select(`${sortColumn} as position`)
         .$if(position !== null, (builder) => builder.where(sortColumn, '>', position))
         .orderBy(sortColumn)
@@ -98,7 +99,7 @@ export async function listPlayers(context, viewer, eventId) {
         throw eventRefusals.notTeamMatch();
     }
     const rows = await selectAnsweredUsers(context, event, 'going', isAttendeeVisibleTo(context, viewer))
-        .select(ATTENDEE_COLUMNS)
+        .select(buildAttendeeColumns(eventId))
         .orderBy('answerNumber')
         .execute();
     return createSinglePage(rows.map((row) => presentAttendee(event, row)));

@@ -8,6 +8,8 @@ const hasEventRow = (tableName, userId) =>
 
 export const isHostedBy = (userId) => hasEventRow('event_hosts', userId);
 
+export const isUserHostOf = (eventId) => sql`users.id IN (SELECT user_id FROM event_hosts WHERE event_id = ${eventId})`;
+
 export const hasInvitee = (userId) => hasEventRow('event_invitees', userId);
 
 export const hasRemoved = (userId) => hasEventRow('event_removals', userId);

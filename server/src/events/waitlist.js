@@ -2,7 +2,7 @@ import { getFreePlaceCount } from '@sevenish/core/events/status';
 import { sql } from 'kysely';
 import { runHooks } from '../platform/registry.js';
 import { invalidateEvent } from './audience.js';
-import { isUserWithinAgeRange } from './conditions.js';
+import { isUserHostOf, isUserWithinAgeRange } from './conditions.js';
 import { sendEventNotice, withdrawEventNotices } from './eventNotices.js';
 
 export const NEXT_ANSWER_NUMBER = sql`nextval('rsvp_answer_numbers')`;
@@ -15,10 +15,7 @@ const findNextFittingParty = (tx, event, freePlaceCount) =>
         .select(['rsvps.userId', 'rsvps.partySize'])
         .where((eb) => eb.and({ eventId: event.id, answer: 'waiting', isActive: true }))
         .where('partySize', '<=', freePlaceCount)
-        .where(
-            sql`(${isUserWithinAgeRange(tx, event)}
-                OR users.id IN (SELECT user_id FROM event_hosts WHERE event_id = ${event.id}))`,
-        )
+        .where(sql`(${isUserWithinAgeRange(tx, event)} OR ${isUserHostOf(event.id)})`)
         .orderBy('answerNumber')
         .limit(1)
         .executeTakeFirst();

@@ -58,7 +58,9 @@ export async function listMembers(context, viewerId, groupId, { status, query, c
         .where(isMemberVisibleTo(context, viewerId))
         .$if(query !== '', (builder) => builder.where(containsText('users.displayName', query)))
         .$if(position !== null, (builder) => builder.where(SORT_KEY, '>', sql`(${sql.join(position)})`))
-        .orderBy(SORT_KEY)
+        .orderBy(ROLE_RANK)
+        .orderBy(SORT_NAME)
+        .orderBy('users.id')
         .limit(limit + 1)
         .execute();
     const members = rows.map((row) => ({ ...row, person: presentPerson(row) }));
