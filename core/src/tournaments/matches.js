@@ -8,6 +8,7 @@
  * - `{ kind: 'winner' | 'loser', matchNumber }`
  * - `{ kind: 'pool', poolIndex, rank }`
  * - `{ kind: 'wildcard', rank, index }`: among the entrants who finish a pool at `rank`, the one at `index`.
+ * - `{ kind: 'pending' }`: stands for an unplayed feeder that was not loaded. It is never stored.
  */
 
 export const TABLE_STAGES = ['pool', 'swiss'];
@@ -25,6 +26,8 @@ export const isUnplayed = (match) => UNPLAYED_STATUSES.includes(match.status);
 export const needsSlot = (match) => isUnplayed(match) || match.status === 'unneeded';
 
 export const listFeederNumbers = (match) => match.sources.flatMap((source) => source?.matchNumber ?? []);
+
+export const PENDING_SOURCE = { kind: 'pending' };
 
 export const createEntrantSource = (entrantId) => ({ kind: 'entrant', entrantId });
 

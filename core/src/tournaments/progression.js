@@ -16,6 +16,9 @@ function resolveSource(source, { resolvedMatches, qualifierIds }) {
     if (source.kind === 'entrant') {
         return source.entrantId;
     }
+    if (source.kind === 'pending') {
+        return PENDING;
+    }
     if (isQualifierSource(source)) {
         return qualifierIds ? qualifierIds.get(source) : PENDING;
     }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { DAY_MS } from '@sevenish/core/common/durations';
+import { resolveMatches } from '@sevenish/core/tournaments/progression';
+import { createRandom } from '@sevenish/dev/demo/random';
 import { answerEvent } from '@sevenish/test/scenarios/events';
 import { createMember, createMembers } from '@sevenish/test/scenarios/members';
 import { listNotices } from '@sevenish/test/scenarios/notices';
@@ -11,6 +13,8 @@ import {
     saveScore,
 } from '@sevenish/test/scenarios/tournaments';
 import { startSuiteServer } from '@sevenish/test/support/suiteServer';
+import { lockTournament } from '../../src/tournaments/access.js';
+import { loadPlayState } from '../../src/tournaments/play/matchStore.js';
 
 const server = await startSuiteServer();
 const host = await createMember(server, { displayName: 'Hana Host' });
@@ -230,4 +234,36 @@ test('an unneeded second final is in neither the bracket nor the schedule', asyn
     await tournament.playMatches();
     assert.equal((await tournament.listItems('/bracket')).at(-1).label, 'Grand final');
     assert.equal((await tournament.listItems('/matches')).length, 12);
+});
+
+describe('a result saved from a partial state', () => {
+    const RESULT_COUNT = 30;
+    const WINS = [{ scores: [[1, 0]] }, { scores: [[0, 1]] }];
+    const RESULTS = [...WINS, ...WINS, ...WINS, { scores: [], forfeit: 'both' }];
+
+    const loadFullState = async ({ event }) =>
+        loadPlayState(server.context, await lockTournament(server.context, event.id));
+
+    /** Every third match is a played one, so that corrections are covered. */
+    function pickMatch({ matches }, index, random) {
+        const listMatches = (status) => matches.filter((match) => match.status === status);
+        const isCorrection = index % 3 === 2 || listMatches('ready').length === 0;
+        return random.pickOne(listMatches(isCorrection ? 'played' : 'ready'));
+    }
+
+    for (const options of [{ kind: 'double_elimination' }, { kind: 'groups', poolSize: 3, qualifierCount: 6 }]) {
+        test(`matches the resolution of the whole ${options.kind} draw`, async () => {
+            const random = createRandom(1);
+            const tournament = await createPastedDraw(9, options);
+            let state = await loadFullState(tournament);
+            for (let index = 0; index < RESULT_COUNT; index += 1) {
+                const clearedMatchNumbers = state.matches.map((match) => match.number);
+                await tournament.saveResult(pickMatch(state, index, random), random.pickOne(RESULTS), {
+                    clearedMatchNumbers,
+                });
+                state = await loadFullState(tournament);
+                assert.deepEqual(state.matches, resolveMatches(state));
+            }
+        });
+    }
 });

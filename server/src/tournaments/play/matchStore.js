@@ -1,6 +1,6 @@
 import { commonRefusals } from '@sevenish/core/common/refusals';
-import { isBracketMatch } from '@sevenish/core/tournaments/matches';
 import { sql } from 'kysely';
+import { isAnyOf } from '../../platform/database/expressions.js';
 import { listDrawnEntrants } from '../entries/entrantStore.js';
 
 const OUTCOME_COLUMNS = ['entrantIds', 'status', 'result', 'winnerId', 'reports'];
@@ -62,25 +62,6 @@ export async function loadPlayState(context, tournament) {
     };
 }
 
-/**
- * Like loadPlayState, but only with what a result of `match` can affect. While another match of a pool or Swiss
- * round is unplayed, nothing follows from the round, so those two matches are enough.
- */
-export async function loadStateAroundMatch(context, tournament, match) {
-    const unplayedMatch = isBracketMatch(match)
-        ? null
-        : await selectMatches(context, tournament)
-              .where((eb) => eb.and({ stage: match.stage, round: match.round, status: 'ready' }))
-              .where('number', '<>', match.number)
-              .limit(1)
-              .executeTakeFirst();
-    if (!unplayedMatch) {
-        return loadPlayState(context, tournament);
-    }
-    const entrants = await listDrawnEntrants(context, tournament, match.entrantIds);
-    return { matches: [match, unplayedMatch], entrants, scoring: tournament.scoring, format: tournament.format };
-}
-
 /** A Swiss bye has no slot, so it is listed at the start of its round. */
 export async function insertMatches(tx, tournament, matches) {
     const datedMatches = matches.map((match) => (match.startsAt ? match : { ...match, startsAt: matches[0].startsAt }));
@@ -95,11 +76,17 @@ export async function insertMatches(tx, tournament, matches) {
 }
 
 async function updateMatches(tx, tournament, matches, columns, extraAssignments) {
+    // A new draw has no statistics, so without this condition the planner joins every match of the event.
+    const isInInput = isAnyOf(
+        'matches.number',
+        matches.map((match) => match.number),
+    );
     await tx.db
         .updateTable('matches')
         .from(toInputTable(matches, ['number', ...columns]))
         .set({ ...Object.fromEntries(columns.map((name) => [name, sql.ref(`input.${name}`)])), ...extraAssignments })
         .where('matches.eventId', '=', tournament.eventId)
+        .where(isInInput)
         .whereRef('matches.number', '=', 'input.number')
         .execute();
 }

@@ -10,8 +10,9 @@ import { assertResultsOpen } from '../access.js';
 import { loadEntrant } from '../entries/entrantStore.js';
 import { createMatchEntry, recordHistory } from '../history.js';
 import { getReportCollapseKey, notifyPlayers, sendTournamentNotice } from '../notices.js';
-import { loadMatch, loadStateAroundMatch, saveOutcomes } from './matchStore.js';
+import { loadMatch, saveOutcomes } from './matchStore.js';
 import { listEntrantIds, saveProgress } from './progress.js';
+import { loadStateForResult } from './resultScope.js';
 
 const createScoringRefusal = () => commonRefusals.forbidden('Only a host or a scorer can enter this result.');
 
@@ -33,7 +34,7 @@ async function loadMatchForResult(context, tournament, number, { result, version
 }
 
 async function simulateResult(context, tournament, match, result) {
-    const state = await loadStateAroundMatch(context, tournament, match);
+    const state = await loadStateForResult(context, tournament, match, result);
     const matches = applyResult(state, match.number, result);
     const clearedMatches = listClearedMatches(state.matches, matches).filter(({ number }) => number !== match.number);
     return { state, matches, clearedMatches };
