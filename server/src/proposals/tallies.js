@@ -26,6 +26,21 @@ export const selectCountedVotes = (context, threadId, optionIds) =>
 export const isMemberShownTo = (thread) =>
     sql`(${isVisibleMember(thread)} AND NOT ${isBlockedWith(thread.userId, 'users.id')})`;
 
+/** Whether an option has at least `yesCount` yes votes, including those that selectCountedVotes leaves out. */
+export async function hasOptionWithYesVotes(context, proposalId, yesCount) {
+    const option = await context.db
+        .selectFrom('proposalOptions')
+        .select('id')
+        .where('proposalId', '=', proposalId)
+        .where(
+            sql`(SELECT count(*) FROM proposal_votes WHERE option_id = proposal_options.id AND answer = 'yes')`,
+            '>=',
+            yesCount,
+        )
+        .executeTakeFirst();
+    return Boolean(option);
+}
+
 const countAnswers = (answer) => sql`count(*) FILTER (WHERE votes.answer = ${answer})`.as(answer);
 
 /** Adds `counts`, and the viewer's `myAnswer` and `previewVoterIds`, to `options` of proposals in `thread`. */

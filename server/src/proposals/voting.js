@@ -7,7 +7,7 @@ import { assertProposalOpen, isPrivateProposal, lockProposal } from './access.js
 import { listOptions, loadUpcomingOption } from './options.js';
 import { recordProposalChange } from './proposalCard.js';
 import { buildEventDraft, publishEvent, publishMeetup } from './publishEvent.js';
-import { addTallies } from './tallies.js';
+import { addTallies, hasOptionWithYesVotes } from './tallies.js';
 
 // For setRsvp, "waiting" takes a place if one is free.
 const RSVP_ANSWERS = { yes: 'waiting', maybe: 'maybe', no: 'no' };
@@ -29,7 +29,8 @@ async function publishUnlessRefused(tx, proposal, publication) {
 /** Publishes a locked, open proposal if an option has the required number of yes votes. */
 export async function publishIfDecided(tx, proposal) {
     const requiredYesCount = isPrivateProposal(proposal) ? PAIR_SIZE : proposal.requiredYesCount;
-    if (requiredYesCount === null) {
+    // Most votes decide nothing, and this upper bound is much cheaper than the tallies.
+    if (requiredYesCount === null || !(await hasOptionWithYesVotes(tx, proposal.id, requiredYesCount))) {
         return;
     }
     const options = await addTallies(tx, proposal.thread, await listOptions(tx, [proposal.id]));

@@ -6,11 +6,15 @@ const CHANNEL = 'sevenish';
 const RECONNECT_DELAY_MS = SECOND_MS / 2;
 
 /**
- * Sends `payload` to `busTopics[topic]` in every server process, this one included, when the caller's
+ * Sends each of `payloads` to `busTopics[topic]` in every server process, this one included, when the caller's
  * transaction commits. PostgreSQL limits a notification to 8,000 bytes, so send ids, not records.
  */
-export async function publishToBus(context, topic, payload) {
-    await sql`SELECT pg_notify(${CHANNEL}, ${JSON.stringify({ topic, payload })})`.execute(context.db);
+export async function publishToBus(context, topic, ...payloads) {
+    if (payloads.length === 0) {
+        return;
+    }
+    const messages = payloads.map((payload) => JSON.stringify({ topic, payload }));
+    await sql`SELECT pg_notify(${CHANNEL}, unnest(${messages}::text[]))`.execute(context.db);
 }
 
 /** Listens until `stop`. Notifications sent during an outage are lost, so `onReconnect` must resynchronise. */

@@ -5,10 +5,11 @@ const USER_IDS_PER_NOTIFICATION = 150;
 
 /** Sends a small `event` to every socket of `userIds` after commit. */
 export async function publishToUsers(context, userIds, event) {
+    const payloads = [];
     for (let offset = 0; offset < userIds.length; offset += USER_IDS_PER_NOTIFICATION) {
-        const chunk = userIds.slice(offset, offset + USER_IDS_PER_NOTIFICATION);
-        await publishToBus(context, 'live.users', { userIds: chunk, event });
+        payloads.push({ userIds: userIds.slice(offset, offset + USER_IDS_PER_NOTIFICATION), event });
     }
+    await publishToBus(context, 'live.users', ...payloads);
 }
 
 /** Makes the apps of `userIds` refetch every cached read at or below the API `paths`. */
