@@ -7,6 +7,7 @@ export { EventSpendFooter } from '../components/business/credits/EventSpendFoote
 export { DashboardButton } from '../components/business/DashboardButton';
 export { UnpaidChargesBanner } from '../components/business/payments/UnpaidChargesBanner';
 export { SharingSection } from '../components/business/positions/SharingSection';
+export { DataRightsRows } from '../components/dataRights/DataRightsRows';
 export { GroupEventsSection } from '../components/events/GroupEventsSection';
 export { OfferSubscriptionRow } from '../components/events/OfferSubscriptionRow';
 export { PlansRow } from '../components/events/PlansRow';
@@ -39,6 +40,8 @@ export { PhotoScreen } from '../screens/chat/PhotoScreen';
 export { ThreadDetailsScreen } from '../screens/chat/ThreadDetailsScreen';
 export { ThreadScreen } from '../screens/chat/ThreadScreen';
 export { ThreadSearchScreen } from '../screens/chat/ThreadSearchScreen';
+export { DeleteAccountScreen } from '../screens/dataRights/DeleteAccountScreen';
+export { PendingDeletionScreen } from '../screens/dataRights/PendingDeletionScreen';
 export { CreateEventScreen } from '../screens/events/CreateEventScreen';
 export { EditEventScreen } from '../screens/events/EditEventScreen';
 export { EventAttendeesScreen } from '../screens/events/EventAttendeesScreen';

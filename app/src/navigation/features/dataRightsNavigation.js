@@ -1,9 +1,11 @@
-import { DataRightsRows } from '../../components/dataRights/DataRightsRows';
-import { DeleteAccountScreen } from '../../screens/dataRights/DeleteAccountScreen';
-import { PendingDeletionScreen } from '../../screens/dataRights/PendingDeletionScreen';
+import { deferComponent } from '../deferComponent';
 
 export const dataRightsNavigation = {
-    memberRoutes: [{ name: 'DeleteAccount', path: 'settings/delete-account', component: DeleteAccountScreen }],
-    pendingDeletionRoutes: [{ name: 'PendingDeletion', path: 'keep-account', component: PendingDeletionScreen }],
-    slots: { 'settings.accountRows': [DataRightsRows] },
+    memberRoutes: [
+        { name: 'DeleteAccount', path: 'settings/delete-account', component: deferComponent('DeleteAccountScreen') },
+    ],
+    pendingDeletionRoutes: [
+        { name: 'PendingDeletion', path: 'keep-account', component: deferComponent('PendingDeletionScreen') },
+    ],
+    slots: { 'settings.accountRows': [deferComponent('DataRightsRows')] },
 };
