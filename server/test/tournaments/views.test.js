@@ -161,3 +161,16 @@ describe('names in the app', () => {
         assert.deepEqual([sides[0].label, result.scores], ['Deleted user', [[1, 0]]]);
     });
 });
+
+test('the table of an unplayed pool of odd size lists every entrant', async () => {
+    const tournament = await createTournament(host, { names: ['Ash', 'Beech', 'Cedar', 'Elm', 'Fir'] });
+    await tournament.drawAllEntrants({ kind: 'round_robin' });
+    const [table] = await tournament.listItems('/tables');
+    assert.equal(table.rows.length, 5);
+});
+
+test('the format comparison has its own rate limit', async () => {
+    const { event } = await createTournament(host);
+    const response = await host.fetchResponse(`/events/${event.id}/tournament/plans`);
+    assert.equal(response.headers.get('x-ratelimit-limit'), '180');
+});

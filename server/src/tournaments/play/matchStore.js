@@ -52,15 +52,22 @@ export async function loadMatch(context, tournament, number) {
 }
 
 /** Loads `{ matches, entrants, scoring, format }`, the input of the pure rules. */
-export async function loadPlayState(context, tournament) {
+export async function loadPlayState(context, tournament, matchCondition = sql`true`) {
     const { scoring, format } = tournament;
     return {
-        matches: await listMatches(context, tournament),
+        matches: await selectMatches(context, tournament).where(matchCondition).orderBy('number').execute(),
         entrants: await listDrawnEntrants(context, tournament),
         scoring,
         format,
     };
 }
+
+/**
+ * Like loadPlayState, without most unplayed pool matches. A table needs those only to list its pool's entrants,
+ * who all play within the first two rounds.
+ */
+export const loadStandingsState = (context, tournament) =>
+    loadPlayState(context, tournament, sql`NOT (stage = 'pool' AND status = 'ready' AND round > 2)`);
 
 /** A Swiss bye has no slot, so it is listed at the start of its round. */
 export async function insertMatches(tx, tournament, matches) {

@@ -4,7 +4,7 @@ import { capitalize, foldText } from '@sevenish/core/common/text';
 import { ENTRANT_NOUNS } from '@sevenish/core/tournaments/labels';
 import { IS_LISTED_ATTENDEE } from '../../events/attendeeVisibility.js';
 import { listEntrants } from '../entries/entrantStore.js';
-import { loadPlayState } from '../play/matchStore.js';
+import { loadStandingsState } from '../play/matchStore.js';
 import { presentMatch } from '../play/presentMatches.js';
 import { presentTables } from '../play/tables.js';
 
@@ -56,7 +56,7 @@ export async function findPublicResults(context, publicToken) {
     if (!tournament) {
         return null;
     }
-    const state = await loadPlayState(context, tournament);
+    const state = await loadStandingsState(context, tournament);
     const findEntrant = await loadPublicEntrantLookup(context, tournament);
     return {
         title: tournament.title,

@@ -4,17 +4,21 @@ import { matchSchema, plansSchema, tableSchema } from '@sevenish/core/tournament
 import { createSinglePage } from '../../platform/database/pagination.js';
 import { loadEntrantLookup } from '../entries/presentEntrants.js';
 import { finishSwiss, makeDraw, pairNextRound, planTournament, undoDraw } from '../play/drawing.js';
-import { loadPlayState } from '../play/matchStore.js';
+import { loadStandingsState } from '../play/matchStore.js';
 import { listBracketMatches } from '../play/presentMatches.js';
 import { presentTables } from '../play/tables.js';
 import { setResultsClosed } from '../settings.js';
 import { addReadRoute, addWriteRoute } from './routeBuilders.js';
+
+// Each request draws and schedules every format, and the app sends one for each change of an option.
+const MAX_PLAN_REQUESTS_PER_MINUTE = 180;
 
 export function registerDrawRoutes(app) {
     addReadRoute(app, {
         path: '/plans',
         summary: 'Compare the formats against the timetable',
         isHostOnly: true,
+        rateLimit: { max: MAX_PLAN_REQUESTS_PER_MINUTE },
         querystring: plansQuerySchema,
         response: plansSchema,
         read: (context, tournament, { query }) => planTournament(context, tournament, query),
@@ -70,7 +74,7 @@ export function registerDrawRoutes(app) {
         summary: 'List the pool tables or the Swiss standings',
         response: createPageSchema(tableSchema),
         async read(context, tournament, { user }) {
-            const state = await loadPlayState(context, tournament);
+            const state = await loadStandingsState(context, tournament);
             return createSinglePage(presentTables(state, await loadEntrantLookup(context, tournament, user)));
         },
     });

@@ -21,11 +21,11 @@ const buildRouteOptions = ({ path, params = {}, response, ...schema }) => ({
 });
 
 /** Adds a route at `path` below a tournament that responds with `read(context, tournament, request)`. */
-export function addReadRoute(app, { method = 'GET', isHostOnly = false, read, ...options }) {
+export function addReadRoute(app, { method = 'GET', isHostOnly = false, rateLimit, read, ...options }) {
     app.route({
         ...buildRouteOptions(options),
         method,
-        config: { idempotency: false },
+        config: { idempotency: false, rateLimit },
         handler: async (request) =>
             read(request.context, await loadRequestedTournament(request.context, request, isHostOnly), request),
     });

@@ -24,6 +24,8 @@ import { changeSettings } from '../settings.js';
 import { addReadRoute, addWriteRoute } from './routeBuilders.js';
 
 const PUBLIC_PAGE_REFRESH_SECONDS = 60;
+// The spectators on a venue's network share one IP address.
+const MAX_PUBLIC_PAGE_REQUESTS_PER_MINUTE = 300;
 
 async function sendPublicPage({ context, params }, reply) {
     const results = await findPublicResults(context, params.token);
@@ -53,7 +55,7 @@ export function registerTournamentRoutes(app) {
     app.get(
         '/results/:token',
         {
-            config: { access: 'public' },
+            config: { access: 'public', rateLimit: { max: MAX_PUBLIC_PAGE_REQUESTS_PER_MINUTE } },
             schema: {
                 summary: "Show a tournament's public results page",
                 params: z.object({ token: z.string().max(100) }),
