@@ -1,4 +1,5 @@
 import { codeSchema, codeVerificationSchema } from '@sevenish/core/accounts/schemas';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { CodeField } from '../../components/accounts/CodeField';
 import { AppText } from '../../components/common/AppText';
@@ -14,7 +15,7 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { requestSignInCode, verifySignInCode } from '../../services/accountService';
 
-export const SignInCodeScreen = ({ route }) => {
+export const SignInCodeScreen = ({ navigation, route }) => {
     const email = route.params?.email;
     const { deviceName } = usePlatform();
     const { startSession } = useSession();
@@ -25,6 +26,13 @@ export const SignInCodeScreen = ({ route }) => {
     });
     const codeRequest = useApiMutation(requestSignInCode, { successMessage: 'A new code is on its way.' });
     const submitCode = form.handleSubmit((values) => verification.mutate(values));
+
+    // A link can open this screen without the `email` param.
+    useEffect(() => {
+        if (!email) {
+            navigation.popTo('Welcome');
+        }
+    }, [email, navigation]);
 
     const handleCodeChange = (code) => {
         form.setValue('code', code);
