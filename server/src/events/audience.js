@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { isUserWithinAgeRange } from '../accounts/ageConditions.js';
 import { invalidateForUsers, invalidateForWatchers } from '../platform/live/liveUpdates.js';
-import { hasAnswerFrom, hasRemoved, isUserWithinAgeRange, USER_ID_COLUMN } from './conditions.js';
+import { hasAnswerFrom, hasRemoved, USER_ID_COLUMN } from './conditions.js';
 
 const selectHostIds = (context, eventId) =>
     context.db.selectFrom('eventHosts').select('userId').where('eventId', '=', eventId);

@@ -1,4 +1,3 @@
-import { ADULT_AGE, getLatestBirthDate, MAX_AGE } from '@sevenish/core/accounts/age';
 import { sql } from 'kysely';
 
 // SQL conditions on the tables `events` and `users`. A `userId` is a value or a column reference.
@@ -43,19 +42,6 @@ export const excludesUser = (userId) => sql`(
 
 export const isEventOpen = (context) =>
     sql`(events.cancelled_at IS NULL AND events.ends_at > ${context.clock.getNow()})`;
-
-export const isUserAdult = (context) =>
-    sql`users.birth_date <= ${getLatestBirthDate(ADULT_AGE, context.clock.getNow())}`;
-
-/** The SQL form of isWithinAgeRange. */
-export function isUserWithinAgeRange(context, { minAge, maxAge }) {
-    const now = context.clock.getNow();
-    const isOldEnough = sql`users.birth_date <= ${getLatestBirthDate(minAge, now)}`;
-    if (maxAge === MAX_AGE) {
-        return isOldEnough;
-    }
-    return sql`(${isOldEnough} AND users.birth_date > ${getLatestBirthDate(maxAge + 1, now)})`;
-}
 
 export const hasBondWith = (userId, statuses = ['accepted']) => sql`users.id IN (
     SELECT addressee_id FROM bonds WHERE requester_id = ${userId} AND status = ANY(${statuses})

@@ -1,6 +1,7 @@
 import { describeRecurrence } from '@sevenish/core/events/recurrence';
 import { getEventStatus } from '@sevenish/core/events/status';
 import { sql } from 'kysely';
+import { presentHobby } from '../accounts/hobbies.js';
 import { PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
 import { selectMemberThreads } from '../chat/threadAccess.js';
 import { isAnyOf } from '../platform/database/expressions.js';
@@ -40,7 +41,7 @@ export async function presentEventSummaries(context, viewer, events) {
         ...event,
         status: getEventStatus(event, context.clock.getNow()),
         point: { lat: event.lat, lng: event.lng },
-        hobby: { id: event.hobbyId, name: event.hobbyName, category: event.hobbyCategory },
+        hobby: presentHobby(event),
         group: event.groupId && { id: event.groupId, name: event.groupName, type: event.groupType },
         previewAttendees: attendees.filter((attendee) => attendee.eventId === event.id).map(presentPerson),
     }));

@@ -1,8 +1,9 @@
 import { getFreePlaceCount } from '@sevenish/core/events/status';
 import { sql } from 'kysely';
+import { isUserWithinAgeRange } from '../accounts/ageConditions.js';
 import { runHooks } from '../platform/registry.js';
 import { invalidateEvent } from './audience.js';
-import { isUserHostOf, isUserWithinAgeRange } from './conditions.js';
+import { isUserHostOf } from './conditions.js';
 import { sendEventNotice, withdrawEventNotices } from './eventNotices.js';
 
 export const NEXT_ANSWER_NUMBER = sql`nextval('rsvp_answer_numbers')`;

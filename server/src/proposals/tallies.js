@@ -3,26 +3,24 @@ import { z } from 'zod';
 import { isBlockedWith } from '../accounts/blockConditions.js';
 import { PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
 import { isVisibleMember } from '../chat/conditions.js';
+import { selectActiveThreadMembers } from '../chat/threadAccess.js';
 import { isAnyOf } from '../platform/database/expressions.js';
-import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { fetchPage } from '../platform/database/pagination.js';
 
 const PREVIEW_VOTER_COUNT = 3;
-
-/** Selects from `thread_members` and `users` the members of a thread whose accounts are active. */
-export const selectActiveMembers = (context, threadId) =>
-    context.db
-        .selectFrom('threadMembers')
-        .innerJoin('users', 'users.id', 'threadMembers.userId')
-        .where('threadMembers.threadId', '=', threadId)
-        .where('users.isActive', '=', true);
+const VOTE_ORDER = {
+    columns: ['votes.voteNumber'],
+    getPosition: (vote) => [vote.voteNumber],
+    positionSchemas: [z.int()],
+};
 
 /** Adds the members' `votes`. A vote counts only while its voter is an active member of the thread. */
 export const selectCountedVotes = (context, threadId, optionIds) =>
-    selectActiveMembers(context, threadId)
+    selectActiveThreadMembers(context, threadId)
         .innerJoin('proposalVotes as votes', 'votes.userId', 'users.id')
         .where(isAnyOf('votes.optionId', optionIds));
 
-/** A SQL condition on the rows of selectActiveMembers. `thread` is the viewer's row of loadMemberThread. */
+/** A SQL condition on the rows of selectActiveThreadMembers. `thread` is the viewer's row of loadMemberThread. */
 export const isMemberShownTo = (thread) =>
     sql`(${isVisibleMember(thread)} AND NOT ${isBlockedWith(thread.userId, 'users.id')})`;
 
@@ -68,16 +66,11 @@ export async function addTallies(context, thread, options) {
 }
 
 /** Lists the visible members who gave `answer` to an option, in the order in which they voted. */
-export async function listVotes(context, thread, optionId, { answer, cursor, limit }) {
-    const lastVoteNumber = decodeCursor(cursor, z.int());
-    const rows = await selectCountedVotes(context, thread.id, [optionId])
+export async function listVotes(context, thread, optionId, { answer, ...pageQuery }) {
+    const votes = selectCountedVotes(context, thread.id, [optionId])
         .select([...PERSON_COLUMNS, 'votes.answer', 'votes.voteNumber'])
         .where('votes.answer', '=', answer)
-        .where('votes.voteNumber', '>', lastVoteNumber ?? 0)
-        .where(isMemberShownTo(thread))
-        .orderBy('votes.voteNumber')
-        .limit(limit + 1)
-        .execute();
-    const votes = rows.map((row) => ({ ...row, person: presentPerson(row) }));
-    return createPage(votes, limit, (vote) => vote.voteNumber);
+        .where(isMemberShownTo(thread));
+    const page = await fetchPage(votes, VOTE_ORDER, pageQuery);
+    return { ...page, items: page.items.map((row) => ({ ...row, person: presentPerson(row) })) };
 }
