@@ -17,7 +17,11 @@ context.registry.getEntries('watchableResources').records = (serverContext, user
 
 async function connectMember() {
     const member = await createMember(server);
-    return { userId: member.id, socket: await member.openSocket() };
+    const socket = await member.openSocket();
+    // The sign-up's own update may still be on the bus when the socket opens.
+    await publishToUsers(context, [member.id], { type: 'setupMarker' });
+    await socket.waitForEvent('setupMarker');
+    return { userId: member.id, socket, setupEventCount: socket.listEvents('resource.changed').length };
 }
 
 async function watchRecord(socket, id = randomUUID()) {
@@ -27,10 +31,13 @@ async function watchRecord(socket, id = randomUUID()) {
 }
 
 /** The bus preserves order, so every earlier event has arrived once a marker event has. */
-async function listChangedPaths({ userId, socket }) {
+async function listChangedPaths({ userId, socket, setupEventCount }) {
     await publishToUsers(context, [userId], { type: 'marker' });
     await socket.waitForEvent('marker');
-    return socket.listEvents('resource.changed').flatMap((event) => event.paths);
+    return socket
+        .listEvents('resource.changed')
+        .slice(setupEventCount)
+        .flatMap((event) => event.paths);
 }
 
 const terminateBusConnection = () =>
