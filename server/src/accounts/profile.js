@@ -79,7 +79,8 @@ function buildProfileColumns(user, profile, now) {
     };
 }
 
-async function updateUser(tx, userId, columns) {
+/** Updates `columns`, announces the change and returns the member's own record. */
+export async function updateUser(tx, userId, columns) {
     const user = await tx.db
         .updateTable('users')
         .set(columns)

@@ -1,6 +1,5 @@
-import { presentOwnUser } from '../accounts/profile.js';
+import { updateUser } from '../accounts/profile.js';
 import { runInTransaction } from '../platform/database/transactions.js';
-import { runHooks } from '../platform/registry.js';
 import { claimFile, deleteFiles } from './files.js';
 
 async function canDownloadPhoto(context, user, fileId) {
@@ -26,16 +25,10 @@ export function setProfilePhoto(context, userId, fileId) {
         if (fileId) {
             await claimFile(tx, { fileId, ownerId: userId, purpose: 'avatar' });
         }
-        const user = await tx.db
-            .updateTable('users')
-            .set({ photoFileId: fileId })
-            .where('id', '=', userId)
-            .returningAll()
-            .executeTakeFirstOrThrow();
+        const user = await updateUser(tx, userId, { photoFileId: fileId });
         if (previousFileId && previousFileId !== fileId) {
             await deleteFiles(tx, [previousFileId]);
         }
-        await runHooks(tx, 'user.changed', { userId });
-        return presentOwnUser(tx, user);
+        return user;
     });
 }

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SESSION_ENDED_CLOSE_CODE } from '@sevenish/core/accounts/socketCloseCodes';
 import { CATALOG_HOBBIES } from '@sevenish/core/hobbies/catalog';
-import { isOffensive } from '@sevenish/server/platform/wordFilter';
 import { snapToHomeCell } from '@sevenish/core/places/homeCell';
 import { signInDirectly } from '@sevenish/dev/client/members';
 import { HOME_MOVE_QUOTA } from '@sevenish/server/accounts/profile';
 import { findUser, getHomePoint } from '@sevenish/server/accounts/users';
 import { consumeQuota } from '@sevenish/server/platform/quotas';
+import { isOffensive } from '@sevenish/server/platform/wordFilter';
 import {
     buildProfile,
     CITY_CENTER,
