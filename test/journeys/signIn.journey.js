@@ -1,5 +1,7 @@
+import { signInDirectly } from '@sevenish/dev/client/members';
 import { findButton, findField, findText, openTab, pressButton, signInByMail } from '../browser/actions.js';
 import { expect, test } from '../browser/fixtures.js';
+import { fillAboutStep } from '../browser/setupActions.js';
 import { createMember, generateEmail, readLatestCode } from '../scenarios/members.js';
 
 test('a returning member signs in and stays signed in after a restart', async ({ server, openApp }) => {
@@ -37,4 +39,13 @@ test('sign-in without a connection says so and waits for the member to retry', a
     await page.context().setOffline(false);
     await pressButton(page, 'Send me a code');
     await expect(findButton(page, 'Sign in')).toBeVisible();
+});
+
+test('profile setup keeps its entries across a restart', async ({ server, openApp }) => {
+    const page = await openApp(await signInDirectly(server, generateEmail()));
+    await fillAboutStep(page, { displayName: 'Jo Rivera' });
+
+    await page.reload();
+
+    await expect(findField(page, 'Your name')).toHaveValue('Jo Rivera');
 });

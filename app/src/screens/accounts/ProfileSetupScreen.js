@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { profileSetupSchema } from '@sevenish/core/accounts/schemas';
 import { FormProvider } from 'react-hook-form';
 import { SETUP_STEPS } from '../../components/accounts/setup/setupSteps';
+import { useSetupDraft } from '../../hooks/accounts/useSetupDraft';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { SetupStepScreen } from './SetupStepScreen';
 
@@ -21,6 +22,7 @@ const EMPTY_PROFILE = {
 /** One form across a stack of steps, so that the system's back gesture returns to the previous step. */
 export const ProfileSetupScreen = () => {
     const form = useSchemaForm(profileSetupSchema, EMPTY_PROFILE);
+    useSetupDraft(form);
     return (
         <FormProvider {...form}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
