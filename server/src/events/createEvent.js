@@ -85,10 +85,11 @@ export async function announceEvent(tx, event, exceptIds) {
 
 /**
  * Creates an event that `user` hosts from an eventInputSchema value, and returns its row. `options` may hold
- * `skipCard` and `skipAnnouncement`. With `privateThreadId`, the event uses that thread and gets none of its own.
+ * `skipCard`, `skipAnnouncement` and `skipHostRsvp`, which apply to the first date of a series.
+ * With `privateThreadId`, the event uses that thread and gets none of its own.
  */
 export async function createEvent(tx, user, input, options = {}) {
-    const { skipCard = false, skipAnnouncement = false, privateThreadId } = options;
+    const { skipCard = false, skipAnnouncement = false, skipHostRsvp = false, privateThreadId } = options;
     const { coHostIds = [], inviteeIds = [] } = input;
     await consumeQuota(tx, CREATION_QUOTA, user.id);
     const insertedEvent = await insertEvent(tx, user, input, privateThreadId);
@@ -101,7 +102,7 @@ export async function createEvent(tx, user, input, options = {}) {
         await inviteUsers(tx, user, eventId, inviteeIds);
     }
     await runHooks(tx, 'event.created', { eventId, format: insertedEvent.format });
-    if (input.isHostGoing) {
+    if (input.isHostGoing && !skipHostRsvp) {
         await setRsvp(tx, { eventId, user, answer: 'going' });
     }
 

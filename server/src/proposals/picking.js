@@ -39,7 +39,8 @@ export async function loadEventDraft(context, user, { proposalId, optionId }) {
 }
 
 /** Publishes the winning option as an eventInputSchema value, and returns the event's row. */
-export async function pickOption(tx, user, { proposalId, optionId }, { isHostGoing, ...input }) {
+export async function pickOption(tx, user, { proposalId, optionId }, input) {
+    const { isHostGoing } = input;
     const proposal = await lockProposal(tx, user.id, proposalId);
     const option = await loadPickableOption(tx, proposal, optionId);
     if ((input.groupId ?? null) !== proposal.groupId) {

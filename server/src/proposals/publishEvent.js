@@ -8,8 +8,8 @@ import { sendProposalNotice, withdrawProposalNotices } from './proposalNotices.j
 import { loadThreadScope } from './threadScope.js';
 import { convertVotesToRsvps, listInviteeIds } from './voterRsvps.js';
 
-// The proposal's own message becomes the card, and voters are notified once they have their RSVPs.
-const CREATION_OPTIONS = { skipCard: true, skipAnnouncement: true };
+// The proposal's message becomes the card. Voters, the host included, get RSVPs from their votes and then a notice.
+const CREATION_OPTIONS = { skipCard: true, skipAnnouncement: true, skipHostRsvp: true };
 
 /** Returns the eventInputSchema value for `option` with `host` as the creator. */
 export async function buildEventDraft(context, proposal, { host, option }) {

@@ -85,6 +85,16 @@ test('a host who voted yes can give up their place in the draft', async () => {
     assert.equal((await pickOption(proposer, proposal, { isHostGoing: false })).goingCount, 0);
 });
 
+test('a host who publishes a series is going to its later dates', async () => {
+    const { proposal } = await createGroupProposal();
+    const title = 'Weekly doubles';
+    await pickOption(proposer, proposal, { title, frequency: 'weekly' });
+    const { items } = await proposer.get('/plans', { view: 'hosting', limit: 100 });
+    const answers = items.filter((event) => event.title === title).map((event) => event.myAnswer);
+    assert.ok(answers.length > 1);
+    assert.deepEqual([...new Set(answers)], ['going']);
+});
+
 test('only the answers to the picked option carry over', async () => {
     const { proposal } = await createGroupProposal();
     await castVote(voters[0], proposal, 'maybe');
