@@ -31,7 +31,7 @@ export const scenes = [
     createTabScene('payments', 'Takings by month'),
     chargeScene,
     createSheetScene(chargeScene, 'charge-customers', /^Customers:/),
-    createTabScene('credits', 'Credit your customers hold'),
+    createTabScene('credits', 'Credit held across your business'),
     createOwnerScene('event-spend', 'event-spends/new', '6 checked in'),
     createTabScene('tasks', 'Restring'),
     createOwnerScene('task-form', 'tasks/new', 'Assign to'),

@@ -1,8 +1,8 @@
 import { formatMoney } from '@sevenish/core/business/money';
 
-const getCustomerPath = () => '/payments';
-const getOwnerPath = ({ groupId }) => `/groups/${groupId}/dashboard?tab=payments`;
-const getLedgerPath = ({ balanceId }) => `/credits/${balanceId}`;
+const getCustomerPath = () => 'payments';
+const getOwnerPath = ({ groupId }) => `groups/${groupId}/dashboard?tab=payments`;
+const getLedgerPath = ({ balanceId }) => `credits/${balanceId}`;
 
 /** `buildText` gets the notice's data, with `actorName` and the formatted `amount`. */
 const defineMoneyNotice = (icon, getPath, buildText) => ({
@@ -66,6 +66,6 @@ export const businessNoticeKinds = {
         icon: 'checkbox',
         isDigested: true,
         getText: ({ actorName, data }) => `${actorName} gave you a task: ${data.title}`,
-        getPath: ({ groupId }) => `/groups/${groupId}/dashboard?tab=tasks`,
+        getPath: ({ groupId }) => `groups/${groupId}/dashboard?tab=tasks`,
     },
 };

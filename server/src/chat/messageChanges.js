@@ -3,7 +3,6 @@ import { canDeleteMessage, canPinMessages } from '@sevenish/core/chat/permission
 import { chatRefusals } from '@sevenish/core/chat/refusals';
 import { MAX_PINNED_COUNT } from '@sevenish/core/chat/schemas';
 import { runInTransaction } from '../platform/database/transactions.js';
-import { runHooks } from '../platform/registry.js';
 import { recordMessageChanges, recordTextChange } from './changeLog.js';
 import { filterVisibleMemberIds } from './members.js';
 import { withdrawStaleNotices } from './messageNotices.js';
@@ -86,8 +85,6 @@ export async function removeMessage(tx, { threadId, messageId }) {
     await tx.db.deleteFrom('messageReactions').where('messageId', '=', messageId).execute();
     await recordTextChange(tx, threadId, messageId);
     await withdrawStaleNotices(tx, threadId);
-    const card = message.cardKind && { kind: message.cardKind, id: message.cardId };
-    await runHooks(tx, 'message.deleted', { threadId, messageId, card });
 }
 
 export function deleteMessage(context, userId, messageId) {

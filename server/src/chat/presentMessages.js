@@ -2,6 +2,7 @@ import { DELETED_PERSON } from '@sevenish/core/accounts/deletedPerson';
 import { replaceMentions, toMentionToken } from '@sevenish/core/chat/mentions';
 import { canSeeMember } from '@sevenish/core/chat/permissions';
 import { REACTION_EMOJIS } from '@sevenish/core/chat/schemas';
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { fileSchema } from '@sevenish/core/files/schemas';
 import { sql } from 'kysely';
 import { loadPersonLookup } from '../accounts/users.js';
@@ -123,7 +124,7 @@ function presentLine(context, row, { getPerson, isVisible }) {
     }
     const person = getPerson(row.senderId);
     const getText = context.registry.getEntries('lineKinds')[row.lineKind];
-    const body = getText({ personName: person.displayName, data: row.lineData });
+    const body = getText({ personName: isolateRightToLeft(person.displayName), data: row.lineData });
     return { ...presentTextMessage({ ...row, body }, person), kind: 'line' };
 }
 

@@ -5,7 +5,7 @@ const defineKind = (icon, getText, options) => ({
     category: 'events',
     icon,
     getText,
-    getPath: ({ eventId }) => `/events/${eventId}`,
+    getPath: ({ eventId }) => `events/${eventId}`,
     ...options,
 });
 

@@ -1,3 +1,4 @@
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { loadPersonLookup } from '../accounts/users.js';
 import { getNoticeKind } from './noticeKinds.js';
 
@@ -31,7 +32,7 @@ export async function presentNotices(context, rows) {
             kind,
             category,
             icon,
-            text: getText({ actorName: actor.displayName, data, now }),
+            text: getText({ actorName: isolateRightToLeft(actor.displayName), data, now }),
             path: getPath(data),
             actor: actor.id ? actor : null,
             isUrgent,

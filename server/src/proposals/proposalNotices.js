@@ -16,7 +16,7 @@ const defineKind = (icon, getText, options) => ({
     category: 'events',
     icon,
     getText,
-    getPath: ({ threadId }) => `/threads/${threadId}`,
+    getPath: ({ threadId }) => `threads/${threadId}`,
     ...options,
 });
 
@@ -25,7 +25,7 @@ export const proposalNoticeKinds = {
     'proposal.bondRequested': defineKind(
         'calendar',
         ({ actorName, data }) => `${actorName} sent you a bond request with a plan: ${summarizeProposal(data)}`,
-        { category: 'bonds', isDigested: true, getPath: () => '/bonds' },
+        { category: 'bonds', isDigested: true, getPath: () => 'bonds' },
     ),
     'proposal.optionAdded': defineKind(
         'add-circle',
@@ -47,7 +47,7 @@ export const proposalNoticeKinds = {
     'proposal.published': defineKind(
         'checkmark-circle',
         ({ data }) => `It's on: ${describeEvent(data)} at ${data.venueLabel}. ${RSVP_SENTENCES[data.role]}`,
-        { isUrgent: true, getPath: ({ eventId }) => `/events/${eventId}` },
+        { isUrgent: true, getPath: ({ eventId }) => `events/${eventId}` },
     ),
     'proposal.missed': defineKind('hourglass', ({ data }) => `${data.title} is off: too few said yes by the deadline`),
 };

@@ -4,7 +4,7 @@ import { sendNotice } from '../notices/sendNotice.js';
 import { isAnyOf } from '../platform/database/expressions.js';
 
 const getPath = ({ eventId, matchNumber }) =>
-    `/events/${eventId}/tournament${matchNumber ? `/matches/${matchNumber}` : ''}`;
+    `events/${eventId}/tournament${matchNumber ? `/matches/${matchNumber}` : ''}`;
 
 const defineNoticeKind = (icon, getText) => ({ category: 'tournaments', icon, getText, getPath });
 

@@ -8,7 +8,7 @@ import { tournamentQueries } from '../../services/tournamentService';
 export const NationalTournamentsScreen = ({ navigation }) => {
     const query = useApiList(tournamentQueries.national);
     return (
-        <Screen title="National tournaments">
+        <Screen title="Nationals">
             <QueryList
                 query={query}
                 renderItem={(event) => <NationalTournamentCard event={event} />}

@@ -10,7 +10,7 @@ export const CreditTotalsCard = ({ totals: { currency, balanceMinor, chargeMinor
     const styles = useStyles();
     const amountsByKind = { charge: chargeMinor, cash: cashMinor, spend: spentMinor };
     return (
-        <HeroCard icon="wallet" label="Credit your customers hold" value={formatMoney(balanceMinor, currency)}>
+        <HeroCard icon="wallet" label="Credit held across your business" value={formatMoney(balanceMinor, currency)}>
             <Column gap={4} style={styles.breakdown}>
                 {Object.entries(amountsByKind).map(([kind, amountMinor]) => (
                     <Row key={kind} style={styles.line}>
