@@ -41,7 +41,10 @@ test('free times are described by part of the day', () => {
 });
 
 test('a catalogue search lists prefix matches first', () => {
-    assert.deepEqual(searchCatalog(' TENN').map((hobby) => hobby.name), ['Tennis', 'Table tennis', 'Beach tennis']);
+    assert.deepEqual(
+        searchCatalog(' TENN').map((hobby) => hobby.name),
+        ['Tennis', 'Table tennis', 'Beach tennis'],
+    );
 });
 
 test('a hobby typed without its accent is the catalogue hobby', () => {

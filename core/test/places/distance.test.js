@@ -7,10 +7,18 @@ import fc from 'fast-check';
 const createRangeArbitrary = (limit) => fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((value) => value / 1e6);
 const pointArbitrary = fc.record({ lat: createRangeArbitrary(90), lng: createRangeArbitrary(180) });
 
-const EDGE_POINTS = [{ lat: 90, lng: 180 }, { lat: -90, lng: -180 }, { lat: 0, lng: 180 }];
+const EDGE_POINTS = [
+    { lat: 90, lng: 180 },
+    { lat: -90, lng: -180 },
+    { lat: 0, lng: 180 },
+];
 
 const assertForAllPoints = (predicate) =>
-    fc.assert(fc.property(pointArbitrary, predicate), { seed: 1, numRuns: 2000, examples: EDGE_POINTS.map((point) => [point]) });
+    fc.assert(fc.property(pointArbitrary, predicate), {
+        seed: 1,
+        numRuns: 2000,
+        examples: EDGE_POINTS.map((point) => [point]),
+    });
 
 test('London is 344 km from Paris', () => {
     assert.equal(Math.round(getDistanceKm({ lat: 51.5074, lng: -0.1278 }, { lat: 48.8566, lng: 2.3522 })), 344);
