@@ -19,7 +19,7 @@ export function createPageOpener(browser, server) {
         const storageState = member ? buildStorageState(server.url, member) : undefined;
         const context = await browser.newContext({ baseURL: server.url, storageState, ...contextOptions });
         contexts.push(context);
-        context.on('weberror', (webError) => consoleErrors.push(webError.error().stack));
+        context.on('weberror', (webError) => consoleErrors.push(webError.error().stack || webError.error().message));
         context.on('console', (message) => {
             if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) {
                 consoleErrors.push(message.text());

@@ -5,13 +5,15 @@ import { openScene, switchToScene } from '../browser/openScene.js';
 import { SCENES } from '../scenes/index.js';
 
 const COLOR_SCHEMES = ['light', 'dark'];
+const PART_COUNT = 3;
+const PART_SIZE = Math.ceil(SCENES.length / PART_COUNT);
 
 const getColorScheme = (scene) => COLOR_SCHEMES[SCENES.indexOf(scene) % COLOR_SCHEMES.length];
 
 /** Scenes of one session share a page. A signed-out scene has its own, because it may depend on the launch URL. */
-async function groupScenesByPage(demo) {
+async function groupScenesByPage(demo, scenes) {
     const scenesByKey = new Map();
-    for (const scene of SCENES) {
+    for (const scene of scenes) {
         const key = (await scene.getMember(demo))?.token ?? scene.name;
         scenesByKey.set(key, [...(scenesByKey.get(key) ?? []), scene]);
     }
@@ -22,9 +24,8 @@ async function expectAccessible(page, scene) {
     expect.soft(await listAccessibilityFaults(page), `axe faults in ${scene.name}`).toEqual([]);
 }
 
-demoTest('every screen is accessible', async ({ openApp, demo }) => {
-    demoTest.setTimeout(20 * MINUTE_MS);
-    for (const [firstScene, ...otherScenes] of await groupScenesByPage(demo)) {
+async function checkScenes({ openApp, demo }, scenes) {
+    for (const [firstScene, ...otherScenes] of await groupScenesByPage(demo, scenes)) {
         const page = await openScene({ openApp, demo }, firstScene, { colorScheme: getColorScheme(firstScene) });
         await expectAccessible(page, firstScene);
         for (const scene of otherScenes) {
@@ -36,4 +37,16 @@ demoTest('every screen is accessible', async ({ openApp, demo }) => {
         }
         await page.close();
     }
-});
+}
+
+// In parts, so that the workers share it.
+for (let partIndex = 0; partIndex < PART_COUNT; partIndex += 1) {
+    demoTest(
+        `every screen is accessible (${partIndex + 1} of ${PART_COUNT})`,
+        { tag: '@slow' },
+        async ({ openApp, demo }) => {
+            demoTest.setTimeout(15 * MINUTE_MS);
+            await checkScenes({ openApp, demo }, SCENES.slice(partIndex * PART_SIZE, (partIndex + 1) * PART_SIZE));
+        },
+    );
+}
