@@ -73,6 +73,7 @@ const listClashes = (context, viewer, event) =>
         .where(isEventOpen(context))
         .orderBy('startsAt')
         .limit(MAX_CLASH_COUNT)
+        .$call(markAsPrepared)
         .execute();
 
 async function presentSeries(context, viewer, seriesId) {
@@ -98,7 +99,10 @@ export async function loadPresentedEvent(context, viewer, eventId) {
     const [summary] = await presentEventSummaries(context, viewer, [event]);
     const hosts = await listVisibleHosts(context, viewer, event);
     const thread = await selectMemberThreads(context, viewer.id)
+        .clearSelect()
+        .select('threads.id')
         .where('threads.id', '=', event.threadId)
+        .$call(markAsPrepared)
         .executeTakeFirst();
     return {
         ...summary,

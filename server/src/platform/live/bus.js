@@ -5,16 +5,28 @@ import pg from 'pg';
 const CHANNEL = 'sevenish';
 const RECONNECT_DELAY_MS = SECOND_MS / 2;
 
+const serializeMessages = (topic, payloads) => payloads.map((payload) => JSON.stringify({ topic, payload }));
+
+export async function sendBusMessages(db, messages) {
+    if (messages.length > 0) {
+        await sql`SELECT pg_notify(${CHANNEL}, unnest(${messages}::text[]))`.execute(db);
+    }
+}
+
 /**
  * Sends each of `payloads` to `busTopics[topic]` in every server process, this one included, when the caller's
  * transaction commits. PostgreSQL limits a notification to 8,000 bytes, so send ids, not records.
  */
-export async function publishToBus(context, topic, ...payloads) {
-    if (payloads.length === 0) {
-        return;
+export const publishToBus = (context, topic, ...payloads) =>
+    sendBusMessages(context.db, serializeMessages(topic, payloads));
+
+/** Like publishToBus, but a transaction sends these messages after its others, in one statement. */
+export async function publishToBusBatched(context, topic, ...payloads) {
+    if (context.db.isTransaction) {
+        context.pendingBusMessages.push(...serializeMessages(topic, payloads));
+    } else {
+        await publishToBus(context, topic, ...payloads);
     }
-    const messages = payloads.map((payload) => JSON.stringify({ topic, payload }));
-    await sql`SELECT pg_notify(${CHANNEL}, unnest(${messages}::text[]))`.execute(context.db);
 }
 
 /** Listens until `stop`. Notifications sent during an outage are lost, so `onReconnect` must resynchronise. */

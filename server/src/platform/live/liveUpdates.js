@@ -1,4 +1,4 @@
-import { publishToBus } from './bus.js';
+import { publishToBusBatched } from './bus.js';
 
 // 150 ids take 5,850 of a notification's 8,000 bytes.
 const USER_IDS_PER_NOTIFICATION = 150;
@@ -9,7 +9,7 @@ export async function publishToUsers(context, userIds, event) {
     for (let offset = 0; offset < userIds.length; offset += USER_IDS_PER_NOTIFICATION) {
         payloads.push({ userIds: userIds.slice(offset, offset + USER_IDS_PER_NOTIFICATION), event });
     }
-    await publishToBus(context, 'live.users', ...payloads);
+    await publishToBusBatched(context, 'live.users', ...payloads);
 }
 
 /** Makes the apps of `userIds` refetch every cached read at or below the API `paths`. */
@@ -17,7 +17,7 @@ export const invalidateForUsers = (context, userIds, paths) =>
     publishToUsers(context, userIds, { type: 'resource.changed', paths });
 
 /** Makes the apps that watch `path`, such as "/events/<id>", refetch every cached read at or below it. */
-export const invalidateForWatchers = (context, path) => publishToBus(context, 'live.watchers', { path });
+export const invalidateForWatchers = (context, path) => publishToBusBatched(context, 'live.watchers', { path });
 
 export const liveBusTopics = {
     'live.users': (context, { userIds, event }) => {
