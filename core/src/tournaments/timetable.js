@@ -11,8 +11,11 @@ export const findVenue = (timetable, venueId) =>
     timetable.venues.find((venue) => venue.id === venueId) ?? timetable.venues[0];
 
 /** Returns when the last match of either side ends, or Infinity while a feeder has no slot. */
-function getSidesFreeMs({ entrantIds, feederNumbers }, { endMsByEntrantId, endMsByNumber }) {
-    let freeMs = Math.max(endMsByEntrantId.get(entrantIds[0]) ?? 0, endMsByEntrantId.get(entrantIds[1]) ?? 0);
+function getSidesFreeMs({ entrantStates, feederNumbers }, { endMsByNumber }) {
+    let freeMs = 0;
+    for (const { endMs } of entrantStates) {
+        freeMs = Math.max(freeMs, endMs);
+    }
     for (const feederNumber of feederNumbers) {
         freeMs = Math.max(freeMs, endMsByNumber.get(feederNumber) ?? Infinity);
     }
@@ -39,7 +42,7 @@ function scheduleAtVenue(matches, venue, earliestMs, state) {
     const courtFreeMs = Array(venue.courtCount).fill(earliestMs);
     const queue = matches.map((match) => ({
         number: match.number,
-        entrantIds: match.entrantIds.filter(Boolean),
+        entrantStates: match.entrantIds.filter(Boolean).map((id) => state.entrantStatesById.get(id)),
         feederNumbers: listFeederNumbers(match),
     }));
     const candidates = queue.slice(0, LOOKAHEAD_MATCH_COUNT);
@@ -53,7 +56,9 @@ function scheduleAtVenue(matches, venue, earliestMs, state) {
 
         courtFreeMs[courtIndex] = startMs + matchMs;
         state.endMsByNumber.set(candidate.number, startMs + matchMs);
-        candidate.entrantIds.forEach((id) => state.endMsByEntrantId.set(id, startMs + matchMs));
+        for (const entrantState of candidate.entrantStates) {
+            entrantState.endMs = startMs + matchMs;
+        }
         state.slots.set(candidate.number, { startsAt: new Date(startMs), venueId: venue.id, court: courtIndex + 1 });
         if (queueIndex < queue.length) {
             candidates.push(queue[queueIndex]);
@@ -74,11 +79,13 @@ function getPhaseKey(match) {
  * and a match follows those that feed it. Matches that do not fit the playing hours overrun the last day.
  */
 export function scheduleMatches(matches, { timetable, timeZone, notBeforeMs = 0 }) {
+    const entrantIds = new Set(matches.flatMap((match) => match.entrantIds));
     const state = {
         periods: listPlayingPeriods(timetable.days, timeZone),
         matchMs: timetable.matchMinutes * MINUTE_MS,
         restMs: timetable.restMinutes * MINUTE_MS,
-        endMsByEntrantId: new Map(),
+        // Candidates hold these objects, so the search for a slot needs no lookups by id.
+        entrantStatesById: new Map([...entrantIds].map((id) => [id, { endMs: 0 }])),
         endMsByNumber: new Map(),
         slots: new Map(),
     };

@@ -27,9 +27,9 @@ export const HAS_REPORT = sql`reports <> '[null, null]'`;
 
 export const hasEntrant = (entrantId) => sql`entrant_ids ? ${entrantId}`;
 
-/** Passes `columns` of any number of `matches` as one parameter, and reads it as a table called `input`. */
+/** Passes any number of `matches` as one parameter, and reads their `columns` as a table called `input`. */
 function toInputTable(matches, columns) {
-    const json = JSON.stringify(matches.map((match) => Object.fromEntries(columns.map((name) => [name, match[name]]))));
+    const json = JSON.stringify(matches);
     const definitions = sql.raw(columns.map((name) => `"${name}" ${COLUMN_TYPES[name]}`).join());
     const aliases = sql.join(columns.map((name) => sql.ref(name)));
     return sql`ROWS FROM (jsonb_to_recordset(${json}) AS (${definitions}))`.as(sql`input (${aliases})`);
