@@ -8,6 +8,7 @@ test('a screen that was never opened still opens offline', async ({ server, open
     const page = await openApp(await createMember(server));
     const listLoadedUrls = () => page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
     await expect.poll(listLoadedUrls).toContainEqual(expect.stringMatching(CHUNK_URL_PATTERN));
+    await expect.poll(listLoadedUrls).toContainEqual(expect.stringContaining('/hobbyIcons.'));
     await page.waitForLoadState('networkidle');
 
     await page.context().setOffline(true);

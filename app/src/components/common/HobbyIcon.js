@@ -6,6 +6,8 @@ import { useTheme } from '../../contexts/ThemeContext';
 
 const HobbyFont = createIconSet(glyphMap, 'hobby-icons', font);
 
+export const loadHobbyFont = () => HobbyFont.loadFont();
+
 /** A hobby's decorative glyph, in its family's hue unless `color` is given. */
 export const HobbyIcon = ({ hobbyName, size = 16, color, style }) => {
     const { colors } = useTheme();

@@ -5,11 +5,12 @@ import { chunkQueries } from './chunkQueries';
 // Longer than the gap between two requests of a screen that is still loading.
 const IDLE_DELAY_MS = 300;
 
-/** Downloads the deferred components once the first screen has its data, so that every screen opens offline. */
+/** Downloads the rest of the app once the first screen has its data, so that every screen opens offline. */
 export const ChunkPreloader = () => {
     const isFetching = useIsFetching() > 0;
     const [hasBeenIdle, setHasBeenIdle] = useState(false);
     useQuery({ ...chunkQueries.deferredComponents, enabled: hasBeenIdle });
+    useQuery({ ...chunkQueries.hobbyFont, enabled: hasBeenIdle });
 
     useEffect(() => {
         if (isFetching || hasBeenIdle) {
