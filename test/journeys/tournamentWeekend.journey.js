@@ -2,16 +2,9 @@ import { formatDay } from '@sevenish/core/time/format';
 import { DEMO_CITY, getDemoTime } from '@sevenish/dev/demo/city';
 import { confirmDialog, findButton, findField, findText, openTab, pressButton } from '../browser/actions.js';
 import { expect, test } from '../browser/fixtures.js';
+import { fillScore, openMatch } from '../browser/tournamentActions.js';
 import { createMembers } from '../scenarios/members.js';
 import { createTournament, enterTournament, generateNames, saveScore } from '../scenarios/tournaments.js';
-
-async function fillScore(page, label, [home, away]) {
-    const fields = page.getByRole('textbox', { name: `${label}:` });
-    await fields.nth(0).fill(`${home}`);
-    await fields.nth(1).fill(`${away}`);
-}
-
-const openMatch = (page, number) => pressButton(page, new RegExp(`^Match ${number},`));
 
 test('24-team weekend', async ({ server, openApp }) => {
     const [host, captain, rivalCaptain] = await createMembers(server, 3);

@@ -3,12 +3,18 @@ import { Spinner } from './Spinner';
 
 const ACCESS_LOST_STATUSES = new Set([403, 404]);
 
-/** Shows a query's loading and error states, and calls `children(data)` once there is data, cached or fresh. */
-export const QueryView = ({ query, children }) => {
+/**
+ * Shows a query's loading and error states, and calls `children(data)` once there is data, cached or fresh.
+ * With `waitsForRefetch`, cached data shows only if the refetch fails, so that a form never starts from an old copy.
+ */
+export const QueryView = ({ query, waitsForRefetch = false, children }) => {
     const { data, error } = query;
     // Cached data must not outlive the member's access to it.
     if (ACCESS_LOST_STATUSES.has(error?.status)) {
         return <EmptyState icon="lock-closed-outline" title="Not available" message={error.message} />;
+    }
+    if (waitsForRefetch && query.isFetching && !query.isFetchedAfterMount) {
+        return <Spinner />;
     }
     if (data !== undefined) {
         return children(data);

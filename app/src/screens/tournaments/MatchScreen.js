@@ -13,7 +13,7 @@ export const MatchScreen = ({ route }) => {
         <Screen title={`Match ${matchNumber}`}>
             <QueryView query={tournamentQuery}>
                 {(tournament) => (
-                    <QueryView query={matchQuery}>
+                    <QueryView query={matchQuery} waitsForRefetch>
                         {(match) => (
                             <MatchDetails key={`${eventId} ${match.number}`} tournament={tournament} match={match} />
                         )}
