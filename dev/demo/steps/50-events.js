@@ -1,5 +1,5 @@
 import { DAY_MS } from '@sevenish/core/common/durations';
-import { sendDueEventNotices } from '@sevenish/server/events/reminders';
+import { sendDueEventNotices } from '@sevenish/server/events/notifications/reminders';
 import { getDemoTime } from '../city.js';
 import { CHESS_AND_COFFEE, DOUBLES, FIVE_A_SIDE, GAMES_NIGHT, GROUP_EVENTS } from '../content/events.js';
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { isUserWithinAgeRange } from '../accounts/ageConditions.js';
+import { PERSON_COLUMNS } from '../accounts/users.js';
 import { invalidateForUsers, invalidateForWatchers } from '../platform/live/liveUpdates.js';
 import { hasAnswerFrom, hasRemoved, USER_ID_COLUMN } from './conditions.js';
 
@@ -22,6 +23,15 @@ export async function listParticipantIds(context, eventId) {
         .execute();
     return rows.map((row) => row.userId);
 }
+
+/** Selects those who are or were going, from `events` and `users`. */
+export const selectGoingUsers = (context, eventId) =>
+    context.db
+        .selectFrom('rsvps')
+        .innerJoin('events', 'events.id', 'rsvps.eventId')
+        .innerJoin('users', 'users.id', 'rsvps.userId')
+        .select(PERSON_COLUMNS)
+        .where((eb) => eb.and({ 'rsvps.eventId': eventId, answer: 'going', isActive: true }));
 
 /** Selects, from `events` and `users`, the invitees and group members who could answer and have not. */
 export function selectUnansweredUsers(context, event) {

@@ -2,14 +2,14 @@ import { sql } from 'kysely';
 import { findUser } from '../accounts/users.js';
 import { findMembership } from '../groups/memberships.js';
 import { lockEvent, selectEventRows } from './access.js';
-import { applyAgeRangeChange } from './ageRangeChange.js';
+import { setOfferSubscription } from './attendance/offers.js';
+import { listLinkedEvents, syncThreadsOf, withdrawFromEvents } from './attendance/withdrawal.js';
 import { invalidateEvent } from './audience.js';
-import { revokeCalendarFeed } from './calendarFeeds.js';
-import { cancelEvent } from './cancelEvent.js';
 import { hasGroupMember, isEventOpen, isHostedBy } from './conditions.js';
-import { setOfferSubscription } from './offers.js';
-import { lockOccurrences } from './series.js';
-import { listLinkedEvents, syncThreadsOf, withdrawFromEvents } from './withdrawal.js';
+import { applyAgeRangeChange } from './hosting/ageRangeChange.js';
+import { cancelEvent } from './hosting/cancelEvent.js';
+import { revokeCalendarFeed } from './plans/calendarFeeds.js';
+import { lockOccurrences } from './series/series.js';
 
 const listOpenGroupEvents = (tx, groupId) =>
     selectEventRows(tx)

@@ -9,15 +9,15 @@ import { eventSchema } from '@sevenish/core/events/schemas';
 import { lockActiveUser } from '../groups/groupAccess.js';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { assertEventOpen, lockEventGroup } from './access.js';
-import { cancelEvent } from './cancelEvent.js';
-import { createEvent } from './createEvent.js';
-import { repeatEvent } from './followUp.js';
-import { inviteUsers } from './invitees.js';
+import { setRsvp } from './attendance/rsvps.js';
+import { cancelEvent } from './hosting/cancelEvent.js';
+import { createEvent } from './hosting/createEvent.js';
+import { repeatEvent } from './hosting/repeatEvent.js';
+import { updateEvent } from './hosting/updateEvent.js';
+import { inviteUsers } from './invitations/invitees.js';
 import { loadPresentedEvent } from './presentEvents.js';
 import { buildEventRouteOptions, createWriteHandler } from './routeHandlers.js';
-import { setRsvp } from './rsvps.js';
-import { lockHostedOccurrences } from './series.js';
-import { updateEvent } from './updateEvent.js';
+import { lockHostedOccurrences } from './series/series.js';
 
 export function registerEventRoutes(app) {
     app.post(

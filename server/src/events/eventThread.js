@@ -12,7 +12,13 @@ import { markAsPrepared } from '../platform/database/preparedStatements.js';
 import { selectEvents } from './access.js';
 import { listParticipantIds } from './audience.js';
 import { isHostedBy } from './conditions.js';
-import { describeCancellation, describeEvent, describeMove, describeResult, getEventData } from './eventTexts.js';
+import {
+    describeCancellation,
+    describeEvent,
+    describeMove,
+    describeResult,
+    getEventData,
+} from './notifications/eventTexts.js';
 
 export const eventLineKinds = {
     'event.moved': ({ data }) => describeMove(data),

@@ -1,15 +1,15 @@
 import { canWatchEvent } from './access.js';
-import { registerAttendeeRoutes } from './attendeeRoutes.js';
-import { registerCalendarRoutes } from './calendarRoutes.js';
+import { registerAttendeeRoutes } from './attendance/attendeeRoutes.js';
 import { eventHooks } from './eventHooks.js';
-import { eventNoticeKinds } from './eventNotices.js';
 import { registerEventRoutes } from './eventRoutes.js';
 import { eventLineKinds } from './eventThread.js';
-import { eventInviteTarget } from './inviteTarget.js';
-import { registerPlanRoutes } from './planRoutes.js';
-import { sendDueEventNotices } from './reminders.js';
-import { extendAllSeries } from './series.js';
-import { registerTeamRoutes } from './teamRoutes.js';
+import { eventInviteTarget } from './invitations/inviteTarget.js';
+import { eventNoticeKinds } from './notifications/eventNotices.js';
+import { sendDueEventNotices } from './notifications/reminders.js';
+import { registerCalendarRoutes } from './plans/calendarRoutes.js';
+import { registerPlanRoutes } from './plans/planRoutes.js';
+import { extendAllSeries } from './series/series.js';
+import { registerTeamRoutes } from './teams/teamRoutes.js';
 
 export const eventsFeature = {
     routes: [

@@ -7,10 +7,10 @@ import { selectMemberThreads } from '../chat/threadAccess.js';
 import { isAnyOf } from '../platform/database/expressions.js';
 import { markAsPrepared } from '../platform/database/preparedStatements.js';
 import { isEventVisibleTo, loadEvent } from './access.js';
-import { isAttendeeVisibleTo } from './attendeeVisibility.js';
+import { isAttendeeVisibleTo } from './attendance/attendeeVisibility.js';
+import { getWaitlistPosition } from './attendance/waitlist.js';
 import { isEventOpen } from './conditions.js';
-import { listTeams } from './teams.js';
-import { getWaitlistPosition } from './waitlist.js';
+import { listTeams } from './teams/teams.js';
 
 const PREVIEW_ATTENDEE_COUNT = 12;
 const MAX_CLASH_COUNT = 3;

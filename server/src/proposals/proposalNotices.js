@@ -2,7 +2,7 @@ import { summarizeProposal } from '@sevenish/core/proposals/summary';
 import { sql } from 'kysely';
 import { isBlockedWith } from '../accounts/blockConditions.js';
 import { selectActiveThreadMembers } from '../chat/threadAccess.js';
-import { describeEvent } from '../events/eventTexts.js';
+import { describeEvent } from '../events/notifications/eventTexts.js';
 import { sendNotice, withdrawNotices } from '../notices/sendNotice.js';
 
 const RSVP_SENTENCES = {

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@sevenish/core/common/durations';
 import { loadMemberThread } from '../chat/threadAccess.js';
-import { announceEvent, createEvent } from '../events/createEvent.js';
-import { describeEvent, getEventData } from '../events/eventTexts.js';
-import { addInvitees } from '../events/invitees.js';
+import { announceEvent, createEvent } from '../events/hosting/createEvent.js';
+import { addInvitees } from '../events/invitations/invitees.js';
+import { describeEvent, getEventData } from '../events/notifications/eventTexts.js';
 import { updateProposal, updateProposalCard } from './proposalCard.js';
 import { sendProposalNotice, withdrawProposalNotices } from './proposalNotices.js';
 import { loadThreadScope } from './threadScope.js';

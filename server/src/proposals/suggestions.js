@@ -5,7 +5,7 @@ import { SUGGESTION_DAY_COUNT, suggestTimes } from '@sevenish/core/proposals/sug
 import { sql } from 'kysely';
 import { loadMemberThread, selectActiveThreadMembers } from '../chat/threadAccess.js';
 import { isEventOpen, isHostedBy } from '../events/conditions.js';
-import { selectRelatedEvents } from '../events/plans.js';
+import { selectRelatedEvents } from '../events/plans/plans.js';
 import { loadMember } from '../people/members.js';
 import { getTimeZone } from '../places/timeZones.js';
 import { canHostEvent } from './access.js';

@@ -2,7 +2,7 @@ import { Refusal } from '@sevenish/core/common/Refusal';
 import { findWinningOption, PAIR_SIZE } from '@sevenish/core/proposals/rules';
 import { sql } from 'kysely';
 import { findUser } from '../accounts/users.js';
-import { setRsvp } from '../events/rsvps.js';
+import { setRsvp } from '../events/attendance/rsvps.js';
 import { assertProposalOpen, isPrivateProposal, lockProposal } from './access.js';
 import { listOptions, loadUpcomingOption } from './options.js';
 import { recordProposalChange } from './proposalCard.js';

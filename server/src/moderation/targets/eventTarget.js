@@ -2,7 +2,7 @@ import { removeMessage } from '../../chat/messageChanges.js';
 import { updateThread } from '../../chat/threads.js';
 import { loadEvent, selectEventRows } from '../../events/access.js';
 import { invalidateEvent } from '../../events/audience.js';
-import { cancelEvent } from '../../events/cancelEvent.js';
+import { cancelEvent } from '../../events/hosting/cancelEvent.js';
 import { loadPresentedEvent } from '../../events/presentEvents.js';
 import { isAnyOf } from '../../platform/database/expressions.js';
 

@@ -2,7 +2,7 @@ import { tournamentRefusals } from '@sevenish/core/tournaments/refusals';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { PERSON_COLUMNS, presentPerson } from '../../accounts/users.js';
-import { isAttendeeVisibleTo } from '../../events/attendeeVisibility.js';
+import { isAttendeeVisibleTo } from '../../events/attendance/attendeeVisibility.js';
 import { containsText } from '../../platform/database/expressions.js';
 import { createPage, decodeCursor } from '../../platform/database/pagination.js';
 import { sendTournamentNotice } from '../notices.js';

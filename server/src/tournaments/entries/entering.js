@@ -2,7 +2,7 @@ import { ADULT_AGE } from '@sevenish/core/accounts/age';
 import { foldText } from '@sevenish/core/common/text';
 import { MAX_ENTRANT_COUNT, namedEntrantSchema } from '@sevenish/core/tournaments/inputSchemas';
 import { tournamentRefusals } from '@sevenish/core/tournaments/refusals';
-import { setRsvp } from '../../events/rsvps.js';
+import { setRsvp } from '../../events/attendance/rsvps.js';
 import { parseInput } from '../../platform/http/input.js';
 import { isOffensive } from '../../platform/wordFilter.js';
 import { acceptsEntries, assertHost } from '../access.js';

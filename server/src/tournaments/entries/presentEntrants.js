@@ -2,7 +2,7 @@ import { DELETED_PERSON } from '@sevenish/core/accounts/deletedPerson';
 import { getFileUrl } from '@sevenish/core/files/fileUrl';
 import { sql } from 'kysely';
 import { presentPerson } from '../../accounts/users.js';
-import { isAttendeeVisibleTo } from '../../events/attendeeVisibility.js';
+import { isAttendeeVisibleTo } from '../../events/attendance/attendeeVisibility.js';
 import { isAnyOf } from '../../platform/database/expressions.js';
 import { selectVisiblePeople } from './attendees.js';
 import { loadEntrant } from './entrantStore.js';

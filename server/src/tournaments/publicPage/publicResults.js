@@ -2,7 +2,7 @@ import { isMinor } from '@sevenish/core/accounts/age';
 import { groupItems } from '@sevenish/core/common/collections';
 import { capitalize, foldText } from '@sevenish/core/common/text';
 import { ENTRANT_NOUNS } from '@sevenish/core/tournaments/labels';
-import { IS_LISTED_ATTENDEE } from '../../events/attendeeVisibility.js';
+import { IS_LISTED_ATTENDEE } from '../../events/attendance/attendeeVisibility.js';
 import { listEntrants } from '../entries/entrantStore.js';
 import { loadStandingsState } from '../play/matchStore.js';
 import { presentMatch } from '../play/presentMatches.js';

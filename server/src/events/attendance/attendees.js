@@ -1,0 +1,135 @@
+import { DAY_MS } from '@sevenish/core/common/durations';
+import { idSchema } from '@sevenish/core/common/schemas';
+import { eventRefusals } from '@sevenish/core/events/refusals';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { PERSON_COLUMNS, presentPerson } from '../../accounts/users.js';
+import { containsText } from '../../platform/database/expressions.js';
+import { createPage, createSinglePage, decodeCursor } from '../../platform/database/pagination.js';
+import { consumeQuota } from '../../platform/quotas.js';
+import { runHooks } from '../../platform/registry.js';
+import { assertEventOpen, loadEvent, lockHostedEvent } from '../access.js';
+import { invalidateEvent, listHostIds, listUnansweredIds, selectUnansweredUsers } from '../audience.js';
+import { isUserHostOf } from '../conditions.js';
+import { sendEventNotice } from '../notifications/eventNotices.js';
+import { isAttendeeVisibleTo } from './attendeeVisibility.js';
+
+const NUDGE_QUOTA = {
+    name: 'eventNudges',
+    limit: 2,
+    windowMs: DAY_MS,
+    message: "They've had two nudges today. Try again tomorrow.",
+};
+
+/** With isHostedBy, which is correlated on `events.id`, the planner hashes the hosts of all events. */
+const buildAttendeeColumns = (eventId) => [...PERSON_COLUMNS, isUserHostOf(eventId).as('isHost')];
+
+/** The lateral join makes the planner read RSVPs in index order and stop at the page's end, instead of sorting all. */
+const selectAnsweredUsers = (context, event, answer, userCondition) =>
+    context.db
+        .selectFrom('rsvps')
+        .innerJoin('events', 'events.id', 'rsvps.eventId')
+        .crossJoinLateral(
+            sql`(SELECT * FROM users WHERE users.id = rsvps.user_id AND ${userCondition} LIMIT 1)`.as('users'),
+        )
+        .select(['answer', 'answerNumber', 'guestNames', 'teamId', 'checkedInAt'])
+        .where((eb) => eb.and({ 'rsvps.eventId': event.id, answer }));
+
+/** Onlookers get no guest's name, and only hosts learn who has arrived. */
+function presentAttendee(event, { answer = null, guestNames = [], teamId = null, checkedInAt, ...user }) {
+    const isViewerInvolved = event.isHost || event.myAnswer === 'going';
+    return {
+        person: presentPerson(user),
+        isHost: user.isHost,
+        answer,
+        teamId,
+        guestNames: isViewerInvolved ? guestNames : guestNames.map(() => 'Guest'),
+        isCheckedIn: event.isHost && Boolean(checkedInAt),
+    };
+}
+
+function buildAttendeeSource(context, event, answer, userCondition) {
+    if (answer === 'none') {
+        const usersQuery = selectUnansweredUsers(context, event).where(userCondition);
+        return { usersQuery, sortColumn: 'users.id', positionSchema: idSchema };
+    }
+    const usersQuery = selectAnsweredUsers(context, event, answer, userCondition);
+    return { usersQuery, sortColumn: 'rsvps.answerNumber', positionSchema: z.int() };
+}
+
+async function countCheckedIn(context, eventId) {
+    const { total } = await context.db
+        .selectFrom('rsvps')
+        .select((eb) => eb.fn.sum('partySize').as('total'))
+        .where('eventId', '=', eventId)
+        .where('checkedInAt', 'is not', null)
+        .executeTakeFirstOrThrow();
+    return total ?? 0;
+}
+
+/** Lists people in the order they answered. Only hosts list those who declined or have not answered. */
+export async function listAttendees(context, viewer, eventId, { answer, query, cursor, limit }) {
+    const event = await loadEvent(context, viewer, eventId);
+    if (['no', 'none'].includes(answer) && !event.isHost) {
+        throw eventRefusals.hostsOnly();
+    }
+    const matchesQuery = query === '' ? sql`true` : containsText('users.displayName', query);
+    const userCondition = sql`(${matchesQuery} AND ${isAttendeeVisibleTo(context, viewer)})`;
+    const { usersQuery, sortColumn, positionSchema } = buildAttendeeSource(context, event, answer, userCondition);
+    const position = decodeCursor(cursor, positionSchema);
+    const rows = await usersQuery
+        .select(buildAttendeeColumns(eventId))
+        .select(`${sortColumn} as position`)
+        .$if(position !== null, (builder) => builder.where(sortColumn, '>', position))
+        .orderBy(sortColumn)
+        .limit(limit + 1)
+        .execute();
+    const page = createPage(rows, limit, (row) => row.position);
+    return {
+        ...page,
+        items: page.items.map((row) => presentAttendee(event, row)),
+        checkedInCount: event.isHost ? await countCheckedIn(context, eventId) : null,
+    };
+}
+
+/** Lists everyone going to a team match at once, which its capacity limit keeps small. */
+export async function listPlayers(context, viewer, eventId) {
+    const event = await loadEvent(context, viewer, eventId);
+    if (event.format !== 'team_match') {
+        throw eventRefusals.notTeamMatch();
+    }
+    const rows = await selectAnsweredUsers(context, event, 'going', isAttendeeVisibleTo(context, viewer))
+        .select(buildAttendeeColumns(eventId))
+        .orderBy('answerNumber')
+        .execute();
+    return createSinglePage(rows.map((row) => presentAttendee(event, row)));
+}
+
+export async function setCheckIn(tx, host, { eventId, userId, isCheckedIn }) {
+    const event = await lockHostedEvent(tx, host, eventId);
+    if (event.cancelledAt) {
+        throw eventRefusals.cancelled();
+    }
+    await tx.db
+        .updateTable('rsvps')
+        .set({ checkedInAt: isCheckedIn ? tx.clock.getNow() : null })
+        .where((eb) => eb.and({ eventId, userId, answer: 'going' }))
+        .returning('userId')
+        .executeTakeFirstOrThrow(eventRefusals.notGoing);
+    if (isCheckedIn) {
+        await runHooks(tx, 'attendee.checkedIn', { eventId, userId });
+    }
+    await invalidateEvent(tx, event);
+}
+
+export async function nudgeUnanswered(tx, host, eventId) {
+    const event = await lockHostedEvent(tx, host, eventId);
+    assertEventOpen(tx, event);
+    const hostIds = await listHostIds(tx, eventId);
+    const userIds = (await listUnansweredIds(tx, event)).filter((userId) => !hostIds.includes(userId));
+    if (userIds.length > 0) {
+        await consumeQuota(tx, NUDGE_QUOTA, eventId);
+        await sendEventNotice(tx, event, { kind: 'event.nudged', actorId: host.id, userIds });
+    }
+    return { notifiedCount: userIds.length };
+}

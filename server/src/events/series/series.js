@@ -1,0 +1,142 @@
+import { eventRefusals } from '@sevenish/core/events/refusals';
+import { sql } from 'kysely';
+import { findUser } from '../../accounts/users.js';
+import { lockGroupRow } from '../../groups/groupAccess.js';
+import { processRows } from '../../platform/database/processRows.js';
+import { runHooks } from '../../platform/registry.js';
+import { loadHostedEvent, lockEvent, selectEventRows } from '../access.js';
+import { setRsvp } from '../attendance/rsvps.js';
+import { invalidateEvent, listHostIds } from '../audience.js';
+import { getNextNoticeAt } from '../notifications/noticeSchedule.js';
+import { saveTeams } from '../teams/teams.js';
+import { buildAnchor, getOccurrenceDate, getOccurrenceTimes } from './seriesSchedule.js';
+
+const UPCOMING_OCCURRENCE_COUNT = 6;
+
+export const lockSeries = (tx, seriesId) =>
+    tx.db.selectFrom('eventSeries').selectAll().where('id', '=', seriesId).forNoKeyUpdate().executeTakeFirstOrThrow();
+
+/**
+ * Locks and returns an event and, with the scope "following", the later occurrences of its series.
+ * To prevent deadlocks, the lock order is always: group, series, occurrences by index, threads.
+ */
+export async function lockOccurrences(tx, { id, groupId, seriesId, seriesIndex }, scope) {
+    if (groupId) {
+        await lockGroupRow(tx, groupId);
+    }
+    if (seriesId) {
+        await lockSeries(tx, seriesId);
+    }
+    if (!seriesId || scope === 'single') {
+        return [await lockEvent(tx, id)];
+    }
+    return selectEventRows(tx)
+        .where('seriesId', '=', seriesId)
+        .where('seriesIndex', '>=', seriesIndex)
+        .orderBy('seriesIndex')
+        .forNoKeyUpdate('events')
+        .execute();
+}
+
+/** Like lockOccurrences. A co-host of a single date cannot change the dates after it. */
+export async function lockHostedOccurrences(tx, user, eventId, scope) {
+    const occurrences = await lockOccurrences(tx, await loadHostedEvent(tx, user, eventId), scope);
+    const lastHostIds = await listHostIds(tx, occurrences.at(-1).id);
+    if (!lastHostIds.includes(user.id)) {
+        throw eventRefusals.seriesHostsOnly();
+    }
+    return occurrences;
+}
+
+/** `template` holds the settings columns of `events`, and `teams`. Returns the id of the series. */
+export async function createSeries(tx, { frequency, untilDate, goingHostId, startsAt, endsAt, template }) {
+    const anchor = buildAnchor({ seriesIndex: 0, startsAt, endsAt, timeZone: template.timeZone });
+    const { id } = await tx.db
+        .insertInto('eventSeries')
+        .values({ frequency, untilDate, goingHostId, template, ...anchor })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+    return id;
+}
+
+async function insertOccurrence(tx, series, previous, { seriesIndex, times }) {
+    const now = tx.clock.getNow();
+    const { teams, ...settings } = series.template;
+    const { groupId, creatorId, threadId, hasOwnThread, seriesId } = previous;
+    const event = await tx.db
+        .insertInto('events')
+        .values({
+            ...settings,
+            ...times,
+            groupId,
+            creatorId,
+            threadId,
+            hasOwnThread,
+            seriesId,
+            seriesIndex,
+            nextNoticeAt: getNextNoticeAt(times, now),
+            createdAt: now,
+        })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    for (const tableName of ['event_hosts', 'event_invitees', 'event_removals']) {
+        await sql`
+            INSERT INTO ${sql.table(tableName)} (event_id, user_id)
+            SELECT ${event.id}, user_id FROM ${sql.table(tableName)}
+            WHERE event_id = ${previous.id} AND is_recurring`.execute(tx.db);
+    }
+    await saveTeams(tx, event.id, teams);
+    await runHooks(tx, 'event.created', { eventId: event.id, format: event.format });
+    if (creatorId && creatorId === series.goingHostId) {
+        await setRsvp(tx, { eventId: event.id, user: await findUser(tx, creatorId), answer: 'going' });
+    }
+    await invalidateEvent(tx, event, await listHostIds(tx, event.id));
+    return event;
+}
+
+/** Adds occurrences until the series has its full number of upcoming ones. Dates already past are skipped. */
+export async function extendSeries(tx, seriesId) {
+    const series = await lockSeries(tx, seriesId);
+    if (series.isEnded) {
+        return;
+    }
+    const now = tx.clock.getNow();
+    const latestOccurrences = await tx.db
+        .selectFrom('events')
+        .selectAll()
+        .where('seriesId', '=', seriesId)
+        .orderBy('seriesIndex', 'desc')
+        .limit(UPCOMING_OCCURRENCE_COUNT)
+        .execute();
+    let [latest] = latestOccurrences;
+    let upcomingCount = latestOccurrences.filter((event) => event.startsAt > now).length;
+
+    for (let seriesIndex = latest.seriesIndex + 1; upcomingCount < UPCOMING_OCCURRENCE_COUNT; seriesIndex += 1) {
+        if (series.untilDate && getOccurrenceDate(series, seriesIndex) > series.untilDate) {
+            await endSeries(tx, seriesId);
+            return;
+        }
+        const times = getOccurrenceTimes(series, seriesIndex);
+        if (times.startsAt > now) {
+            latest = await insertOccurrence(tx, series, latest, { seriesIndex, times });
+            upcomingCount += 1;
+        }
+    }
+}
+
+export async function endSeries(tx, seriesId) {
+    await tx.db.updateTable('eventSeries').set({ isEnded: true }).where('id', '=', seriesId).execute();
+}
+
+export async function extendAllSeries(context) {
+    const upcomingCount = sql`(
+        SELECT count(*) FROM events WHERE series_id = event_series.id AND starts_at > ${context.clock.getNow()}
+    )`;
+    const incompleteSeries = await context.db
+        .selectFrom('eventSeries')
+        .select('id')
+        .where('isEnded', '=', false)
+        .where(upcomingCount, '<', UPCOMING_OCCURRENCE_COUNT)
+        .execute();
+    await processRows(context, incompleteSeries, (tx, { id }) => extendSeries(tx, id));
+}
