@@ -1,5 +1,5 @@
 import { sendMessageAs } from '@sevenish/dev/client/messages';
-import { findButton, findField, findText, pressButton, signInByMail } from '../browser/actions.js';
+import { confirmDialog, findButton, findField, findText, pressButton, signInByMail } from '../browser/actions.js';
 import { chooseMessageAction } from '../browser/chatActions.js';
 import { expect, test } from '../browser/fixtures.js';
 import { createModerator } from '../scenarios/moderation.js';
@@ -43,6 +43,14 @@ test('report and moderate', async ({ server, openApp }) => {
     await test.step('Ben is signed out, and sign-in tells him why', async () => {
         await signInByMail(benPage, server, ben.email);
         await expect(findText(benPage, 'suspended your account for threats or violence')).toBeVisible();
+    });
+
+    await test.step('Ben requests the deletion of his account', async () => {
+        await pressButton(benPage, 'Request account deletion');
+        await expect(findText(benPage, 'What happens')).toBeVisible();
+        await pressButton(benPage, 'Request account deletion');
+        await confirmDialog(benPage, 'Delete account');
+        await expect(findButton(benPage, 'Send me a code')).toBeVisible();
     });
 });
 

@@ -13,3 +13,7 @@ export const getReport = (moderator, report) => moderator.get(`/moderation/repor
 
 export const decideReport = (moderator, report, actions = []) =>
     moderator.post(`/moderation/reports/${report.id}/decision`, { actions });
+
+/** Has `moderator` report `member` for harassment and suspend them. */
+export const suspendMember = async (moderator, member) =>
+    decideReport(moderator, await sendReport(moderator, 'user', member), ['suspend_member']);

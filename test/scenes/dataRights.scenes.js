@@ -14,4 +14,10 @@ export const scenes = [
     deletionScene,
     { ...deletionScene, name: 'successor', interact: (page) => pressButton(page, /Passes to/) },
     { name: 'keep', getMember: createDepartingMember, getPath: () => '', expectedText: 'Keep your account?' },
+    {
+        name: 'suspended',
+        getMember: ({ server, suspendedEmail }) => signInDirectly(server, suspendedEmail),
+        getPath: () => '',
+        expectedText: 'Account suspended',
+    },
 ];

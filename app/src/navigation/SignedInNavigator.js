@@ -12,6 +12,7 @@ import {
     MEMBER_SLOTS,
     PENDING_DELETION_ROUTES,
     SETUP_ROUTES,
+    SUSPENSION_ROUTES,
 } from './routes';
 
 const wrapInProviders = (providers, element) =>
@@ -20,6 +21,9 @@ const wrapInProviders = (providers, element) =>
 function renderStackFor(me) {
     if (me.deletionRequestedAt) {
         return <AppStack key="pendingDeletion" routes={PENDING_DELETION_ROUTES} />;
+    }
+    if (me.suspendedAt) {
+        return <AppStack key="suspension" routes={SUSPENSION_ROUTES} />;
     }
     if (!me.hasProfile) {
         return <AppStack key="setup" routes={SETUP_ROUTES} />;

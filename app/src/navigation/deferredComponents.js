@@ -42,6 +42,7 @@ export { ThreadScreen } from '../screens/chat/ThreadScreen';
 export { ThreadSearchScreen } from '../screens/chat/ThreadSearchScreen';
 export { DeleteAccountScreen } from '../screens/dataRights/DeleteAccountScreen';
 export { PendingDeletionScreen } from '../screens/dataRights/PendingDeletionScreen';
+export { SuspensionScreen } from '../screens/dataRights/SuspensionScreen';
 export { CreateEventScreen } from '../screens/events/CreateEventScreen';
 export { EditEventScreen } from '../screens/events/EditEventScreen';
 export { EventAttendeesScreen } from '../screens/events/EventAttendeesScreen';

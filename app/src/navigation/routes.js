@@ -36,6 +36,7 @@ export const TAB_ROUTES = collectEntries('tabs');
 export const SIGNED_OUT_ROUTES = collectEntries('signedOutRoutes');
 export const SETUP_ROUTES = collectEntries('setupRoutes');
 export const PENDING_DELETION_ROUTES = collectEntries('pendingDeletionRoutes');
+export const SUSPENSION_ROUTES = collectEntries('suspensionRoutes');
 export const MEMBER_ROUTES = collectEntries('memberRoutes');
 
 /** Context providers around a member's screens. */

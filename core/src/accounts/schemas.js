@@ -82,6 +82,8 @@ export const ownUserSchema = z.object({
     isBusiness: z.boolean(),
     createdAt: timestampSchema,
     deletionRequestedAt: timestampSchema.nullable(),
+    suspendedAt: timestampSchema.nullable(),
+    suspensionReason: z.string().nullable(),
 });
 
 /** All that a list shows of another member. `id` is null for a deleted user. */

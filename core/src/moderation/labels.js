@@ -28,3 +28,5 @@ export const VIOLATION_PHRASES = {
     impersonation: 'impersonation',
     other: 'breaking our terms',
 };
+
+export const describeSuspension = (reason) => `Moderators suspended your account for ${VIOLATION_PHRASES[reason]}.`;

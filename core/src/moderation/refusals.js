@@ -1,7 +1,6 @@
 import { Refusal } from '../common/Refusal.js';
 
 export const moderationRefusals = {
-    accountSuspended: (message) => new Refusal(403, 'account_suspended', message),
     moderatorsOnly: () => new Refusal(403, 'forbidden', 'Only Sevenish moderators can see this.'),
     reportClosed: () => new Refusal(409, 'report_closed', 'This report has already been decided.'),
     actionUnavailable: () => new Refusal(409, 'action_unavailable', "That action doesn't apply to this report."),

@@ -30,7 +30,7 @@ async function seedSuspension(server, { member, moderator }) {
     const report = await sendReport(member, 'user', subject, { reason: 'impersonation', shouldBlock: true });
     server.clock.advanceBy(HOUR_MS);
     await moderator.post(`/moderation/reports/${report.id}/decision`, { actions: ['suspend_member'] });
-    return report;
+    return { report, subject };
 }
 
 async function seedFormerBond(server, member) {
@@ -62,11 +62,11 @@ async function seedChildSafetyReport(server, reporter) {
     return sendReport(reporter, 'user', subject, { reason: 'child_safety', details });
 }
 
-/** Returns `reports`: the open `childSafety`, `message` and `group` reports, and a `closed` one. */
+/** Returns `suspendedEmail` and `reports`: the open `childSafety`, `message` and `group` ones, and a `closed` one. */
 export async function seed({ server, accounts, adults, groups }) {
     server.clock.advanceBy(-9 * DAY_MS);
     await seedFormerBond(server, accounts.member);
-    const closed = await seedSuspension(server, { member: adults[0], moderator: accounts.moderator });
+    const suspension = await seedSuspension(server, { member: adults[0], moderator: accounts.moderator });
 
     server.clock.setNow(Date.now() - 20 * HOUR_MS);
     const message = await seedMessageReport(server, adults[1]);
@@ -77,5 +77,8 @@ export async function seed({ server, accounts, adults, groups }) {
     });
     server.clock.setNow(Date.now() - 25 * MINUTE_MS);
     const childSafety = await seedChildSafetyReport(server, accounts.organiser);
-    return { reports: { childSafety, message, group, closed } };
+    return {
+        reports: { childSafety, message, group, closed: suspension.report },
+        suspendedEmail: suspension.subject.email,
+    };
 }

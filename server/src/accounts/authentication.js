@@ -14,13 +14,16 @@ function findSession({ context, headers, query, routeOptions }) {
 }
 
 async function authenticateRequest(request) {
-    const { access = 'member' } = request.routeOptions.config;
+    const { access = 'member', allowsSuspended = false } = request.routeOptions.config;
     if (access === 'public') {
         return;
     }
     const session = await findSession(request);
     if (!session) {
         throw commonRefusals.signedOut();
+    }
+    if (session.user.suspendedAt && !allowsSuspended) {
+        throw accountRefusals.suspended();
     }
     if (access === 'member' && !session.user.isActive) {
         throw accountRefusals.profileIncomplete();
@@ -31,7 +34,8 @@ async function authenticateRequest(request) {
 
 /**
  * Sets `request.user` to the caller's row of `users`. A route's `config.access` is "member" (the default:
- * a session and an active profile), "session" (any session) or "public".
+ * a session and an active profile), "session" (any session) or "public". A suspended user is refused
+ * unless the route sets `config.allowsSuspended`.
  */
 export function registerAuthentication(app) {
     app.decorateRequest('user', null);

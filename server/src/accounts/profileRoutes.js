@@ -5,8 +5,10 @@ const config = { access: 'session' };
 const response = { 200: ownUserSchema };
 
 export function registerProfileRoutes(app) {
-    app.get('/me', { config, schema: { summary: 'Get the signed-in member', response } }, ({ context, user }) =>
-        presentOwnUser(context, user),
+    app.get(
+        '/me',
+        { config: { ...config, allowsSuspended: true }, schema: { summary: 'Get the signed-in member', response } },
+        ({ context, user }) => presentOwnUser(context, user),
     );
 
     app.put(

@@ -1,4 +1,3 @@
-import { runHooks } from '../platform/registry.js';
 import { redeemOneTimeCode, sendOneTimeCode } from './oneTimeCodes.js';
 import { presentOwnUser } from './profile.js';
 import { createSession } from './sessions.js';
@@ -11,7 +10,6 @@ export const sendSignInCode = (context, { email, ip }) => sendOneTimeCode(contex
 /** Starts a session for an address whose ownership the caller has verified. */
 export async function signInVerifiedEmail(context, email, deviceName) {
     const user = await findOrCreateUser(context, email);
-    await runHooks(context, 'user.signingIn', { user });
     const token = await createSession(context, user.id, deviceName);
     return { token, user: await presentOwnUser(context, user) };
 }

@@ -32,7 +32,10 @@ export function registerSignInRoutes(app) {
 
     app.post(
         '/auth/sign-out',
-        { config: { access: 'session' }, schema: { summary: 'End this session', response: { 200: emptySchema } } },
+        {
+            config: { access: 'session', allowsSuspended: true },
+            schema: { summary: 'End this session', response: { 200: emptySchema } },
+        },
         async ({ context, user, sessionId }) => {
             await endSessions(context, { userId: user.id, sessionId });
             return {};

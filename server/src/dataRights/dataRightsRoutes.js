@@ -7,8 +7,8 @@ import { sendDownload } from '../platform/http/download.js';
 import { cancelDeletion, listLedGroups, requestDeletion } from './deletionRequests.js';
 import { createExportArchive } from './exportData.js';
 
-// These rights also hold before setup is complete and while a deletion is pending.
-const config = { access: 'session' };
+// These rights also hold before setup is complete, while a deletion is pending and during a suspension.
+const config = { access: 'session', allowsSuspended: true };
 
 export function registerDataRightsRoutes(app) {
     app.get(

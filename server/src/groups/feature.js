@@ -1,6 +1,6 @@
-import { removeUserFromGroups } from './accountDeletion.js';
 import { findGroup } from './groupAccess.js';
 import { groupCoverPurpose } from './groupCover.js';
+import { groupHooks } from './groupHooks.js';
 import { registerGroupInviteRoutes } from './groupInviteRoutes.js';
 import { groupInviteTarget } from './groupInvites.js';
 import { groupNoticeKinds } from './groupNotices.js';
@@ -13,7 +13,7 @@ import { registerMemberRoutes } from './memberRoutes.js';
 
 export const groupsFeature = {
     routes: [registerGroupRoutes, registerMemberRoutes, registerGroupInviteRoutes, registerInviteRoutes],
-    hooks: { 'user.deletionRequested': removeUserFromGroups },
+    hooks: groupHooks,
     jobs: {
         sendInviteMail: { run: sendInviteMail },
         deleteOldInvites: { run: deleteOldInvites, cron: '40 3 * * *' },

@@ -5,7 +5,7 @@ import { moderationNoticeKinds } from './moderationNotices.js';
 import { registerQueueRoutes, registerSuspensionRoutes } from './moderatorRoutes.js';
 import { registerReportRoutes } from './reportRoutes.js';
 import { deleteExpiredReports, purgeErasedMembers } from './retention.js';
-import { assertMemberNotSuspended, sendSuspensionMail } from './suspensions.js';
+import { sendSuspensionMail } from './suspensions.js';
 
 export const moderationFeature = {
     routes: [
@@ -15,7 +15,7 @@ export const moderationFeature = {
         registerFirstMeetingRoutes,
         registerLegalRoutes,
     ],
-    hooks: { 'user.signingIn': assertMemberNotSuspended, 'user.erased': purgeErasedMembers },
+    hooks: { 'user.erased': purgeErasedMembers },
     filePurposes: { evidence: evidencePurpose },
     noticeKinds: moderationNoticeKinds,
     jobs: {

@@ -1,6 +1,5 @@
 import { commonRefusals } from '@sevenish/core/common/refusals';
-import { VIOLATION_PHRASES } from '@sevenish/core/moderation/labels';
-import { moderationRefusals } from '@sevenish/core/moderation/refusals';
+import { describeSuspension } from '@sevenish/core/moderation/labels';
 import { sql } from 'kysely';
 import { endSessions } from '../accounts/sessions.js';
 import { findUser } from '../accounts/users.js';
@@ -14,16 +13,6 @@ import { invalidateModerationReads } from './moderators.js';
 
 const SUSPENSION_ORDER = createTimeOrder('suspendedAt', 'id');
 
-const describeSuspension = (context, user) =>
-    `Moderators suspended your account for ${VIOLATION_PHRASES[user.suspensionReason ?? 'other']}. ` +
-    `To appeal, write to ${context.settings.contactEmail}.`;
-
-export function assertMemberNotSuspended(context, { user }) {
-    if (user.suspendedAt) {
-        throw moderationRefusals.accountSuspended(describeSuspension(context, user));
-    }
-}
-
 /** A job of its own, because a suspended member gets no notices. */
 export async function sendSuspensionMail(context, { userId }) {
     const user = await findUser(context, userId);
@@ -31,20 +20,11 @@ export async function sendSuspensionMail(context, { userId }) {
         await context.mailer.sendMail({
             to: user.email,
             subject: 'Your Sevenish account is suspended',
-            text: describeSuspension(context, user),
+            text:
+                `${describeSuspension(user.suspensionReason)} To appeal, write to ${context.settings.contactEmail}.\n\n` +
+                `You can still sign in to export your data or delete your account: ${context.settings.webAppUrl}`,
         });
     }
-}
-
-export async function suspendMember(tx, userId, reason) {
-    await tx.db
-        .updateTable('users')
-        .set({ suspendedAt: tx.clock.getNow(), suspensionReason: reason })
-        .where('id', '=', userId)
-        .execute();
-    await endSessions(tx, { userId });
-    await runHooks(tx, 'user.changed', { userId });
-    await enqueueJob(tx, 'sendSuspensionMail', { userId });
 }
 
 export async function suspendBusiness(tx, businessId, reason) {
@@ -56,6 +36,32 @@ export async function suspendBusiness(tx, businessId, reason) {
         .executeTakeFirstOrThrow();
     await setBusinessSuspension(tx, businessId, true);
     await sendNotice(tx, { userIds: [ownerId], kind: 'moderation.businessSuspended', data: { reason } });
+}
+
+/** A business cannot change hands, and customers must not pay an owner who can neither serve nor refund them. */
+async function suspendOwnedBusiness(tx, ownerId, reason) {
+    const business = await tx.db
+        .selectFrom('businesses')
+        .select('id')
+        .where('ownerId', '=', ownerId)
+        .where('suspendedAt', 'is', null)
+        .executeTakeFirst();
+    if (business) {
+        await suspendBusiness(tx, business.id, reason);
+    }
+}
+
+export async function suspendMember(tx, userId, reason) {
+    await tx.db
+        .updateTable('users')
+        .set({ suspendedAt: tx.clock.getNow(), suspensionReason: reason })
+        .where('id', '=', userId)
+        .execute();
+    await endSessions(tx, { userId });
+    await runHooks(tx, 'user.suspended', { userId });
+    await runHooks(tx, 'user.changed', { userId });
+    await suspendOwnedBusiness(tx, userId, reason);
+    await enqueueJob(tx, 'sendSuspensionMail', { userId });
 }
 
 async function reinstateMember(tx, userId) {

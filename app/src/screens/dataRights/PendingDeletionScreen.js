@@ -5,22 +5,24 @@ import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { ExportDataButton } from '../../components/dataRights/ExportDataButton';
 import { useMe } from '../../contexts/MeContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useShareFile } from '../../hooks/useShareFile';
 import { accountQueries } from '../../services/accountService';
-import { cancelDeletion, EXPORT_DOWNLOAD } from '../../services/dataRightsService';
+import { cancelDeletion } from '../../services/dataRightsService';
 
 export const PendingDeletionScreen = () => {
     const me = useMe();
     const cancellation = useApiMutation(cancelDeletion, {
         invalidates: [accountQueries.me.path],
-        successMessage: 'Welcome back.',
+        successMessage: "Your account won't be deleted.",
     });
     const signOut = useApiMutation(useSession().signOut);
-    const sharing = useShareFile();
     const { date: erasureDate } = toWallClock(getErasureDate(me.deletionRequestedAt));
+    const keepingEffect = me.suspendedAt
+        ? 'If you keep it, it stays suspended.'
+        : 'Keeping it brings back your profile, bonds and private chats.';
 
     return (
         <Screen title="Your account" background="card" leadingActions={[]}>
@@ -28,15 +30,10 @@ export const PendingDeletionScreen = () => {
                 <EmptyState
                     icon="hourglass-outline"
                     title="Keep your account?"
-                    message={`You asked us to delete it, and it will be erased on ${formatCalendarDate(erasureDate)}. Keeping it brings back your profile, bonds and private chats.`}
+                    message={`You asked us to delete it, and it will be erased on ${formatCalendarDate(erasureDate)}. ${keepingEffect}`}
                 />
                 <Button label="Keep my account" isBusy={cancellation.isPending} onPress={() => cancellation.mutate()} />
-                <Button
-                    label="Export data"
-                    variant="outlined"
-                    isBusy={sharing.isPending}
-                    onPress={() => sharing.mutate(EXPORT_DOWNLOAD)}
-                />
+                <ExportDataButton />
                 <Button
                     label="Sign out and let it be erased"
                     variant="plain"

@@ -16,7 +16,9 @@ const RULES_HTML = html`
     <p>
         A word filter checks public names and descriptions. You can block any member, and report a profile, message,
         group, event or document. A moderator decides each report, and may remove the content or suspend the member or
-        business. We tell you why if that happens to you, and you can <a href="contact">appeal</a>.
+        business. We tell you why if that happens to you, and you can <a href="contact">appeal</a>. If you are
+        suspended, the groups you lead pass to another member and your business is suspended too. You can still sign in
+        to export your data or delete your account.
     </p>
 `;
 

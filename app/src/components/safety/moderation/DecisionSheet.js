@@ -22,7 +22,8 @@ const getOptionsByAction = (report) => ({
     suspend_member: {
         icon: 'person-remove-outline',
         title: `Suspend ${report.subject.displayName}`,
-        description: 'Signs them out, hides them and takes them off their events.',
+        description:
+            'Hides them, takes them off their events and suspends their business. Their other groups get a new leader, or close if empty.',
     },
 });
 

@@ -15,7 +15,7 @@ import { QueryList } from '../../common/QueryList';
 import { Row } from '../../common/Row';
 
 const REINSTATEMENT_EFFECTS = {
-    member: 'They can sign in, and other members can see them again.',
+    member: 'They can use Sevenish and be seen again. If they have a business, reinstate it separately.',
     business: 'It can take payments and share documents again.',
 };
 
