@@ -3,6 +3,8 @@ import { Spinner } from './Spinner';
 
 const ACCESS_LOST_STATUSES = new Set([403, 404]);
 
+export const isAwaitingRefetch = (query) => query.isFetching && !query.isFetchedAfterMount;
+
 /**
  * Shows a query's loading and error states, and calls `children(data)` once there is data, cached or fresh.
  * With `waitsForRefetch`, cached data shows only if the refetch fails, so that a form never starts from an old copy.
@@ -13,7 +15,7 @@ export const QueryView = ({ query, waitsForRefetch = false, children }) => {
     if (ACCESS_LOST_STATUSES.has(error?.status)) {
         return <EmptyState icon="lock-closed-outline" title="Not available" message={error.message} />;
     }
-    if (waitsForRefetch && query.isFetching && !query.isFetchedAfterMount) {
+    if (waitsForRefetch && isAwaitingRefetch(query)) {
         return <Spinner />;
     }
     if (data !== undefined) {
