@@ -16,7 +16,7 @@ import { repeatEvent } from './hosting/repeatEvent.js';
 import { updateEvent } from './hosting/updateEvent.js';
 import { inviteUsers } from './invitations/invitees.js';
 import { loadPresentedEvent } from './presentEvents.js';
-import { buildEventRouteOptions, createWriteHandler } from './routeHandlers.js';
+import { buildEventRouteOptions, createWriteHandler, EVENT_QUEUE_CONFIG } from './routeHandlers.js';
 import { lockHostedOccurrences } from './series/series.js';
 
 export function registerEventRoutes(app) {
@@ -63,7 +63,10 @@ export function registerEventRoutes(app) {
 
     app.post(
         '/events/:id/rsvp',
-        buildEventRouteOptions('Answer an event or join its waitlist', { body: rsvpInputSchema }),
+        {
+            ...buildEventRouteOptions('Answer an event or join its waitlist', { body: rsvpInputSchema }),
+            config: EVENT_QUEUE_CONFIG,
+        },
         createWriteHandler(async (tx, { user, params, body }) => {
             // A concurrent deletion request or removal from the group would otherwise miss the new RSVP.
             await lockActiveUser(tx, user.id);

@@ -5,6 +5,9 @@ import { loadPresentedEvent } from './presentEvents.js';
 
 export const attendeeParamsSchema = idParamsSchema.extend({ userId: idSchema });
 
+/** The route config of a write under /events/:id that many members may send at the same moment. */
+export const EVENT_QUEUE_CONFIG = { getQueueKey: ({ params }) => `events/${params.id}` };
+
 /** Returns the options of a route under /events/:id that responds with the event. */
 export const buildEventRouteOptions = (summary, schema) => ({
     schema: { summary, params: idParamsSchema, response: { 200: eventSchema }, ...schema },

@@ -12,6 +12,10 @@ import {
 } from '@sevenish/test/scenarios/events';
 import { createMember, createMembers } from '@sevenish/test/scenarios/members';
 import { startSuiteServer } from '@sevenish/test/support/suiteServer';
+import { waitUntil } from '@sevenish/test/support/waitUntil';
+import { sql } from 'kysely';
+import { lockEvent } from '../../src/events/access.js';
+import { runInTransaction } from '../../src/platform/database/transactions.js';
 
 const server = await startSuiteServer();
 const host = await createMember(server, { displayName: 'Hana Host' });
@@ -30,6 +34,12 @@ async function answerConcurrently(racers, event) {
     return results.filter((result) => result.status === 'rejected').map((result) => result.reason.message);
 }
 
+async function isBlockingAnotherSession(tx) {
+    const { rows } = await sql`
+        SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`.execute(tx.db);
+    return rows.length > 0;
+}
+
 test('of five simultaneous answers for the last place, four read "Event full"', async () => {
     const event = await createEvent(host, { capacity: 10 });
     await answerEventForAll(members.slice(0, 9), event, 'going');
@@ -42,6 +52,21 @@ test('200 simultaneous answers for 10 places give exactly 10', async () => {
     const messages = await answerConcurrently(members, event);
     assert.deepEqual(messages, Array(190).fill('Event full'));
     assert.equal((await getEvent(host, event)).goingCount, 10);
+});
+
+test('answers that wait for a locked event leave connections for other requests', async () => {
+    const event = await createEvent(host, { capacity: 30 });
+    let answers;
+    await runInTransaction(server.context, async (tx) => {
+        await lockEvent(tx, event.id);
+        answers = answerConcurrently(members.slice(0, 30), event);
+        await waitUntil(() => isBlockingAnotherSession(tx));
+        // Several reads in turn, so that every answer has reached the server before the last one.
+        for (let readCount = 0; readCount < 5; readCount += 1) {
+            assert.equal((await getEvent(host, event)).goingCount, 0);
+        }
+    });
+    assert.deepEqual(await answers, []);
 });
 
 test('a full event accepts Maybe, a repeated Going and Not going', async () => {

@@ -9,6 +9,7 @@ import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-z
 import { sendError } from './errors.js';
 import { addIdempotency } from './idempotency.js';
 import { compileValidator } from './input.js';
+import { createRequestQueueHook } from './requestQueue.js';
 import { refusePlainHttp } from './transport.js';
 
 const MAX_SOCKET_FRAME_BYTES = 64 * 1024;
@@ -39,6 +40,8 @@ export async function registerHttpPlugins(app, context) {
         request.context = context;
     });
     app.addHook('onRoute', addIdempotency);
+    // Added last, so that it wraps addIdempotency and a queued request has no open transaction.
+    app.addHook('onRoute', createRequestQueueHook());
 
     await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_SECURITY_DIRECTIVES } });
     // Sessions are bearer tokens, never cookies, so another origin gains nothing from being allowed.

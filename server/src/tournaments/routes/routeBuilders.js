@@ -2,6 +2,7 @@ import { idParamsSchema } from '@sevenish/core/common/schemas';
 import { tournamentRefusals } from '@sevenish/core/tournaments/refusals';
 import { tournamentSchema } from '@sevenish/core/tournaments/responseSchemas';
 import { lockEvent } from '../../events/access.js';
+import { EVENT_QUEUE_CONFIG } from '../../events/routeHandlers.js';
 import { runInTransaction } from '../../platform/database/transactions.js';
 import { invalidateForWatchers } from '../../platform/live/liveUpdates.js';
 import { assertHost, loadTournament } from '../access.js';
@@ -49,6 +50,7 @@ export function addWriteRoute(app, { method = 'POST', isHostOnly = false, write,
     app.route({
         ...buildRouteOptions({ ...options, response: response ?? tournamentSchema }),
         method,
+        config: EVENT_QUEUE_CONFIG,
         async handler(request) {
             const value = await runInTransaction(request.context, (tx) => runWrite(tx, request));
             return response ? value : loadPresentedTournament(request.context, request.user, request.params.id);
