@@ -2,6 +2,7 @@ import { ADULT_AGE, isMinor } from '@sevenish/core/accounts/age';
 import { eventRefusals } from '@sevenish/core/events/refusals';
 import { getEventStatus } from '@sevenish/core/events/status';
 import { sql } from 'kysely';
+import { HOBBY_COLUMNS } from '../accounts/hobbies.js';
 import { findUser } from '../accounts/users.js';
 import { markAsPrepared } from '../platform/database/preparedStatements.js';
 import { excludesUser, hasAnswerFrom, hasGroupMember, hasInvitee, isHostedBy } from './conditions.js';
@@ -76,7 +77,7 @@ export const selectEventRows = (context) =>
         .innerJoin('hobbies', 'hobbies.id', 'events.hobbyId')
         .leftJoin('groups', 'groups.id', 'events.groupId')
         .select(EVENT_COLUMNS)
-        .select(['hobbies.name as hobbyName', 'hobbies.category as hobbyCategory'])
+        .select(HOBBY_COLUMNS)
         .select(['groups.name as groupName', 'groups.type as groupType', 'groups.threadId as groupThreadId']);
 
 /** Selects the events that `user` may see, with `isHost` and the user's RSVP, aliased `own`. */

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 
 // SQL conditions on the tables `events` and `users`. A `userId` is a value or a column reference.
 
-const hasEventRow = (tableName, userId) =>
+/** The table `tableName` has a row with the `event_id` of the event and `userId`. */
+export const hasEventRow = (tableName, userId) =>
     sql`EXISTS (SELECT FROM ${sql.table(tableName)} AS link WHERE link.event_id = events.id AND link.user_id = ${userId})`;
 
 export const isHostedBy = (userId) => hasEventRow('event_hosts', userId);

@@ -3,11 +3,11 @@ import { getDefaultDays, shiftDays } from '@sevenish/core/tournaments/playingHou
 import { invalidateForWatchers } from '../platform/live/liveUpdates.js';
 import { lockTournament } from './access.js';
 import { createTournament } from './defaults.js';
-import { removeScorer } from './entries/attendees.js';
 import { loadEntrant } from './entries/entrantStore.js';
 import { isOver, removePlayer } from './entries/players.js';
 import { withdrawEntrant } from './entries/withdrawal.js';
 import { saveTimetable } from './play/scheduling.js';
+import { removeScorer } from './play/scorers.js';
 
 /** Ends the part of `userId` in the tournament of `eventId`, if that event is one. Past results stay. */
 async function removeParticipant(tx, eventId, userId) {

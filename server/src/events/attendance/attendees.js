@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { PERSON_COLUMNS, presentPerson } from '../../accounts/users.js';
 import { containsText } from '../../platform/database/expressions.js';
-import { createPage, createSinglePage, decodeCursor } from '../../platform/database/pagination.js';
+import { createSinglePage, fetchPage } from '../../platform/database/pagination.js';
 import { consumeQuota } from '../../platform/quotas.js';
 import { runHooks } from '../../platform/registry.js';
 import { assertEventOpen, loadEvent, lockHostedEvent } from '../access.js';
@@ -20,6 +20,15 @@ const NUDGE_QUOTA = {
     windowMs: DAY_MS,
     message: "They've had two nudges today. Try again tomorrow.",
 };
+
+/** The fetchPage order of a query that selects `rsvps.answerNumber`. */
+export const ANSWER_ORDER = {
+    columns: ['rsvps.answerNumber'],
+    getPosition: (row) => [row.answerNumber],
+    positionSchemas: [z.int()],
+};
+
+const USER_ID_ORDER = { columns: ['users.id'], getPosition: (row) => [row.id], positionSchemas: [idSchema] };
 
 /** With isHostedBy, which is correlated on `events.id`, the planner hashes the hosts of all events. */
 const buildAttendeeColumns = (eventId) => [...PERSON_COLUMNS, isUserHostOf(eventId).as('isHost')];
@@ -48,15 +57,6 @@ function presentAttendee(event, { answer = null, guestNames = [], teamId = null,
     };
 }
 
-function buildAttendeeSource(context, event, answer, userCondition) {
-    if (answer === 'none') {
-        const usersQuery = selectUnansweredUsers(context, event).where(userCondition);
-        return { usersQuery, sortColumn: 'users.id', positionSchema: idSchema };
-    }
-    const usersQuery = selectAnsweredUsers(context, event, answer, userCondition);
-    return { usersQuery, sortColumn: 'rsvps.answerNumber', positionSchema: z.int() };
-}
-
 async function countCheckedIn(context, eventId) {
     const { total } = await context.db
         .selectFrom('rsvps')
@@ -68,23 +68,19 @@ async function countCheckedIn(context, eventId) {
 }
 
 /** Lists people in the order they answered. Only hosts list those who declined or have not answered. */
-export async function listAttendees(context, viewer, eventId, { answer, query, cursor, limit }) {
+export async function listAttendees(context, viewer, eventId, { answer, query, ...pageQuery }) {
     const event = await loadEvent(context, viewer, eventId);
     if (['no', 'none'].includes(answer) && !event.isHost) {
         throw eventRefusals.hostsOnly();
     }
     const matchesQuery = query === '' ? sql`true` : containsText('users.displayName', query);
     const userCondition = sql`(${matchesQuery} AND ${isAttendeeVisibleTo(context, viewer)})`;
-    const { usersQuery, sortColumn, positionSchema } = buildAttendeeSource(context, event, answer, userCondition);
-    const position = decodeCursor(cursor, positionSchema);
-    const rows = await usersQuery
-        .select(buildAttendeeColumns(eventId))
-        .select(`${sortColumn} as position`)
-        .$if(position !== null, (builder) => builder.where(sortColumn, '>', position))
-        .orderBy(sortColumn)
-        .limit(limit + 1)
-        .execute();
-    const page = createPage(rows, limit, (row) => row.position);
+    const usersQuery =
+        answer === 'none'
+            ? selectUnansweredUsers(context, event).where(userCondition)
+            : selectAnsweredUsers(context, event, answer, userCondition);
+    const order = answer === 'none' ? USER_ID_ORDER : ANSWER_ORDER;
+    const page = await fetchPage(usersQuery.select(buildAttendeeColumns(eventId)), order, pageQuery);
     return {
         ...page,
         items: page.items.map((row) => presentAttendee(event, row)),

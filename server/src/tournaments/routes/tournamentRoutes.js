@@ -13,10 +13,11 @@ import {
 } from '@sevenish/core/tournaments/responseSchemas';
 import { z } from 'zod';
 import { sendHtmlPage } from '../../platform/http/htmlPage.js';
-import { addScorer, listAttendees, removeScorer } from '../entries/attendees.js';
+import { listAttendees } from '../entries/attendees.js';
 import { listHistory } from '../history.js';
 import { listNationalTournaments } from '../national.js';
 import { saveTimetable } from '../play/scheduling.js';
+import { addScorer, removeScorer } from '../play/scorers.js';
 import { loadPresentedTournament } from '../presentTournament.js';
 import { findPublicResults } from '../publicPage/publicResults.js';
 import { renderMissingPage, renderResults, RESULTS_STYLES } from '../publicPage/renderResults.js';
