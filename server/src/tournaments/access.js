@@ -3,6 +3,7 @@ import { eventRefusals } from '@sevenish/core/events/refusals';
 import { tournamentRefusals } from '@sevenish/core/tournaments/refusals';
 import { sql } from 'kysely';
 import { loadEvent, lockEvent } from '../events/access.js';
+import { invalidateForWatchers } from '../platform/live/liveUpdates.js';
 
 const selectTournament = (context, eventId) =>
     context.db.selectFrom('tournaments').selectAll().where('eventId', '=', eventId);
@@ -34,6 +35,12 @@ export async function lockTournament(tx, eventId) {
 
 export async function updateTournament(tx, tournament, columns) {
     await tx.db.updateTable('tournaments').set(columns).where('eventId', '=', tournament.eventId).execute();
+}
+
+/** Refreshes the tournament for everyone who is looking at it, and outdates its cached public page. */
+export async function invalidateTournament(tx, tournament) {
+    await updateTournament(tx, tournament, { revision: sql`revision + 1` });
+    await invalidateForWatchers(tx, `/events/${tournament.eventId}`);
 }
 
 export function assertHost(tournament) {

@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getDefaultDays, shiftDays } from '@sevenish/core/tournaments/playingHours';
-import { invalidateForWatchers } from '../platform/live/liveUpdates.js';
-import { lockTournament } from './access.js';
+import { invalidateTournament, lockTournament } from './access.js';
 import { createTournament } from './defaults.js';
 import { loadEntrant } from './entries/entrantStore.js';
 import { isOver, removePlayer } from './entries/players.js';
@@ -30,7 +29,7 @@ async function removeParticipant(tx, eventId, userId) {
     } else {
         await withdrawEntrant(tx, tournament, entrant, null);
     }
-    await invalidateForWatchers(tx, `/events/${eventId}`);
+    await invalidateTournament(tx, tournament);
 }
 
 async function removeUserFromTournaments(tx, { userId }) {
@@ -44,6 +43,8 @@ async function removeUserFromTournaments(tx, { userId }) {
         .execute();
     for (const { eventId } of players) {
         await removeParticipant(tx, eventId, userId);
+        // A finished tournament keeps the entry, but no longer shows its name.
+        await invalidateTournament(tx, { eventId });
     }
 }
 
@@ -67,6 +68,7 @@ async function followEventChange(tx, { eventId, previous }) {
         venue.name === previous.venueLabel ? { ...venue, name: event.venueLabel } : venue,
     );
     await saveTimetable(tx, tournament, { ...timetable, days, venues }, null);
+    await invalidateTournament(tx, tournament);
 }
 
 /** A host who checks a captain in at the event also checks their entry in for the draw. */

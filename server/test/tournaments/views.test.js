@@ -11,7 +11,10 @@ import {
 } from '@sevenish/test/scenarios/tournaments';
 import { startSuiteServer } from '@sevenish/test/support/suiteServer';
 import { runInTransaction } from '../../src/platform/database/transactions.js';
+import { consumeQuota } from '../../src/platform/quotas.js';
 import { runHooks } from '../../src/platform/registry.js';
+import { PLANNED_MATCH_QUOTA } from '../../src/tournaments/play/planning.js';
+import { findPublicTournament } from '../../src/tournaments/publicPage/publicResults.js';
 
 const server = await startSuiteServer();
 const [host, stranger, ...captains] = await createMembers(server, 6);
@@ -105,6 +108,30 @@ describe('public page', () => {
         assert.equal((await fetch(publicUrl)).status, 404);
     });
 
+    test('a name that the host withholds leaves a cached page at once', async () => {
+        const tournament = await createTournament(host, {
+            names: ['Rovers', 'City'],
+            settings: { hasPublicPage: true },
+        });
+        const { publicUrl } = await tournament.drawAllEntrants({ kind: 'knockout' });
+        const fetchPageText = async () => (await fetch(publicUrl)).text();
+        assert.match(await fetchPageText(), /Rovers/);
+        const [rovers] = await tournament.listItems('/entrants');
+        await tournament.patch(`/entrants/${rovers.id}`, { isNamePublic: false });
+        assert.doesNotMatch(await fetchPageText(), /Rovers/);
+    });
+
+    test('simultaneous readers share one rendering', async () => {
+        const { publicUrl } = await (await createTournament(host)).patch('', { hasPublicPage: true });
+        const tournament = await findPublicTournament(server.context, publicUrl.split('/').at(-1));
+        const { loadBodyHtml } = server.context.services.resultsPageCache;
+        const [firstBody, secondBody] = await Promise.all([
+            loadBodyHtml(tournament),
+            loadBodyHtml({ ...tournament, title: 'Rendered again' }),
+        ]);
+        assert.equal(secondBody, firstBody);
+    });
+
     test('it shows names as text', async () => {
         const page = await publishResults(await createTournament(host, { names: ['<b>Rovers</b>', 'City'] }));
         assert.match(page, /Rovers/);
@@ -173,4 +200,12 @@ test('the format comparison has its own rate limit', async () => {
     const { event } = await createTournament(host);
     const response = await host.fetchResponse(`/events/${event.id}/tournament/plans`);
     assert.equal(response.headers.get('x-ratelimit-limit'), '180');
+});
+
+test('the format comparison is charged by the size of the field', async () => {
+    const organiser = await createMember(server);
+    const tournament = await createTournament(organiser);
+    await consumeQuota(server.context, PLANNED_MATCH_QUOTA, organiser.id, PLANNED_MATCH_QUOTA.limit - 10_000);
+    await assert.rejects(tournament.get('/plans', { entrantCount: 512 }), { status: 429 });
+    assert.equal((await tournament.get('/plans', { entrantCount: 24 })).entrantCount, 24);
 });

@@ -10,27 +10,11 @@ import { promoteWaitingEntrants } from '../entries/withdrawal.js';
 import { recordHistory } from '../history.js';
 import { getScheduleCollapseKey, notifyPlayers } from '../notices.js';
 import { createDraw } from '../rules/draw.js';
-import { planFormats } from '../rules/planner.js';
 import { pairSwissRound } from '../rules/swiss.js';
 import { postTournamentLine } from '../threadLines.js';
 import { insertMatches, loadPlayState } from './matchStore.js';
 import { assertNoResults, listEntrantIds, saveProgress } from './progress.js';
 import { getSchedulingOptions } from './scheduling.js';
-
-/** Plans for the checked-in entrants, or else for all with a place, or for `entrantCount` hypothetical ones. */
-export async function planTournament(context, tournament, { entrantCount, ...options }) {
-    const enteredEntrants = (await listEntrants(context, tournament)).filter(isEntered);
-    const { venues } = tournament.timetable;
-    const hypotheticalEntrants = Array.from({ length: entrantCount ?? tournament.maxEntrants }, (_, index) => ({
-        id: `entrant ${index + 1}`,
-        seed: index + 1,
-        venueId: venues[index % venues.length].id,
-    }));
-    const realFields = entrantCount ? [] : [enteredEntrants.filter(({ isCheckedIn }) => isCheckedIn), enteredEntrants];
-    const entrants = realFields.find((field) => field.length >= 2) ?? hypotheticalEntrants;
-    const setup = { ...getSchedulingOptions(context, tournament), entrants, scoring: tournament.scoring };
-    return { entrantCount: entrants.length, formats: planFormats(setup, options) };
-}
 
 /** Draws and schedules the checked-in entrants under a drawInputSchema value. */
 export async function makeDraw(tx, tournament, host, options) {

@@ -43,9 +43,9 @@ async function loadPublicEntrantLookup(context, tournament) {
     return (entrantId) => entrantsById.get(entrantId) ?? null;
 }
 
-/** Returns `{ title, scoring, podium, tables, matches }` for the spectators' page at `publicToken`, or null. */
-export async function findPublicResults(context, publicToken) {
-    const tournament = await context.db
+/** Returns the row of `tournaments`, with its `title`, whose spectators' page is at `publicToken`, if any. */
+export const findPublicTournament = (context, publicToken) =>
+    context.db
         .selectFrom('tournaments')
         .innerJoin('events', 'events.id', 'tournaments.eventId')
         .selectAll('tournaments')
@@ -53,9 +53,9 @@ export async function findPublicResults(context, publicToken) {
         .where('publicToken', '=', publicToken)
         .where('events.cancelledAt', 'is', null)
         .executeTakeFirst();
-    if (!tournament) {
-        return null;
-    }
+
+/** Returns `{ title, scoring, podium, tables, matches }` for a result of findPublicTournament. */
+export async function loadPublicResults(context, tournament) {
     const state = await loadStandingsState(context, tournament);
     const findEntrant = await loadPublicEntrantLookup(context, tournament);
     return {

@@ -67,7 +67,7 @@ const renderMatches = ([label, matches], scoring) =>
             !${matches.map((match) => renderMatch(match, scoring))}
         </table>`;
 
-/** Returns the body of the spectators' page for a result of findPublicResults. */
+/** Returns the body of the spectators' page for a result of loadPublicResults. */
 export function renderResults({ title, scoring, podium, tables, matches }) {
     const isDrawn = tables.length + matches.length > 0;
     return html`<h1>${title}</h1>

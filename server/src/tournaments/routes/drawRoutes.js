@@ -3,8 +3,9 @@ import { drawInputSchema, plansQuerySchema, roundInputSchema } from '@sevenish/c
 import { matchSchema, plansSchema, tableSchema } from '@sevenish/core/tournaments/responseSchemas';
 import { createSinglePage } from '../../platform/database/pagination.js';
 import { loadEntrantLookup } from '../entries/presentEntrants.js';
-import { finishSwiss, makeDraw, pairNextRound, planTournament, undoDraw } from '../play/drawing.js';
+import { finishSwiss, makeDraw, pairNextRound, undoDraw } from '../play/drawing.js';
 import { loadStandingsState } from '../play/matchStore.js';
+import { planTournament } from '../play/planning.js';
 import { listBracketMatches } from '../play/presentMatches.js';
 import { presentTables } from '../play/tables.js';
 import { setResultsClosed } from '../settings.js';
@@ -21,7 +22,7 @@ export function registerDrawRoutes(app) {
         rateLimit: { max: MAX_PLAN_REQUESTS_PER_MINUTE },
         querystring: plansQuerySchema,
         response: plansSchema,
-        read: (context, tournament, { query }) => planTournament(context, tournament, query),
+        read: (context, tournament, { user, query }) => planTournament(context, tournament, user, query),
     });
 
     addWriteRoute(app, {

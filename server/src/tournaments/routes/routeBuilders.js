@@ -4,8 +4,7 @@ import { tournamentSchema } from '@sevenish/core/tournaments/responseSchemas';
 import { lockEvent } from '../../events/access.js';
 import { EVENT_QUEUE_CONFIG } from '../../events/routeHandlers.js';
 import { runInTransaction } from '../../platform/database/transactions.js';
-import { invalidateForWatchers } from '../../platform/live/liveUpdates.js';
-import { assertHost, loadTournament } from '../access.js';
+import { assertHost, invalidateTournament, loadTournament } from '../access.js';
 import { loadPresentedTournament } from '../presentTournament.js';
 
 async function loadRequestedTournament(context, { user, params }, isHostOnly) {
@@ -43,7 +42,7 @@ export function addWriteRoute(app, { method = 'POST', isHostOnly = false, write,
         if (tournament.event.cancelledAt) {
             throw tournamentRefusals.cancelled();
         }
-        await invalidateForWatchers(tx, `/events/${tournament.eventId}`);
+        await invalidateTournament(tx, tournament);
         return write(tx, tournament, request);
     }
 

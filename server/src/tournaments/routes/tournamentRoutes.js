@@ -11,34 +11,14 @@ import {
     nationalTournamentSchema,
     tournamentSchema,
 } from '@sevenish/core/tournaments/responseSchemas';
-import { z } from 'zod';
-import { sendHtmlPage } from '../../platform/http/htmlPage.js';
 import { listAttendees } from '../entries/attendees.js';
 import { listHistory } from '../history.js';
 import { listNationalTournaments } from '../national.js';
 import { saveTimetable } from '../play/scheduling.js';
 import { addScorer, removeScorer } from '../play/scorers.js';
 import { loadPresentedTournament } from '../presentTournament.js';
-import { findPublicResults } from '../publicPage/publicResults.js';
-import { renderMissingPage, renderResults, RESULTS_STYLES } from '../publicPage/renderResults.js';
 import { changeSettings } from '../settings.js';
 import { addReadRoute, addWriteRoute } from './routeBuilders.js';
-
-const PUBLIC_PAGE_REFRESH_SECONDS = 60;
-// The spectators on a venue's network share one IP address.
-const MAX_PUBLIC_PAGE_REQUESTS_PER_MINUTE = 300;
-
-async function sendPublicPage({ context, params }, reply) {
-    const results = await findPublicResults(context, params.token);
-    reply.header('cache-control', 'no-store');
-    if (!results) {
-        return sendHtmlPage(reply.code(404), { title: 'No results here', bodyHtml: renderMissingPage() });
-    }
-    if (results.podium.length === 0) {
-        reply.header('refresh', PUBLIC_PAGE_REFRESH_SECONDS);
-    }
-    return sendHtmlPage(reply, { title: results.title, bodyHtml: renderResults(results), styles: RESULTS_STYLES });
-}
 
 export function registerTournamentRoutes(app) {
     app.get(
@@ -51,19 +31,6 @@ export function registerTournamentRoutes(app) {
             },
         },
         ({ context, user, query }) => listNationalTournaments(context, user, query),
-    );
-
-    app.get(
-        '/results/:token',
-        {
-            config: { access: 'public', rateLimit: { max: MAX_PUBLIC_PAGE_REQUESTS_PER_MINUTE } },
-            schema: {
-                summary: "Show a tournament's public results page",
-                params: z.object({ token: z.string().max(100) }),
-                response: { 200: z.string() },
-            },
-        },
-        sendPublicPage,
     );
 
     app.get(

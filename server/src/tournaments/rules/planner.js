@@ -1,11 +1,15 @@
 import { groupItems } from '@sevenish/core/common/collections';
 import { MINUTE_MS } from '@sevenish/core/common/durations';
 import { Refusal } from '@sevenish/core/common/Refusal';
+import { MAX_POOL_SIZE } from '@sevenish/core/tournaments/inputSchemas';
 import { FORMAT_LABELS } from '@sevenish/core/tournaments/labels';
 import { createMatch, isBracketMatch, isUnplayed, listFeederNumbers } from '@sevenish/core/tournaments/matches';
 import { listPlayingPeriods } from '@sevenish/core/tournaments/playingHours';
 import { scheduleMatches } from '@sevenish/core/tournaments/timetable';
 import { createDraw, getSwissRoundCount } from './draw.js';
+
+// One in a knockout, two in a double elimination and at most one after the groups.
+const BRACKET_MATCHES_PER_ENTRANT = 4;
 
 /** Swiss pairings depend on results, so the plan uses matches without entrants. */
 function simulateSwiss({ entrants }, options) {
@@ -60,6 +64,13 @@ function planFormat(setup, options) {
         endsAt: new Date(endMs),
         overrunMinutes: Math.ceil(overrunMs / MINUTE_MS),
     };
+}
+
+/** Returns the approximate number of matches that planFormats schedules, to which its running time is proportional. */
+export function estimatePlannedMatchCount(entrantCount, { legCount, poolSize, roundCount }) {
+    const opponentCount = Math.min(entrantCount, MAX_POOL_SIZE) + Math.min(entrantCount, poolSize);
+    const gamesPerEntrant = legCount * opponentCount + getSwissRoundCount(entrantCount, roundCount);
+    return Math.ceil((entrantCount * gamesPerEntrant) / 2) + entrantCount * BRACKET_MATCHES_PER_ENTRANT;
 }
 
 /**
