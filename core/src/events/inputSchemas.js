@@ -31,6 +31,8 @@ const MAX_INVITEE_COUNT = 200;
 const CAPACITY_ERROR = 'An event can have 1 to 10,000 places.';
 const SCORE_ERROR = 'Enter a score from 0 to 9,999.';
 
+export const getMaxCapacity = (format) => (format === 'team_match' ? MAX_TEAM_MATCH_CAPACITY : MAX_CAPACITY);
+
 const teamInputSchema = z.object({
     id: idSchema.optional(),
     name: createLineSchema({ label: 'A team name', min: 1, max: 30 }),
@@ -38,6 +40,8 @@ const teamInputSchema = z.object({
 });
 
 const inviteeIdsSchema = z.array(idSchema).max(MAX_INVITEE_COUNT, `Invite at most ${MAX_INVITEE_COUNT} at a time.`);
+
+const untilDateSchema = z.iso.date('Choose the last date.').nullish();
 
 /** In a series, "following" also applies a change to every later occurrence. */
 const scopeSchema = z.enum(['single', 'following']).default('single');
@@ -80,7 +84,7 @@ export const eventInputSchema = editableFieldsSchema
         inviteeIds: inviteeIdsSchema.optional(),
         isHostGoing: z.boolean().optional(),
         frequency: z.enum(FREQUENCIES).nullish(),
-        untilDate: z.iso.date('Choose the last date.').nullish(),
+        untilDate: untilDateSchema,
     })
     .check(
         endCheck,
@@ -111,7 +115,12 @@ export const eventInputSchema = editableFieldsSchema
 
 export const eventDraftSchema = editableFieldsSchema.partial();
 
-export const eventChangesSchema = eventDraftSchema.extend({ scope: scopeSchema });
+/** `frequency` and `untilDate` need the scope "following". An `untilDate` of null removes the last date. */
+export const eventChangesSchema = eventDraftSchema.extend({
+    scope: scopeSchema,
+    frequency: z.enum(FREQUENCIES).optional(),
+    untilDate: untilDateSchema,
+});
 
 export const cancellationSchema = z.object({
     scope: scopeSchema,
@@ -134,6 +143,9 @@ export const rsvpInputSchema = z.object({
 export const inviteesInputSchema = z.object({ userIds: inviteeIdsSchema });
 
 export const checkInSchema = z.object({ isCheckedIn: z.boolean() });
+
+/** With `raisesCapacity`, an event without room gets as many more places as the walk-in's party needs. */
+export const walkInSchema = z.object({ raisesCapacity: z.boolean().default(false) });
 
 export const teamChoiceSchema = z.object({ teamId: idSchema.nullable() });
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../common/durations.js';
+import { DAY_MS, HOUR_MS } from '../common/durations.js';
 import { isOnlyForMinors } from '../groups/ageRange.js';
 import { getFreePlaceCount } from './status.js';
 
@@ -6,6 +6,8 @@ export const MAX_OFFERS_PER_WEEK = 3;
 export const OFFER_RADIUS_KM = 15;
 
 const MAX_DURATION_DAYS = 92;
+const WALK_IN_LEAD_TIME_MS = 2 * HOUR_MS;
+const WALK_IN_GRACE_PERIOD_MS = DAY_MS;
 
 /** Returns the message for an end that does not fit the start, or null. */
 export function getEndError(startsAt, endsAt) {
@@ -24,6 +26,12 @@ export const canOfferPlaces = (event, isHostMinor) =>
     !isOnlyForMinors(event) &&
     event.waitingCount === 0 &&
     getFreePlaceCount(event) > 0;
+
+/** Whether a host of `event` (with its `status`) may check in someone who has not answered Going. */
+export const acceptsWalkIns = ({ status, startsAt, endsAt }, now) =>
+    status !== 'cancelled' &&
+    new Date(startsAt) - now <= WALK_IN_LEAD_TIME_MS &&
+    now - new Date(endsAt) <= WALK_IN_GRACE_PERIOD_MS;
 
 export const canRepeatEvent = (event) =>
     event.status === 'finished' && event.seriesId === null && event.format !== 'tournament';

@@ -60,6 +60,7 @@ const teamSchema = z.object({
 
 const seriesSchema = z.object({
     frequency: z.enum(FREQUENCIES),
+    untilDate: z.string().nullable(),
     description: z.string(),
     occurrences: z.array(z.object({ id: idSchema, startsAt: timestampSchema, isCancelled: z.boolean() })),
 });

@@ -85,7 +85,7 @@ export const selectEvents = (context, user) =>
     selectEventRows(context)
         .leftJoin('rsvps as own', (join) => join.onRef('own.eventId', '=', 'events.id').on('own.userId', '=', user.id))
         .select(['own.answer as myAnswer', 'own.guestNames as myGuestNames', 'own.teamId as myTeamId'])
-        .select(['own.answerNumber as myAnswerNumber', isHostedBy(user.id).as('isHost')])
+        .select(['own.answerNumber as myAnswerNumber', 'own.hasLeftThread', isHostedBy(user.id).as('isHost')])
         .where(isEventVisibleTo(context, user));
 
 const findEvent = (context, user, eventId) =>

@@ -44,6 +44,9 @@ export const excludesUser = (userId) => sql`(
 export const isEventOpen = (context) =>
     sql`(events.cancelled_at IS NULL AND events.ends_at > ${context.clock.getNow()})`;
 
+/** A cancelled occurrence that a new frequency or last date left out. It has no index in its series. */
+export const IS_DROPPED_OCCURRENCE = sql`(events.series_id IS NOT NULL AND events.series_index IS NULL)`;
+
 export const hasBondWith = (userId, statuses = ['accepted']) => sql`users.id IN (
     SELECT addressee_id FROM bonds WHERE requester_id = ${userId} AND status = ANY(${statuses})
     UNION ALL

@@ -9,7 +9,7 @@ import { hasGroupMember, isEventOpen, isHostedBy } from './conditions.js';
 import { applyAgeRangeChange } from './hosting/ageRangeChange.js';
 import { cancelEvent } from './hosting/cancelEvent.js';
 import { revokeCalendarFeed } from './plans/calendarFeeds.js';
-import { lockOccurrences } from './series/series.js';
+import { lockOccurrences } from './series/occurrenceLocks.js';
 
 const listOpenGroupEvents = (tx, groupId) =>
     selectEventRows(tx)

@@ -17,7 +17,7 @@ import { updateEvent } from './hosting/updateEvent.js';
 import { inviteUsers } from './invitations/invitees.js';
 import { loadPresentedEvent } from './presentEvents.js';
 import { buildEventRouteOptions, createWriteHandler, EVENT_QUEUE_CONFIG } from './routeHandlers.js';
-import { lockHostedOccurrences } from './series/series.js';
+import { lockHostedOccurrences } from './series/occurrenceLocks.js';
 
 export function registerEventRoutes(app) {
     app.post(

@@ -9,7 +9,7 @@ import { markAsPrepared } from '../platform/database/preparedStatements.js';
 import { isEventVisibleTo, loadEvent } from './access.js';
 import { isAttendeeVisibleTo } from './attendance/attendeeVisibility.js';
 import { getWaitlistPosition } from './attendance/waitlist.js';
-import { isEventOpen } from './conditions.js';
+import { IS_DROPPED_OCCURRENCE, isEventOpen } from './conditions.js';
 import { listTeams } from './teams/teams.js';
 
 const PREVIEW_ATTENDEE_COUNT = 12;
@@ -77,9 +77,9 @@ const listClashes = (context, viewer, event) =>
         .execute();
 
 async function presentSeries(context, viewer, seriesId) {
-    const { frequency, anchorDate } = await context.db
+    const { frequency, anchorDate, untilDate } = await context.db
         .selectFrom('eventSeries')
-        .select(['frequency', 'anchorDate'])
+        .select(['frequency', 'anchorDate', 'untilDate'])
         .where('id', '=', seriesId)
         .executeTakeFirstOrThrow();
     const occurrences = await context.db
@@ -87,10 +87,11 @@ async function presentSeries(context, viewer, seriesId) {
         .select(['id', 'startsAt', sql`cancelled_at IS NOT NULL`.as('isCancelled')])
         .where('seriesId', '=', seriesId)
         .where('endsAt', '>', context.clock.getNow())
+        .where(sql`NOT ${IS_DROPPED_OCCURRENCE}`)
         .where(isEventVisibleTo(context, viewer))
         .orderBy('startsAt')
         .execute();
-    return { frequency, description: describeRecurrence(frequency, anchorDate), occurrences };
+    return { frequency, untilDate, description: describeRecurrence(frequency, anchorDate), occurrences };
 }
 
 /** Loads an event as eventSchema for `viewer`, or throws a 404 refusal. */

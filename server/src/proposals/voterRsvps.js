@@ -3,7 +3,7 @@ import { isUserWithinAgeRange } from '../accounts/ageConditions.js';
 import { selectActiveThreadMembers } from '../chat/threadAccess.js';
 import { invalidateEvent } from '../events/audience.js';
 import { excludesUser, isHostedBy, USER_ID_COLUMN } from '../events/conditions.js';
-import { syncThreadMembers } from '../events/eventThread.js';
+import { syncThreadMembers } from '../events/thread/ownThread.js';
 import { runHooks } from '../platform/registry.js';
 import { isMemberShownTo, selectCountedVotes } from './tallies.js';
 

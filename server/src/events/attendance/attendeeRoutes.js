@@ -1,11 +1,13 @@
 import { personSchema } from '@sevenish/core/accounts/schemas';
 import { createPageSchema } from '@sevenish/core/common/schemas';
-import { attendeeQuerySchema, checkInSchema, removalSchema } from '@sevenish/core/events/inputSchemas';
+import { attendeeQuerySchema, checkInSchema, removalSchema, walkInSchema } from '@sevenish/core/events/inputSchemas';
 import { attendeePageSchema, notifiedCountSchema } from '@sevenish/core/events/schemas';
 import { runInTransaction } from '../../platform/database/transactions.js';
+import { nudgeUnanswered } from '../invitations/nudges.js';
 import { attendeeParamsSchema, buildEventRouteOptions, createWriteHandler } from '../routeHandlers.js';
-import { listAttendees, nudgeUnanswered, setCheckIn } from './attendees.js';
+import { listAttendees } from './attendees.js';
 import { listBondSuggestions } from './bondSuggestions.js';
+import { checkInWalkIn, setCheckIn } from './checkIns.js';
 import { offerFreePlaces } from './offers.js';
 import { removeAttendee } from './removal.js';
 
@@ -24,6 +26,17 @@ export function registerAttendeeRoutes(app) {
         buildEventRouteOptions('Check someone in, or undo it', { params: attendeeParamsSchema, body: checkInSchema }),
         createWriteHandler((tx, { user, params, body }) =>
             setCheckIn(tx, user, { ...body, eventId: params.id, userId: params.userId }),
+        ),
+    );
+
+    app.post(
+        '/events/:id/attendees/:userId/walk-in',
+        buildEventRouteOptions('Check in someone who has not answered Going', {
+            params: attendeeParamsSchema,
+            body: walkInSchema,
+        }),
+        createWriteHandler((tx, { user, params, body }) =>
+            checkInWalkIn(tx, user, { ...body, eventId: params.id, userId: params.userId }),
         ),
     );
 

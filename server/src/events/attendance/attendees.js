@@ -1,4 +1,3 @@
-import { DAY_MS } from '@sevenish/core/common/durations';
 import { idSchema } from '@sevenish/core/common/schemas';
 import { eventRefusals } from '@sevenish/core/events/refusals';
 import { sql } from 'kysely';
@@ -6,20 +5,10 @@ import { z } from 'zod';
 import { PERSON_COLUMNS, presentPerson } from '../../accounts/users.js';
 import { containsText } from '../../platform/database/expressions.js';
 import { createSinglePage, fetchPage } from '../../platform/database/pagination.js';
-import { consumeQuota } from '../../platform/quotas.js';
-import { runHooks } from '../../platform/registry.js';
-import { assertEventOpen, loadEvent, lockHostedEvent } from '../access.js';
-import { invalidateEvent, listHostIds, listUnansweredIds, selectUnansweredUsers } from '../audience.js';
+import { loadEvent } from '../access.js';
+import { selectUnansweredUsers } from '../audience.js';
 import { isUserHostOf } from '../conditions.js';
-import { sendEventNotice } from '../notifications/eventNotices.js';
 import { isAttendeeVisibleTo } from './attendeeVisibility.js';
-
-const NUDGE_QUOTA = {
-    name: 'eventNudges',
-    limit: 2,
-    windowMs: DAY_MS,
-    message: "They've had two nudges today. Try again tomorrow.",
-};
 
 /** The fetchPage order of a query that selects `rsvps.answerNumber`. */
 export const ANSWER_ORDER = {
@@ -99,33 +88,4 @@ export async function listPlayers(context, viewer, eventId) {
         .orderBy('answerNumber')
         .execute();
     return createSinglePage(rows.map((row) => presentAttendee(event, row)));
-}
-
-export async function setCheckIn(tx, host, { eventId, userId, isCheckedIn }) {
-    const event = await lockHostedEvent(tx, host, eventId);
-    if (event.cancelledAt) {
-        throw eventRefusals.cancelled();
-    }
-    await tx.db
-        .updateTable('rsvps')
-        .set({ checkedInAt: isCheckedIn ? tx.clock.getNow() : null })
-        .where((eb) => eb.and({ eventId, userId, answer: 'going' }))
-        .returning('userId')
-        .executeTakeFirstOrThrow(eventRefusals.notGoing);
-    if (isCheckedIn) {
-        await runHooks(tx, 'attendee.checkedIn', { eventId, userId });
-    }
-    await invalidateEvent(tx, event);
-}
-
-export async function nudgeUnanswered(tx, host, eventId) {
-    const event = await lockHostedEvent(tx, host, eventId);
-    assertEventOpen(tx, event);
-    const hostIds = await listHostIds(tx, eventId);
-    const userIds = (await listUnansweredIds(tx, event)).filter((userId) => !hostIds.includes(userId));
-    if (userIds.length > 0) {
-        await consumeQuota(tx, NUDGE_QUOTA, eventId);
-        await sendEventNotice(tx, event, { kind: 'event.nudged', actorId: host.id, userIds });
-    }
-    return { notifiedCount: userIds.length };
 }

@@ -5,7 +5,7 @@ import { assertEventOpen } from '../access.js';
 import { listHostIds } from '../audience.js';
 import { hasAnswerFrom, hasGroupMember, hasInvitee, isHostedBy } from '../conditions.js';
 import { sendEventNotice } from '../notifications/eventNotices.js';
-import { lockHostedOccurrences } from '../series/series.js';
+import { lockHostedOccurrences } from '../series/occurrenceLocks.js';
 import { deleteAttendance } from './rsvps.js';
 
 const loadRelation = (tx, eventId, userId) =>

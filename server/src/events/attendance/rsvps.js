@@ -5,8 +5,8 @@ import { runHooks } from '../../platform/registry.js';
 import { assertAcceptableText } from '../../platform/wordFilter.js';
 import { assertEventOpen, loadEvent, lockEvent } from '../access.js';
 import { invalidateEvent, listHostIds } from '../audience.js';
-import { syncThreadMembers } from '../eventThread.js';
 import { sendEventNotice } from '../notifications/eventNotices.js';
+import { syncThreadMembers } from '../thread/ownThread.js';
 import { fillFreePlaces, NEXT_ANSWER_NUMBER } from './waitlist.js';
 
 const isTakingPart = (answer) => answer !== null && answer !== 'no';
@@ -44,7 +44,7 @@ function resolveAnswer(event, answer, guestNames) {
 }
 
 async function applyAnswerEffects(tx, event, { userId, previousAnswer, answer }) {
-    if (isTakingPart(answer) !== isTakingPart(previousAnswer)) {
+    if (isTakingPart(answer) !== isTakingPart(previousAnswer) || event.hasLeftThread) {
         await syncThreadMembers(tx, event, [userId]);
     }
     if (answer !== previousAnswer) {
@@ -58,6 +58,25 @@ async function applyAnswerEffects(tx, event, { userId, previousAnswer, answer })
     await invalidateEvent(tx, event, [userId]);
 }
 
+/** Like setRsvp, for an `event` of any status that the caller has locked and loaded as `user`. */
+export async function saveAnswer(tx, event, user, input) {
+    if (input.answer !== 'no' && !event.isHost && !isWithinAgeRange(event, user.birthDate, tx.clock.getNow())) {
+        throw eventRefusals.outsideAgeRange(event);
+    }
+    const guestNames = resolveGuestNames(event, input.answer, input.guestNames);
+    const answer = resolveAnswer(event, input.answer, guestNames);
+
+    const newAnswerColumns = { answer, answerNumber: NEXT_ANSWER_NUMBER, teamId: null, checkedInAt: null };
+    const changes = { guestNames, hasLeftThread: false, ...(answer === event.myAnswer ? {} : newAnswerColumns) };
+    await tx.db
+        .insertInto('rsvps')
+        .values({ eventId: event.id, userId: user.id, answer, guestNames })
+        .onConflict((conflict) => conflict.columns(['eventId', 'userId']).doUpdateSet(changes))
+        .execute();
+    await applyAnswerEffects(tx, event, { userId: user.id, previousAnswer: event.myAnswer, answer });
+    return answer;
+}
+
 /**
  * Records the answer of `user`, who must be able to see the event, and returns the stored answer.
  * "going" is refused when the event is full; "waiting" takes a place if there is one, and otherwise queues.
@@ -66,21 +85,7 @@ export async function setRsvp(tx, { eventId, user, ...input }) {
     await lockEvent(tx, eventId);
     const event = await loadEvent(tx, user, eventId);
     assertEventOpen(tx, event);
-    if (input.answer !== 'no' && !event.isHost && !isWithinAgeRange(event, user.birthDate, tx.clock.getNow())) {
-        throw eventRefusals.outsideAgeRange(event);
-    }
-    const guestNames = resolveGuestNames(event, input.answer, input.guestNames);
-    const answer = resolveAnswer(event, input.answer, guestNames);
-
-    const newAnswerColumns = { answer, answerNumber: NEXT_ANSWER_NUMBER, teamId: null, checkedInAt: null };
-    const changes = answer === event.myAnswer ? { guestNames } : { guestNames, ...newAnswerColumns };
-    await tx.db
-        .insertInto('rsvps')
-        .values({ eventId, userId: user.id, answer, guestNames })
-        .onConflict((conflict) => conflict.columns(['eventId', 'userId']).doUpdateSet(changes))
-        .execute();
-    await applyAnswerEffects(tx, event, { userId: user.id, previousAnswer: event.myAnswer, answer });
-    return answer;
+    return saveAnswer(tx, event, user, input);
 }
 
 /** Deletes the RSVP and the invitation of `userId` at a locked, open `event`, and passes their place on. */

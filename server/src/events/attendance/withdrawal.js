@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { selectEventRows } from '../access.js';
 import { invalidateEvent, listHostIds } from '../audience.js';
-import { isPrivateMeetup, syncThreadMembers } from '../eventThread.js';
 import { cancelEvent } from '../hosting/cancelEvent.js';
 import { sendHostNotice } from '../hosting/hosts.js';
-import { lockOccurrences } from '../series/series.js';
+import { lockOccurrences } from '../series/occurrenceLocks.js';
+import { isPrivateMeetup, syncThreadMembers } from '../thread/ownThread.js';
 import { deleteAttendance } from './rsvps.js';
 
 /** Lists the events, past ones too, that `userId` answered, hosts or is invited to, in lock order. */

@@ -2,8 +2,8 @@ import { isOnlyForMinors } from '@sevenish/core/groups/ageRange';
 import { isUserAdult } from '../../accounts/ageConditions.js';
 import { deleteAttendance } from '../attendance/rsvps.js';
 import { listHostIds, listParticipantIds } from '../audience.js';
-import { syncThreadMembers } from '../eventThread.js';
 import { sendEventNotice } from '../notifications/eventNotices.js';
+import { syncThreadMembers } from '../thread/ownThread.js';
 
 async function removeAdults(tx, event) {
     const hostIds = await listHostIds(tx, event.id);

@@ -3,9 +3,11 @@ import { runHooks } from '../../platform/registry.js';
 import { assertAcceptableText } from '../../platform/wordFilter.js';
 import { invalidateEvent, listParticipantIds, listUnansweredIds } from '../audience.js';
 import { reportChange } from '../notifications/occurrenceNotices.js';
-import { endSeries, lockOccurrences } from '../series/series.js';
+import { lockOccurrences } from '../series/occurrenceLocks.js';
+import { endSeriesBefore } from '../series/series.js';
 
-async function cancelOccurrence(tx, event, reason) {
+/** Cancels one locked, open event without notifying anyone. */
+export async function cancelOccurrence(tx, event, reason) {
     await tx.db
         .updateTable('events')
         .set({
@@ -33,9 +35,9 @@ export async function cancelEvent(tx, event, { actorId, scope = 'single', reason
     for (const occurrence of openOccurrences) {
         await cancelOccurrence(tx, occurrence, reason);
     }
-    const hasLaterDates = scope === 'following' && event.seriesId !== null;
+    const hasLaterDates = scope === 'following' && occurrences[0].seriesIndex !== null;
     if (hasLaterDates) {
-        await endSeries(tx, event.seriesId);
+        await endSeriesBefore(tx, occurrences[0]);
     }
     const entries = openOccurrences.map((occurrence) => ({ event: occurrence, data: { reason, hasLaterDates } }));
     await reportChange(tx, { kind: 'event.cancelled', actorId, entries });

@@ -1,20 +1,20 @@
 import { DAY_MS } from '@sevenish/core/common/durations';
-import { commonRefusals } from '@sevenish/core/common/refusals';
 import { eventRefusals } from '@sevenish/core/events/refusals';
 import { canCreateEvents } from '@sevenish/core/groups/permissions';
-import { toWallClock } from '@sevenish/core/time/wallClock';
 import { lockGroup } from '../../groups/groupAccess.js';
 import { consumeQuota } from '../../platform/quotas.js';
 import { runHooks } from '../../platform/registry.js';
 import { lockEvent } from '../access.js';
 import { setRsvp } from '../attendance/rsvps.js';
 import { invalidateEvent, listUnansweredIds } from '../audience.js';
-import { ensureOwnThread, postEventCard } from '../eventThread.js';
 import { inviteUsers } from '../invitations/invitees.js';
 import { sendEventNotice } from '../notifications/eventNotices.js';
 import { getNextNoticeAt } from '../notifications/noticeSchedule.js';
 import { createSeries, extendSeries } from '../series/series.js';
+import { getStartDate, isPastLastDate } from '../series/seriesSchedule.js';
 import { resolveTeams, saveTeams } from '../teams/teams.js';
+import { ensureOwnThread } from '../thread/ownThread.js';
+import { postEventCard } from '../thread/threadPosts.js';
 import { assertCanHostAgeRange, buildSettings } from './eventSettings.js';
 import { setCoHosts } from './hosts.js';
 
@@ -37,8 +37,8 @@ async function buildSeriesColumns(tx, user, { frequency, untilDate, isHostGoing 
     if (!frequency) {
         return {};
     }
-    if (untilDate && untilDate < toWallClock(times.startsAt, template.timeZone).date) {
-        throw commonRefusals.invalidInput("The last date can't be before the first.");
+    if (isPastLastDate(getStartDate({ ...template, ...times }), untilDate)) {
+        throw eventRefusals.lastDateTooEarly();
     }
     const goingHostId = isHostGoing ? user.id : null;
     const seriesId = await createSeries(tx, { frequency, untilDate, goingHostId, ...times, template });

@@ -3,9 +3,9 @@ import { isWithinAgeRange } from '@sevenish/core/groups/ageRange';
 import { hasPermission } from '@sevenish/core/groups/permissions';
 import { isAnyOf } from '../../platform/database/expressions.js';
 import { invalidateEvent, listHostIds } from '../audience.js';
-import { syncThreadMembers } from '../eventThread.js';
 import { listReachableUsers } from '../invitations/invitees.js';
 import { sendEventNotice } from '../notifications/eventNotices.js';
+import { syncThreadMembers } from '../thread/ownThread.js';
 
 /** A group's event is hosted by its members. Only the group's organisers are exempt from the age range. */
 function canCoHost(event, user, now) {

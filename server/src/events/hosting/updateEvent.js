@@ -7,15 +7,18 @@ import { runHooks } from '../../platform/registry.js';
 import { assertEventOpen, lockEvent } from '../access.js';
 import { fillFreePlaces } from '../attendance/waitlist.js';
 import { invalidateEvent, listParticipantIds, listUnansweredIds } from '../audience.js';
-import { ensureOwnThread, postEventLine } from '../eventThread.js';
 import { reportMoves } from '../notifications/moves.js';
 import { getNextNoticeAt } from '../notifications/noticeSchedule.js';
-import { lockHostedOccurrences, lockOccurrences, lockSeries } from '../series/series.js';
-import { buildAnchor, getOccurrenceTimes } from '../series/seriesSchedule.js';
+import { lockHostedOccurrences, lockOccurrences, lockSeries } from '../series/occurrenceLocks.js';
+import { extendSeries } from '../series/series.js';
+import { buildAnchor, getOccurrenceTimes, getStartDate, isPastLastDate } from '../series/seriesSchedule.js';
 import { listTeams, resolveTeams, saveTeams } from '../teams/teams.js';
+import { ensureOwnThread } from '../thread/ownThread.js';
+import { postEventLine } from '../thread/threadPosts.js';
 import { applyAgeRangeChange } from './ageRangeChange.js';
 import { assertCanHostAgeRange, buildSettings, toEventInput } from './eventSettings.js';
 import { setCoHosts } from './hosts.js';
+import { changeRecurrence } from './recurrenceChange.js';
 
 const changesAgeRange = (settings) => 'minAge' in settings || 'maxAge' in settings;
 
@@ -102,7 +105,7 @@ async function reportRename(tx, previous, event, renamesThread) {
 }
 
 /** Only the fields that differ are applied to later occurrences, so their own earlier edits are kept. */
-export async function updateEvent(tx, user, eventId, { scope, coHostIds, ...changes }) {
+async function updateFields(tx, user, eventId, { scope, coHostIds, ...changes }) {
     const occurrences = await lockHostedOccurrences(tx, user, eventId, scope);
     const [event, ...laterOccurrences] = occurrences;
     assertEventOpen(tx, event);
@@ -128,4 +131,25 @@ export async function updateEvent(tx, user, eventId, { scope, coHostIds, ...chan
     }
     await reportRename(tx, event, updatedOccurrences[0], hasLaterDates || event.seriesId === null);
     await reportMoves(tx, { actorId: user.id, occurrences, updatedOccurrences, hasLaterDates });
+}
+
+/** Applies an eventChangesSchema value. */
+export async function updateEvent(tx, user, eventId, { frequency, untilDate, ...changes }) {
+    if (frequency === undefined && untilDate === undefined) {
+        await updateFields(tx, user, eventId, changes);
+        return;
+    }
+    const occurrences = await lockHostedOccurrences(tx, user, eventId, changes.scope);
+    const [event] = occurrences;
+    assertEventOpen(tx, event);
+    if (changes.scope !== 'following' || event.seriesId === null) {
+        throw eventRefusals.recurrenceNeedsSeries();
+    }
+    // Before the fields, so that nobody is told of a move of a date that is then dropped.
+    await changeRecurrence(tx, occurrences, { actorId: user.id, frequency, untilDate });
+    await updateFields(tx, user, eventId, changes);
+    if (isPastLastDate(getStartDate(await lockEvent(tx, eventId)), untilDate)) {
+        throw eventRefusals.lastDateTooEarly();
+    }
+    await extendSeries(tx, event.seriesId);
 }

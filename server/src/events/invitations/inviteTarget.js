@@ -6,12 +6,15 @@ import { isBlockedWith } from '../../accounts/blockConditions.js';
 import { findMembership } from '../../groups/memberships.js';
 import { assertEventOpen, loadEvent, selectEventRows } from '../access.js';
 import { hasInvitee, isEventOpen, isHostedBy } from '../conditions.js';
-import { ensureOwnThread } from '../eventThread.js';
 import { formatEventStart } from '../notifications/eventTexts.js';
-import { lockHostedOccurrences, lockOccurrences } from '../series/series.js';
+import { lockHostedOccurrences, lockOccurrences } from '../series/occurrenceLocks.js';
+import { ensureOwnThread } from '../thread/ownThread.js';
 import { addInvitees } from './invitees.js';
 
-/** An invitation to a series outlives its date: it leads to the first open occurrence from that one on. */
+/**
+ * An invitation to a series outlives its date: it leads to the first open occurrence from that one on.
+ * If its date was dropped from the series, it leads to the first open one.
+ */
 const selectInvitedEvent = (context, eventId) =>
     selectEventRows(context)
         .where(
@@ -21,7 +24,8 @@ const selectInvitedEvent = (context, eventId) =>
                 SELECT ${eventId}::uuid
                 UNION
                 SELECT later.id FROM events AS invited JOIN events AS later USING (series_id)
-                WHERE invited.id = ${eventId} AND later.series_index > invited.series_index
+                WHERE invited.id = ${eventId}
+                    AND coalesce(later.series_index > invited.series_index, invited.series_index IS NULL)
             )`,
         )
         .where(isEventOpen(context))

@@ -7,9 +7,9 @@ import { isAnyOf } from '../../platform/database/expressions.js';
 import { assertEventOpen } from '../access.js';
 import { invalidateEvent, selectUnansweredUsers } from '../audience.js';
 import { excludesUser, hasBondWith, USER_ID_COLUMN } from '../conditions.js';
-import { ensureOwnThread } from '../eventThread.js';
 import { sendEventNotice } from '../notifications/eventNotices.js';
-import { lockHostedOccurrences } from '../series/series.js';
+import { lockHostedOccurrences } from '../series/occurrenceLocks.js';
+import { ensureOwnThread } from '../thread/ownThread.js';
 
 /**
  * Returns those of `userIds` whom `hostId` may add to an event: bonds, and members whom the host can see in a

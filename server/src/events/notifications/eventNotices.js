@@ -31,6 +31,10 @@ export const eventNoticeKinds = {
         ({ data }) => `A place came free. You're going to ${describeEvent(data)}`,
         URGENT,
     ),
+    'event.walkedIn': defineKind(
+        'checkbox',
+        ({ actorName, data }) => `${actorName} checked you in at ${describeEvent(data)}`,
+    ),
     // It names nobody, because a host may not be allowed to see the attendee.
     'event.droppedOut': defineKind('exit', ({ data }) => `Someone dropped out of ${describeEvent(data)}`),
     'event.removed': defineKind(

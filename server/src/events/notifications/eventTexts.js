@@ -42,5 +42,8 @@ export function describeCancellation({ reason, hasLaterDates, ...event }) {
     return reason ? `${text}: ${reason}` : text;
 }
 
+export const describeRecurrenceChange = ({ title, frequency, untilDate }) =>
+    `${title} now repeats ${frequency}, ${untilDate ? `until ${formatCalendarDate(untilDate)}` : 'with no last date'}`;
+
 export const describeResult = ({ title, teams }) =>
     `${title}: ${teams.map(({ name, score }) => `${name} ${score}`).join(', ')}`;

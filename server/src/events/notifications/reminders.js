@@ -5,9 +5,10 @@ import { updateThread } from '../../chat/threads.js';
 import { processRows } from '../../platform/database/processRows.js';
 import { selectEventRows } from '../access.js';
 import { invalidateEvent, listHostIds, selectGoingUsers } from '../audience.js';
-import { isPrivateMeetup, postEventCard } from '../eventThread.js';
 import { announceEvent } from '../hosting/createEvent.js';
-import { lockOccurrences } from '../series/series.js';
+import { lockOccurrences } from '../series/occurrenceLocks.js';
+import { isPrivateMeetup } from '../thread/ownThread.js';
+import { postEventCard } from '../thread/threadPosts.js';
 import { sendEventNotice } from './eventNotices.js';
 import { getNextNoticeAt } from './noticeSchedule.js';
 
@@ -77,7 +78,7 @@ async function sendDueNotice(tx, dueEvent) {
     if (status === 'finished' && now - event.endsAt < MAX_FOLLOW_UP_DELAY_MS) {
         await sendFollowUp(tx, event);
     }
-    if (hasEnded && event.seriesId) {
+    if (hasEnded && event.seriesIndex !== null) {
         await announceNextOccurrence(tx, event);
     }
 }

@@ -1,52 +1,17 @@
-import { eventRefusals } from '@sevenish/core/events/refusals';
+import { addDays } from '@sevenish/core/time/calendarDate';
 import { sql } from 'kysely';
 import { findUser } from '../../accounts/users.js';
-import { lockGroupRow } from '../../groups/groupAccess.js';
 import { processRows } from '../../platform/database/processRows.js';
 import { runHooks } from '../../platform/registry.js';
-import { loadHostedEvent, lockEvent, selectEventRows } from '../access.js';
 import { setRsvp } from '../attendance/rsvps.js';
 import { invalidateEvent, listHostIds } from '../audience.js';
+import { IS_DROPPED_OCCURRENCE } from '../conditions.js';
 import { getNextNoticeAt } from '../notifications/noticeSchedule.js';
 import { saveTeams } from '../teams/teams.js';
-import { buildAnchor, getOccurrenceDate, getOccurrenceTimes } from './seriesSchedule.js';
+import { lockSeries } from './occurrenceLocks.js';
+import { buildAnchor, getOccurrenceDate, getOccurrenceTimes, getStartDate, isPastLastDate } from './seriesSchedule.js';
 
 const UPCOMING_OCCURRENCE_COUNT = 6;
-
-export const lockSeries = (tx, seriesId) =>
-    tx.db.selectFrom('eventSeries').selectAll().where('id', '=', seriesId).forNoKeyUpdate().executeTakeFirstOrThrow();
-
-/**
- * Locks and returns an event and, with the scope "following", the later occurrences of its series.
- * To prevent deadlocks, the lock order is always: group, series, occurrences by index, threads.
- */
-export async function lockOccurrences(tx, { id, groupId, seriesId, seriesIndex }, scope) {
-    if (groupId) {
-        await lockGroupRow(tx, groupId);
-    }
-    if (seriesId) {
-        await lockSeries(tx, seriesId);
-    }
-    if (!seriesId || scope === 'single') {
-        return [await lockEvent(tx, id)];
-    }
-    return selectEventRows(tx)
-        .where('seriesId', '=', seriesId)
-        .where('seriesIndex', '>=', seriesIndex)
-        .orderBy('seriesIndex')
-        .forNoKeyUpdate('events')
-        .execute();
-}
-
-/** Like lockOccurrences. A co-host of a single date cannot change the dates after it. */
-export async function lockHostedOccurrences(tx, user, eventId, scope) {
-    const occurrences = await lockOccurrences(tx, await loadHostedEvent(tx, user, eventId), scope);
-    const lastHostIds = await listHostIds(tx, occurrences.at(-1).id);
-    if (!lastHostIds.includes(user.id)) {
-        throw eventRefusals.seriesHostsOnly();
-    }
-    return occurrences;
-}
 
 /** `template` holds the settings columns of `events`, and `teams`. Returns the id of the series. */
 export async function createSeries(tx, { frequency, untilDate, goingHostId, startsAt, endsAt, template }) {
@@ -59,7 +24,8 @@ export async function createSeries(tx, { frequency, untilDate, goingHostId, star
     return id;
 }
 
-async function insertOccurrence(tx, series, previous, { seriesIndex, times }) {
+/** Inserts an occurrence with the recurring hosts, invitees and removals of `previous`, and returns its row. */
+export async function insertOccurrence(tx, series, previous, { seriesIndex, times }) {
     const now = tx.clock.getNow();
     const { teams, ...settings } = series.template;
     const { groupId, creatorId, threadId, hasOwnThread, seriesId } = previous;
@@ -105,6 +71,7 @@ export async function extendSeries(tx, seriesId) {
         .selectFrom('events')
         .selectAll()
         .where('seriesId', '=', seriesId)
+        .where(sql`NOT ${IS_DROPPED_OCCURRENCE}`)
         .orderBy('seriesIndex', 'desc')
         .limit(UPCOMING_OCCURRENCE_COUNT)
         .execute();
@@ -112,8 +79,8 @@ export async function extendSeries(tx, seriesId) {
     let upcomingCount = latestOccurrences.filter((event) => event.startsAt > now).length;
 
     for (let seriesIndex = latest.seriesIndex + 1; upcomingCount < UPCOMING_OCCURRENCE_COUNT; seriesIndex += 1) {
-        if (series.untilDate && getOccurrenceDate(series, seriesIndex) > series.untilDate) {
-            await endSeries(tx, seriesId);
+        if (isPastLastDate(getOccurrenceDate(series, seriesIndex), series.untilDate)) {
+            await tx.db.updateTable('eventSeries').set({ isEnded: true }).where('id', '=', seriesId).execute();
             return;
         }
         const times = getOccurrenceTimes(series, seriesIndex);
@@ -124,13 +91,15 @@ export async function extendSeries(tx, seriesId) {
     }
 }
 
-export async function endSeries(tx, seriesId) {
-    await tx.db.updateTable('eventSeries').set({ isEnded: true }).where('id', '=', seriesId).execute();
+export async function endSeriesBefore(tx, event) {
+    const untilDate = sql`least(until_date, ${addDays(getStartDate(event), -1)})`;
+    await tx.db.updateTable('eventSeries').set({ isEnded: true, untilDate }).where('id', '=', event.seriesId).execute();
 }
 
 export async function extendAllSeries(context) {
     const upcomingCount = sql`(
-        SELECT count(*) FROM events WHERE series_id = event_series.id AND starts_at > ${context.clock.getNow()}
+        SELECT count(*) FROM events
+        WHERE series_id = event_series.id AND starts_at > ${context.clock.getNow()} AND NOT ${IS_DROPPED_OCCURRENCE}
     )`;
     const incompleteSeries = await context.db
         .selectFrom('eventSeries')

@@ -10,6 +10,10 @@ function buildRuleText({ frequency, anchorDate }) {
     return `FREQ=WEEKLY;INTERVAL=${frequency === 'weekly' ? 1 : 2}`;
 }
 
+export const getStartDate = ({ startsAt, timeZone }) => toWallClock(startsAt, timeZone).date;
+
+export const isPastLastDate = (date, untilDate) => Boolean(untilDate) && date > untilDate;
+
 /** Returns the columns of `event_series` that make occurrence `seriesIndex` the model for later ones. */
 export function buildAnchor({ seriesIndex, startsAt, endsAt, timeZone }) {
     const { date, time } = toWallClock(startsAt, timeZone);

@@ -4,9 +4,9 @@ import { balanceTeams } from '@sevenish/core/events/teamBalance';
 import { isAnyOf } from '../../platform/database/expressions.js';
 import { assertEventOpen, loadEvent, lockEvent, lockHostedEvent } from '../access.js';
 import { invalidateEvent } from '../audience.js';
-import { postEventLine } from '../eventThread.js';
 import { sendEventNotice } from '../notifications/eventNotices.js';
-import { lockHostedOccurrences } from '../series/series.js';
+import { lockHostedOccurrences } from '../series/occurrenceLocks.js';
+import { postEventLine } from '../thread/threadPosts.js';
 import { listTeams } from './teams.js';
 
 function loadMatchTeams(tx, event) {

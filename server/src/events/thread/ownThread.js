@@ -1,75 +1,35 @@
 import { isMinor } from '@sevenish/core/accounts/age';
+import { chatRefusals } from '@sevenish/core/chat/refusals';
+import { eventRefusals } from '@sevenish/core/events/refusals';
 import { isOnlyForMinors } from '@sevenish/core/groups/ageRange';
 import { hasPermission } from '@sevenish/core/groups/permissions';
 import { sql } from 'kysely';
-import { findUser } from '../accounts/users.js';
-import { postCard, postLine } from '../chat/posts.js';
-import { addPostingRights, selectMemberThreads } from '../chat/threadAccess.js';
-import { createThread, removeThreadMember, setThreadMember } from '../chat/threads.js';
-import { findMembership } from '../groups/memberships.js';
-import { isAnyOf } from '../platform/database/expressions.js';
-import { markAsPrepared } from '../platform/database/preparedStatements.js';
-import { selectEvents } from './access.js';
-import { listParticipantIds } from './audience.js';
-import { isHostedBy } from './conditions.js';
-import {
-    describeCancellation,
-    describeEvent,
-    describeMove,
-    describeResult,
-    getEventData,
-} from './notifications/eventTexts.js';
-
-export const eventLineKinds = {
-    'event.moved': ({ data }) => describeMove(data),
-    'event.renamed': ({ data }) => `${data.title} is now called ${data.newTitle}`,
-    'event.cancelled': ({ data }) => describeCancellation(data),
-    'event.result': ({ data }) => `Result of ${describeResult(data)}`,
-};
+import { findUser } from '../../accounts/users.js';
+import { loadMemberThread } from '../../chat/threadAccess.js';
+import { createThread, removeThreadMember, setThreadMember } from '../../chat/threads.js';
+import { findMembership } from '../../groups/memberships.js';
+import { isAnyOf } from '../../platform/database/expressions.js';
+import { markAsPrepared } from '../../platform/database/preparedStatements.js';
+import { selectEvents } from '../access.js';
+import { listParticipantIds } from '../audience.js';
+import { IS_DROPPED_OCCURRENCE, isHostedBy } from '../conditions.js';
 
 /** Whether `event` is a meetup of two that uses their private thread. */
 export const isPrivateMeetup = (event) => !event.hasOwnThread && !event.groupId;
 
-/** The event's thread, and its group's thread if the group's members may see the event. */
-function listThreadIds(event) {
-    const groupThreadId = event.visibility === 'invited' ? null : event.groupThreadId;
-    return [...new Set([event.threadId, groupThreadId])].filter(Boolean);
-}
-
-export async function postEventLine(tx, event, kind, data) {
-    for (const threadId of listThreadIds(event)) {
-        await postLine(tx, { threadId, kind, data: { ...getEventData(event), ...data } });
-    }
-}
-
-/** Posts the card as the creator, in each thread where the creator may post. */
-export async function postEventCard(tx, event) {
-    const threads = await selectMemberThreads(tx, event.creatorId)
-        .where(isAnyOf('threads.id', listThreadIds(event)))
-        .execute();
-    for (const thread of threads.map(addPostingRights).filter(({ canPost }) => canPost)) {
-        await postCard(tx, {
-            threadId: thread.id,
-            senderId: event.creatorId,
-            card: { kind: 'event', id: event.id },
-            body: describeEvent(event),
-        });
-    }
-}
-
 /** A series shares one thread. Its members have taken part in some occurrence and may still see a coming one. */
-const loadThreadRelation = (tx, user, threadId) =>
-    selectEvents(tx, user)
+function loadThreadRelation(tx, user, threadId) {
+    const isCurrent = sql`(series_id IS NULL OR (ends_at > ${tx.clock.getNow()} AND NOT ${IS_DROPPED_OCCURRENCE}))`;
+    return selectEvents(tx, user)
         .clearSelect()
         .select([
-            sql`bool_or(${isHostedBy(user.id)} AND (series_id IS NULL OR ends_at > ${tx.clock.getNow()}))`.as('isHost'),
-            sql`bool_or(own.answer <> 'no') AND bool_or(series_id IS NULL OR ends_at > ${tx.clock.getNow()})`.as(
-                'isAttendee',
-            ),
+            sql`bool_or(${isHostedBy(user.id)} AND ${isCurrent})`.as('isHost'),
+            sql`bool_or(own.answer <> 'no' AND NOT own.has_left_thread) AND bool_or(${isCurrent})`.as('isAttendee'),
         ])
         .where('events.threadId', '=', threadId)
         .$call(markAsPrepared)
         .executeTakeFirstOrThrow();
+}
 
 async function getThreadRights(tx, event, user, isHost) {
     const isHiddenMinor = isMinor(user.birthDate, tx.clock.getNow()) && !isOnlyForMinors(event);
@@ -123,4 +83,23 @@ export async function ensureOwnThread(tx, occurrences) {
     for (const event of events) {
         await syncThreadMembers(tx, { ...event, ...columns }, await listParticipantIds(tx, event.id));
     }
+}
+
+/** Takes `user` out of an event's own thread until they next answer that they take part. Their answers stay. */
+export async function leaveOwnThread(tx, user, threadId) {
+    const thread = await loadMemberThread(tx, user.id, threadId);
+    if (thread.kind !== 'event') {
+        throw chatRefusals.threadNotFound();
+    }
+    const { isHost } = await loadThreadRelation(tx, user, threadId);
+    if (isHost) {
+        throw eventRefusals.cannotLeaveThread();
+    }
+    await tx.db
+        .updateTable('rsvps')
+        .set({ hasLeftThread: true })
+        .where('userId', '=', user.id)
+        .where('eventId', 'in', tx.db.selectFrom('events').select('id').where('threadId', '=', threadId))
+        .execute();
+    await removeThreadMember(tx, { threadId, userId: user.id });
 }
