@@ -16,6 +16,11 @@ const buildEventScene = (name, eventKey, expectedText, subpath = '') => ({
 const plansScene = { name: 'plans', getPath: () => '/plans', expectedText: 'Floodlit doubles' };
 const createScene = { name: 'create', getPath: () => '/events/new', expectedText: 'More options' };
 const matchScene = buildEventScene('teams', 'nextMatch', 'Shirts');
+const attendeesScene = {
+    ...buildEventScene('attendees', 'nextMatch', 'checked in', '/attendees'),
+    getMember: getOrganiser,
+};
+const editScene = { ...buildEventScene('edit', 'nextMatch', 'This and later dates', '/edit'), getMember: getOrganiser };
 
 export const scenes = [
     plansScene,
@@ -42,7 +47,27 @@ export const scenes = [
         },
     },
     { ...buildEventScene('finished', 'finished', 'People you met'), interact: (page) => scrollToText(page, 'Venue') },
-    { ...buildEventScene('attendees', 'nextMatch', 'checked in', '/attendees'), getMember: getOrganiser },
+    { ...matchScene, name: 'menu', getMember: getOrganiser, interact: (page) => pressButton(page, 'Event options') },
+    {
+        ...matchScene,
+        name: 'player-team',
+        getMember: getOrganiser,
+        interact: (page) => findText(page, 'Alex Morgan', { exact: true }).click(),
+    },
+    {
+        ...buildEventScene('guests', 'invitation', 'Bring a guest'),
+        getMember: (demo) => demo.accounts.partner,
+        interact: (page) => pressButton(page, 'Bring a guest'),
+    },
+    attendeesScene,
+    { ...attendeesScene, name: 'attendee-menu', interact: (page) => pressButton(page, 'Manage Alex Morgan') },
+    {
+        name: 'walk-in',
+        getMember: getOrganiser,
+        getPath: (demo) => `/events/${demo.tournaments.cup.event.id}/attendees?tab=maybe`,
+        expectedText: 'came anyway',
+        interact: (page) => page.getByRole('checkbox', { name: 'Check in' }).click(),
+    },
     buildEventScene('invite', 'doubles', 'Choose from', '/invite'),
     createScene,
     {
@@ -54,9 +79,14 @@ export const scenes = [
             await scrollToText(page, 'Repeat');
         },
     },
+    { ...createScene, name: 'create-invitees', interact: (page) => findText(page, 'Invite people').click() },
     {
-        ...buildEventScene('edit', 'nextMatch', 'This and later dates', '/edit'),
-        getMember: getOrganiser,
+        ...editScene,
+        name: 'edit-series',
+        interact: (page) => page.getByRole('radio', { name: 'This and later dates' }).click(),
+    },
+    {
+        ...editScene,
         async interact(page) {
             await pressButton(page, /^Team 1 colour/);
             await scrollToText(page, 'Format');
@@ -72,5 +102,10 @@ export const scenes = [
         name: 'thread-card',
         getPath: (demo) => `/threads/${demo.events.doubles.threadId}`,
         expectedText: 'Not going',
+    },
+    {
+        name: 'thread-details',
+        getPath: (demo) => `/threads/${demo.tournaments.cup.event.threadId}/details`,
+        expectedText: 'Leave chat',
     },
 ];

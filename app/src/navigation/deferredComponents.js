@@ -9,6 +9,7 @@ export { UnpaidChargesBanner } from '../components/business/payments/UnpaidCharg
 export { SharingSection } from '../components/business/positions/SharingSection';
 export { DataRightsRows } from '../components/dataRights/DataRightsRows';
 export { GroupEventsSection } from '../components/events/GroupEventsSection';
+export { LeaveThreadRow } from '../components/events/LeaveThreadRow';
 export { OfferSubscriptionRow } from '../components/events/OfferSubscriptionRow';
 export { PlansRow } from '../components/events/PlansRow';
 export { ThreadEventCard } from '../components/events/ThreadEventCard';

@@ -40,6 +40,11 @@ export const offerFreePlaces = (eventId) => api.post(`/events/${eventId}/offers`
 export const setCheckIn = (eventId, { userId, isCheckedIn }) =>
     api.put(`/events/${eventId}/attendees/${userId}/check-in`, { isCheckedIn });
 
+export const checkInWalkIn = (eventId, { userId, raisesCapacity }) =>
+    api.post(`/events/${eventId}/attendees/${userId}/walk-in`, { raisesCapacity });
+
+export const leaveEventThread = (threadId) => api.post(`/event-threads/${threadId}/leave`);
+
 export const removeAttendee = (eventId, { userId, scope }) =>
     api.post(`/events/${eventId}/attendees/${userId}/remove`, { scope });
 

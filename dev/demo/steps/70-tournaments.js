@@ -43,6 +43,7 @@ async function seedCup({ server, accounts, groups, random }) {
         await player.post(`/events/${cup.event.id}/rsvp`, { answer: 'going' });
         await cup.put(`/entrants/${team.id}/players/${player.id}`);
     }
+    await groups.fiveASide.members[6].post(`/events/${cup.event.id}/rsvp`, { answer: 'maybe' });
     await cup.post('/pasted-entrants', { names: CUP_TEAM_NAMES });
     await cup.patch('', { maxEntrants: 16, hasPublicPage: true });
     await cup.changeTimetable({ courtCount: 4 });

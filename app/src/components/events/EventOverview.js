@@ -17,13 +17,13 @@ import { Slot } from '../common/Slot';
 import { Tag } from '../common/Tag';
 import { TileGrid } from '../common/TileGrid';
 import { RsvpPanel } from './attendance/RsvpPanel';
-import { FORMAT_ICONS, formatGoingCount, formatTimeRange, VISIBILITY_ICONS } from './eventDisplay';
+import { FORMAT_ICONS, formatGoingCount, formatTimeRange, joinNames, VISIBILITY_ICONS } from './eventDisplay';
 import { EventShortcuts } from './EventShortcuts';
 import { EventStatusTag } from './EventStatusTag';
 
 function describeHosts(hosts) {
     const coHostNames = hosts.slice(1).map((host) => host.displayName);
-    return coHostNames.length > 0 ? `Host, with ${coHostNames.join(', ')}` : 'Host';
+    return coHostNames.length > 0 ? `Host, with ${joinNames(coHostNames)}` : 'Host';
 }
 
 function describePlaces(event) {
@@ -50,6 +50,9 @@ export const EventOverview = ({ event }) => (
                 <Tag label={FORMAT_LABELS[event.format]} icon={FORMAT_ICONS[event.format]} />
                 {event.series ? <Tag label={event.series.description} icon="repeat" /> : null}
                 <Tag label={VISIBILITY_LABELS[event.visibility]} icon={VISIBILITY_ICONS[event.visibility]} />
+                {event.maxGuests > 0 && isOpenStatus(event.status) ? (
+                    <Tag label="Guests welcome" icon="person-add-outline" />
+                ) : null}
             </Row>
             {event.hosts.length > 0 ? (
                 <PersonRow person={event.hosts[0]} avatarSize={40} subtitle={describeHosts(event.hosts)} />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@sevenish/core/common/text';
 import { isOpenStatus } from '@sevenish/core/events/status';
 import { StyleSheet } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -34,7 +35,7 @@ export const EventShortcuts = ({ event }) => {
             onPress: () => calendarExport.mutate(getCalendarFile(event)),
         },
         canEditGuests && {
-            label: myGuestNames.length > 0 ? `Bringing ${myGuestNames.join(', ')}` : 'Bring a guest',
+            label: myGuestNames.length > 0 ? `Bringing ${formatCount(myGuestNames.length, 'guest')}` : 'Bring a guest',
             icon: 'person-add-outline',
             onPress: guestsSheet.open,
         },

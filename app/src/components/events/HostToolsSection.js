@@ -3,8 +3,8 @@ import { formatCount } from '@sevenish/core/common/text';
 import { canOfferPlaces } from '@sevenish/core/events/rules';
 import { getFreePlaceCount } from '@sevenish/core/events/status';
 import { useMe } from '../../contexts/MeContext';
-import { useEventMutation } from '../../hooks/events/useEventMutation';
 import { useNudge } from '../../hooks/events/useNudge';
+import { useApiMutation } from '../../hooks/useApiMutation';
 import { offerFreePlaces } from '../../services/eventService';
 import { showSuccessToast } from '../../utils/toasts';
 import { Column } from '../common/Column';
@@ -21,7 +21,7 @@ export const HostToolsSection = ({ event }) => {
     const navigation = useNavigation();
     const params = { eventId: event.id };
     const nudge = useNudge(event.id);
-    const offer = useEventMutation(offerFreePlaces, {
+    const offer = useApiMutation(offerFreePlaces, {
         onSuccess: ({ notifiedCount }) => showSuccessToast(describeOffer(notifiedCount)),
     });
     return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDay } from '@sevenish/core/time/format';
+import { formatCalendarDate, formatDay } from '@sevenish/core/time/format';
+import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
@@ -27,6 +28,11 @@ export const SeriesSection = ({ event }) => {
             <Row wraps role="radiogroup" aria-label="Dates">
                 {event.series.occurrences.map(renderOccurrence)}
             </Row>
+            {event.series.untilDate ? (
+                <AppText variant="small" color="quiet">
+                    {`Until ${formatCalendarDate(event.series.untilDate, { withYear: true })}`}
+                </AppText>
+            ) : null}
         </Section>
     );
 };

@@ -1,3 +1,4 @@
+import { formatCount, isolateRightToLeft } from '@sevenish/core/common/text';
 import { formatCalendarDate, formatDayTime, getZoneLabel } from '@sevenish/core/time/format';
 import { toWallClock } from '@sevenish/core/time/wallClock';
 
@@ -31,7 +32,16 @@ export function formatTimeRange({ startsAt, endsAt, timeZone }) {
     return zoneLabel ? `${range} (${zoneLabel})` : range;
 }
 
-export const formatGoingCount = ({ status, goingCount, capacity }) =>
-    status === 'finished' ? `${goingCount} went` : `${goingCount} of ${capacity} going`;
+export function formatGoingCount({ status, goingCount, capacity }) {
+    if (status === 'cancelled') {
+        return goingCount === 0 ? 'Nobody was going' : formatCount(goingCount, 'was going', 'were going');
+    }
+    if (status === 'finished') {
+        return goingCount === 0 ? 'Nobody went' : formatCount(goingCount, 'went', 'went');
+    }
+    return `${goingCount.toLocaleString('en')} of ${capacity.toLocaleString('en')} going`;
+}
+
+export const joinNames = (names) => names.map(isolateRightToLeft).join(', ');
 
 export const toGroupOption = (group) => ({ value: group.id, label: group.name, hobbyName: group.hobby.name });

@@ -21,6 +21,7 @@ export const eventNavigation = {
         'settings.rows': [deferComponent('OfferSubscriptionRow')],
         'group.sections': [deferComponent('GroupEventsSection')],
         'thread.cards': [{ kind: 'event', Card: deferComponent('ThreadEventCard') }],
+        'thread.settings': [deferComponent('LeaveThreadRow')],
         'invite.targets': [{ kind: 'event', getRoute: (eventId) => ({ name: 'Event', params: { eventId } }) }],
     },
 };

@@ -1,16 +1,9 @@
-import { QueryView } from '../../components/common/QueryView';
-import { Screen } from '../../components/common/Screen';
+import { QueryScreen } from '../../components/common/QueryScreen';
 import { EditEventForm } from '../../components/events/form/EditEventForm';
 import { useEvent } from '../../hooks/events/useEvent';
 
-export const EditEventScreen = ({ route }) => {
-    const eventQuery = useEvent(route.params.eventId);
-    if (!eventQuery.data) {
-        return (
-            <Screen title="Edit event">
-                <QueryView query={eventQuery} />
-            </Screen>
-        );
-    }
-    return <EditEventForm event={eventQuery.data} />;
-};
+export const EditEventScreen = ({ route }) => (
+    <QueryScreen title="Edit event" query={useEvent(route.params.eventId)} waitsForRefetch>
+        {(event) => <EditEventForm event={event} />}
+    </QueryScreen>
+);

@@ -11,7 +11,7 @@ export const MoveMatchScreen = ({ route }) => {
     return (
         <TournamentQueryScreen title={title} route={route} isHostOnly>
             {(tournament) => (
-                <QueryScreen title={title} query={matchQuery}>
+                <QueryScreen title={title} query={matchQuery} waitsForRefetch>
                     {(match) => <MoveMatchForm tournament={tournament} match={match} />}
                 </QueryScreen>
             )}

@@ -7,6 +7,7 @@ import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Column } from '../../common/Column';
+import { Slot } from '../../common/Slot';
 import { SwitchRow } from '../../common/SwitchRow';
 import { ThreadAvatar } from '../ThreadAvatar';
 
@@ -67,6 +68,7 @@ export const ThreadSettings = ({ thread }) => {
                         onChange={(isAnnouncementsOnly) => announcementsMutation.mutate({ isAnnouncementsOnly })}
                     />
                 ) : null}
+                <Slot name="thread.settings" thread={thread} />
             </Column>
         </Card>
     );

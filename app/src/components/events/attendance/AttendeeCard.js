@@ -3,12 +3,13 @@ import { Card } from '../../common/Card';
 import { IconButton } from '../../common/IconButton';
 import { PersonRow } from '../../common/PersonRow';
 import { Row } from '../../common/Row';
+import { joinNames } from '../eventDisplay';
 
 function describeAttendee({ isHost, guestNames, teamId }, teams) {
     const facts = [
         isHost && 'Host',
         teams.find((team) => team.id === teamId)?.name,
-        guestNames.length > 0 && `Bringing ${guestNames.join(', ')}`,
+        guestNames.length > 0 && `Bringing ${joinNames(guestNames)}`,
     ];
     return facts.filter(Boolean).join(' · ');
 }
@@ -18,7 +19,7 @@ export const AttendeeCard = ({ attendee, teams, onToggleCheckIn, onOpenMenu }) =
     const { person, isCheckedIn } = attendee;
     return (
         <Card style={styles.card}>
-            <PersonRow person={person} avatarSize={48} subtitle={describeAttendee(attendee, teams)}>
+            <PersonRow person={person} avatarSize={40} subtitle={describeAttendee(attendee, teams)}>
                 <Row gap={0}>
                     {onOpenMenu ? (
                         <IconButton

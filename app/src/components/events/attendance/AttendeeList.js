@@ -1,8 +1,10 @@
+import { acceptsWalkIns } from '@sevenish/core/events/rules';
 import { isOpenStatus } from '@sevenish/core/events/status';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEventMutation } from '../../../hooks/events/useEventMutation';
 import { useNudge } from '../../../hooks/events/useNudge';
 import { useApiList } from '../../../hooks/useApiList';
+import { useNow } from '../../../hooks/useNow';
 import { useSelectedItem } from '../../../hooks/useSelectedItem';
 import { eventQueries, setCheckIn } from '../../../services/eventService';
 import { Banner } from '../../common/Banner';
@@ -13,6 +15,7 @@ import { QueryList } from '../../common/QueryList';
 import { Slot } from '../../common/Slot';
 import { AttendeeCard } from './AttendeeCard';
 import { AttendeeMenuSheet } from './AttendeeMenuSheet';
+import { WalkInSheet } from './WalkInSheet';
 
 const EMPTY_STATES = {
     going: { icon: 'people-outline', title: 'Nobody to show', message: 'People who answer Going appear here.' },
@@ -33,24 +36,52 @@ const NO_MATCH_STATE = {
 };
 
 /** The people who gave `answer` ("none" for no answer), with the host's tools. */
-export const AttendeeList = ({ event, answer, searchQuery }) => {
+export const AttendeeList = ({ event, answer, searchQuery, onShowUnanswered }) => {
     const query = useApiList(eventQueries.attendees(event.id, { answer, query: searchQuery }), {
         placeholderData: keepPreviousData,
     });
     const checkIn = useEventMutation((input) => setCheckIn(event.id, input));
     const nudge = useNudge(event.id);
     const selection = useSelectedItem();
+    const walkInSelection = useSelectedItem();
+    const now = useNow();
     const canManage = event.isHost && isOpenStatus(event.status);
     const canCheckIn = event.isHost && answer === 'going' && event.status !== 'cancelled';
+    const canAddWalkIns = event.isHost && acceptsWalkIns(event, now);
     const hasPeople = query.data?.items.length > 0;
 
-    const renderAttendee = (attendee) => {
-        const toggleCheckIn = () => checkIn.mutate({ userId: attendee.person.id, isCheckedIn: !attendee.isCheckedIn });
+    const toggleCheckIn = (attendee) => {
+        if (answer === 'going') {
+            checkIn.mutate({ userId: attendee.person.id, isCheckedIn: !attendee.isCheckedIn });
+        } else {
+            walkInSelection.select(attendee);
+        }
+    };
+
+    const renderHeader = () => {
+        if (canCheckIn && query.data && (hasPeople || canAddWalkIns)) {
+            return (
+                <Banner
+                    icon="checkbox"
+                    color="good"
+                    message={`${query.data.checkedInCount} of ${event.goingCount} checked in`}
+                    action={canAddWalkIns ? { label: 'Add walk-in', onPress: onShowUnanswered } : null}
+                />
+            );
+        }
+        return canAddWalkIns && hasPeople ? (
+            <Banner icon="checkbox-outline" color="quiet" message="Tick anyone who came anyway." />
+        ) : null;
+    };
+
+    const renderAttendee = (savedAttendee) => {
+        const isSaving = checkIn.isPending && checkIn.variables.userId === savedAttendee.person.id;
+        const attendee = isSaving ? { ...savedAttendee, isCheckedIn: checkIn.variables.isCheckedIn } : savedAttendee;
         return (
             <AttendeeCard
                 attendee={attendee}
                 teams={event.teams}
-                onToggleCheckIn={canCheckIn ? toggleCheckIn : null}
+                onToggleCheckIn={canCheckIn || canAddWalkIns ? () => toggleCheckIn(attendee) : null}
                 onOpenMenu={canManage && !attendee.isHost ? () => selection.select(attendee.person) : null}
             />
         );
@@ -62,15 +93,7 @@ export const AttendeeList = ({ event, answer, searchQuery }) => {
                 query={query}
                 keyExtractor={(attendee) => attendee.person.id}
                 renderItem={renderAttendee}
-                header={
-                    canCheckIn && hasPeople ? (
-                        <Banner
-                            icon="checkbox"
-                            color="good"
-                            message={`${query.data.checkedInCount} of ${event.goingCount} checked in`}
-                        />
-                    ) : null
-                }
+                header={renderHeader()}
                 empty={<EmptyState {...(searchQuery ? NO_MATCH_STATE : EMPTY_STATES[answer])} />}
             />
             {canCheckIn && query.data?.checkedInCount > 0 ? <Slot name="event.checkInFooter" event={event} /> : null}
@@ -83,6 +106,14 @@ export const AttendeeList = ({ event, answer, searchQuery }) => {
                         onPress={() => nudge.mutate()}
                     />
                 </Footer>
+            ) : null}
+            {walkInSelection.item ? (
+                <WalkInSheet
+                    event={event}
+                    attendee={walkInSelection.item}
+                    isOpen={walkInSelection.isOpen}
+                    onClose={walkInSelection.close}
+                />
             ) : null}
             {selection.item ? (
                 <AttendeeMenuSheet

@@ -1,4 +1,6 @@
+import { formatCount } from '@sevenish/core/common/text';
 import { rsvpInputSchema } from '@sevenish/core/events/inputSchemas';
+import { getFreePlaceCount } from '@sevenish/core/events/status';
 import { useEventMutation } from '../../../hooks/events/useEventMutation';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { answerEvent } from '../../../services/eventService';
@@ -9,6 +11,16 @@ import { Sheet } from '../../common/Sheet';
 import { TextField } from '../../common/TextField';
 
 const guestsFormSchema = rsvpInputSchema.pick({ guestNames: true });
+
+function describeGuestPlaces(event) {
+    if (event.myAnswer === 'waiting') {
+        return "Your guests wait with you. You're in once there is room for all of you.";
+    }
+    const freePlaceCount = getFreePlaceCount(event);
+    const placesText = freePlaceCount === 0 ? 'none is' : formatCount(freePlaceCount, 'is', 'are');
+    const removalText = event.myGuestNames.length > 0 ? ' Clear a name to give theirs back.' : '';
+    return `Each guest takes a place, and ${placesText} left.${removalText}`;
+}
 
 /** Has one field for each guest that the member may bring. Empty fields are left out. */
 export const GuestsSheet = ({ event, isOpen, onClose }) => {
@@ -26,7 +38,7 @@ export const GuestsSheet = ({ event, isOpen, onClose }) => {
             onClose={onClose}
             footer={<Button label="Save guests" icon="checkmark" isBusy={saving.isPending} onPress={submitGuests} />}
         >
-            <Banner message="Each guest takes a place. Clear a name to give theirs back." />
+            <Banner message={describeGuestPlaces(event)} />
             {values.guestNames.map((_, index) => (
                 <FormField
                     key={index}

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useEventMutation } from '../../../hooks/events/useEventMutation';
 import { updateEvent } from '../../../services/eventService';
+import { pickChangedValues } from '../../../utils/formValues';
 import { Banner } from '../../common/Banner';
-import { ChipsField } from '../../common/ChipsField';
-import { SCOPE_OPTIONS } from '../eventDisplay';
 import { EventForm } from './EventForm';
-import { buildEditedEventValues, pickChangedValues } from './eventFormValues';
+import { buildEditedEventValues } from './eventFormValues';
+import { SeriesScopeFields } from './SeriesScopeFields';
 
 export const EditEventForm = ({ event }) => {
     const navigation = useNavigation();
@@ -18,9 +18,7 @@ export const EditEventForm = ({ event }) => {
     );
     return (
         <EventForm title="Edit event" defaultValues={initialValues} isEditing mutation={update}>
-            {event.series ? (
-                <ChipsField label="Change" options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
-            ) : null}
+            {event.series ? <SeriesScopeFields scope={scope} onChangeScope={setScope} /> : null}
             <Banner
                 icon="notifications-outline"
                 message="If the time or place changes, everyone going, maybe or waiting is told."

@@ -17,7 +17,8 @@ const FREQUENCY_OPTIONS = [
 
 const DEFAULT_SERIES_LENGTH_MS = 84 * DAY_MS;
 
-export const RepeatFields = () => {
+/** With `isSeries`, the event already repeats, and only a last date can stop it. */
+export const RepeatFields = ({ isSeries = false }) => {
     const { setValue } = useFormContext();
     const [frequency, untilDate, startsAt, point] = useWatch({ name: ['frequency', 'untilDate', 'startsAt', 'point'] });
     const timeZone = useTimeZone(point);
@@ -32,7 +33,7 @@ export const RepeatFields = () => {
 
     const toggleLastDate = (hasLastDate) => {
         const { date } = toWallClock(Date.parse(startsAt) + DEFAULT_SERIES_LENGTH_MS, timeZone);
-        setValue('untilDate', hasLastDate ? date : null);
+        setValue('untilDate', hasLastDate ? date : null, { shouldDirty: true });
     };
 
     return (
@@ -41,7 +42,7 @@ export const RepeatFields = () => {
                 as={ChipsField}
                 name="frequency"
                 label="Repeat"
-                options={FREQUENCY_OPTIONS}
+                options={FREQUENCY_OPTIONS.filter(({ value }) => value !== null || !isSeries)}
                 onChange={selectFrequency}
                 hint={frequency && startDate ? describeRecurrence(frequency, startDate) : null}
             />

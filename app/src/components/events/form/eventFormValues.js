@@ -53,11 +53,7 @@ export function buildNewEventValues(me, group, draft = {}) {
 export const buildEditedEventValues = (event) =>
     eventInputSchema.parse({
         ...event,
+        frequency: event.series?.frequency,
+        untilDate: event.series?.untilDate,
         coHostIds: event.hosts.map((host) => host.id).filter((hostId) => hostId !== event.creatorId),
     });
-
-/** Sending only these keeps what a co-host changed while the form was open. */
-export const pickChangedValues = (values, initialValues) =>
-    Object.fromEntries(
-        Object.entries(values).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name])),
-    );

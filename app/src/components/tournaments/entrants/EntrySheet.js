@@ -1,6 +1,8 @@
 import { entrantChangeSchema } from '@sevenish/core/tournaments/inputSchemas';
 import { findVenue } from '@sevenish/core/tournaments/timetable';
+import { useState } from 'react';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { pickChangedValues } from '../../../utils/formValues';
 import { Button } from '../../common/Button';
 import { FormField } from '../../common/FormField';
 import { NumberField } from '../../common/NumberField';
@@ -13,17 +15,20 @@ export const EntrySheet = ({ tournament, entrant, hasName, title, submitLabel, i
     const { timetable, format, counts, isHost, entrantKind } = tournament;
     const hasVenue = !format && timetable.venues.length > 1;
     const hasSeed = !format && isHost && entrant?.status === 'entered';
-    const { control, handleSubmit } = useSchemaForm(entrantChangeSchema, {
+    const [initialValues] = useState(() => ({
         name: hasName ? (entrant?.name ?? '') : undefined,
         venueId: hasVenue ? findVenue(timetable, entrant?.venueId).id : undefined,
         seed: hasSeed ? entrant.seed : undefined,
-    });
+    }));
+    const { control, handleSubmit } = useSchemaForm(entrantChangeSchema, initialValues);
+    // A cached entrant may predate a new seeding, which an unchanged seed must not undo.
+    const submitEntry = handleSubmit((values) => onSubmit(entrant ? pickChangedValues(values, initialValues) : values));
     return (
         <Sheet
             title={title}
             isOpen
             onClose={onClose}
-            footer={<Button label={submitLabel} isBusy={isBusy} onPress={() => handleSubmit(onSubmit)()} />}
+            footer={<Button label={submitLabel} isBusy={isBusy} onPress={submitEntry} />}
         >
             {hasName ? (
                 <FormField

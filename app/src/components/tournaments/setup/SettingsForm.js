@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_ENTRANT_COUNT, MAX_TEAM_SIZE, settingsSchema } from '@sevenish/core/tournaments/inputSchemas';
 import { ENTRANT_NOUNS } from '@sevenish/core/tournaments/labels';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { changeSettings } from '../../../services/tournamentService';
+import { pickChangedValues } from '../../../utils/formValues';
 import { ChipsField } from '../../common/ChipsField';
 import { Column } from '../../common/Column';
 import { FormField } from '../../common/FormField';
@@ -21,12 +23,17 @@ const ENTRANT_KIND_OPTIONS = [
 export const SettingsForm = ({ tournament }) => {
     const { counts, format } = tournament;
     const navigation = useNavigation();
-    const form = useSchemaForm(settingsSchema, settingsSchema.parse(tournament));
+    const [initialValues] = useState(() => settingsSchema.parse(tournament));
+    const form = useSchemaForm(settingsSchema, initialValues);
     const entrantKind = useWatch({ control: form.control, name: 'entrantKind' });
-    const save = useTournamentMutation(tournament, changeSettings, {
-        successMessage: 'Saved.',
-        onSuccess: () => navigation.goBack(),
-    });
+    const save = useTournamentMutation(
+        tournament,
+        (eventId, values) => changeSettings(eventId, pickChangedValues(values, initialValues)),
+        {
+            successMessage: 'Saved.',
+            onSuccess: () => navigation.goBack(),
+        },
+    );
     const isTeam = entrantKind === 'team';
     return (
         <FormScreen title="Entries and scoring" form={form} mutation={save} submitLabel="Save">
@@ -35,7 +42,9 @@ export const SettingsForm = ({ tournament }) => {
                     as={ChipsField}
                     name="entrantKind"
                     label="Who enters"
-                    options={ENTRANT_KIND_OPTIONS}
+                    options={ENTRANT_KIND_OPTIONS.filter(
+                        ({ value }) => counts.entered === 0 || value === tournament.entrantKind,
+                    )}
                     hint={counts.entered > 0 ? 'This can change only while nobody has entered.' : null}
                 />
             )}
