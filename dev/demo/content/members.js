@@ -182,7 +182,7 @@ export const ACCOUNT_PROFILES = {
             { name: 'Chess', level: 'intermediate' },
             { name: 'Football', level: 'casual' },
         ],
-        freeTimes: ['wed-afternoon', 'sat-morning', 'sun-afternoon'],
+        freeTimes: ['tue-evening', 'wed-afternoon', 'thu-evening', 'sat-morning', 'sun-afternoon'],
     },
     moderator: {
         age: 47,

@@ -2,20 +2,14 @@ import { FREE_TIMES } from '@sevenish/core/accounts/freeTimes';
 import { DAY_MS } from '@sevenish/core/common/durations';
 import { CATALOG_HOBBIES } from '@sevenish/core/hobbies/catalog';
 import { LEVELS } from '@sevenish/core/hobbies/schemas';
-import { getDestinationPoint } from '@sevenish/core/places/distance';
-import { toUtcDate } from '@sevenish/core/time/calendarDate';
-import { signUpMember } from '../../client/members.js';
 import { DEMO_ACCOUNTS } from '../accounts.js';
-import { DEMO_CITY } from '../city.js';
 import { ACCOUNT_PROFILES, BIOS, FIRST_NAMES, LAST_NAMES, POPULAR_HOBBIES } from '../content/members.js';
+import { signUpResident } from '../signUpResident.js';
 
 const ADULT_COUNT = 136;
 const MINOR_COUNT = 8;
 const HISTORY_MS = 180 * DAY_MS;
 const LEISURE_TIMES = FREE_TIMES.filter((freeTime) => /evening|sat|sun/.test(freeTime));
-
-/** The birthday was 200 days ago, so the member had the same age throughout the demo's history. */
-const getBirthDate = (age) => toUtcDate(Date.now() - (age * 365.25 + 200) * DAY_MS);
 
 function generateProfile(random, index) {
     const isAdult = index < ADULT_COUNT;
@@ -40,14 +34,7 @@ function generateProfile(random, index) {
 export async function seed({ server, random }) {
     server.clock.advanceBy(-HISTORY_MS);
 
-    const createMember = ({ age, distanceKm, ...profile }) =>
-        signUpMember(server, {
-            ...profile,
-            birthDate: getBirthDate(age),
-            homePoint: getDestinationPoint(DEMO_CITY.point, distanceKm, random.nextInteger(0, 359)),
-            cityLabel: DEMO_CITY.name,
-            discoverable: true,
-        });
+    const createMember = (profile) => signUpResident({ server, random }, profile);
 
     const accounts = {};
     for (const [key, { email, displayName }] of Object.entries(DEMO_ACCOUNTS)) {
