@@ -1,6 +1,7 @@
 import { accountRefusals } from '@sevenish/core/accounts/refusals';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { invalidateForUsers } from '../platform/live/liveUpdates.js';
+import { renderMail } from '../platform/mailTemplate.js';
 import { redeemOneTimeCode, sendOneTimeCode } from './oneTimeCodes.js';
 import { presentOwnUser } from './profile.js';
 
@@ -23,9 +24,14 @@ async function notifyOldAddress(context, oldEmail, newEmail) {
         await context.mailer.sendMail({
             to: oldEmail,
             subject: 'Your Sevenish e-mail address has changed',
-            text:
-                `Your Sevenish account now signs in with ${newEmail}.\n\n` +
-                `If you didn't do this, contact us at once: ${context.settings.publicUrl}/legal/contact`,
+            ...renderMail({
+                heading: 'Your e-mail address has changed',
+                paragraphs: [
+                    `Your Sevenish account now signs in with ${newEmail}.`,
+                    "If you didn't do this, contact us at once.",
+                ],
+                button: { text: 'Contact us', url: `${context.settings.publicUrl}/legal/contact` },
+            }),
         });
     } catch (error) {
         context.log.error({ code: error.code }, 'SMTP delivery of an address change notice failed');

@@ -4,6 +4,7 @@ import { CODE_LENGTH } from '@sevenish/core/accounts/schemas';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sevenish/core/common/durations';
 import { isAnyOf } from '../platform/database/expressions.js';
 import { runInTransaction } from '../platform/database/transactions.js';
+import { renderMail } from '../platform/mailTemplate.js';
 import { assertQuotaAvailable, consumeQuota, releaseQuotaUses } from '../platform/quotas.js';
 import { hashSecret } from '../platform/secrets.js';
 
@@ -53,9 +54,14 @@ export async function sendOneTimeCode(context, { purpose, email, ip }) {
         await context.mailer.sendMail({
             to: email,
             subject: `${code} is your Sevenish code`,
-            text:
-                `Enter ${code} in Sevenish to continue. It works once, for ${CODE_LIFETIME_MINUTES} minutes.\n\n` +
-                "If you didn't ask for it, you can ignore this e-mail.",
+            ...renderMail({
+                heading: 'Your code',
+                code,
+                paragraphs: [
+                    `Enter it in Sevenish to continue. It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
+                    "If you didn't ask for it, you can ignore this e-mail.",
+                ],
+            }),
         });
     } catch (error) {
         context.log.error({ code: error.code }, 'SMTP delivery of a one-time code failed');

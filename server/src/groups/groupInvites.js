@@ -22,7 +22,7 @@ async function loadGroupSummary(context, groupId) {
         hobbyName: group.hobbyName,
         facts: [
             { icon: 'heart', label: 'Hobby', value: group.hobbyName },
-            { icon: 'location', label: 'Meets in', value: group.areaLabel },
+            { icon: 'location', label: 'Meeting area', value: group.areaLabel },
             { icon: 'people', label: 'Size', value: formatCount(group.memberCount, 'member') },
             { icon: 'id-card', label: 'Ages', value: formatAgeRange(group) },
         ],

@@ -6,7 +6,7 @@ import { findUser } from '../accounts/users.js';
 import { isAnyOf } from '../platform/database/expressions.js';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { enqueueJob } from '../platform/jobs.js';
-import { renderMailHtml, renderMailText } from './mailTemplate.js';
+import { renderMail } from '../platform/mailTemplate.js';
 import { listMutedCategories } from './noticeSettings.js';
 import { presentNotices } from './presentNotices.js';
 import { createUnsubscribeUrl } from './unsubscribe.js';
@@ -28,19 +28,21 @@ async function listMailableNotices(context, user, rows) {
 
 async function sendNoticeMail(context, user, { subject, heading, notices, buttonPath, categories }) {
     const getAppUrl = (path) => context.settings.webAppUrl + posix.join('/', path ?? 'notices');
-    const content = {
+    const unsubscribeUrl = createUnsubscribeUrl(context, user.id, categories);
+    const body = renderMail({
         heading,
         items: notices.map(({ text, path }) => ({ text, url: getAppUrl(path) })),
-        buttonUrl: getAppUrl(buttonPath),
-        settingsUrl: getAppUrl('settings/notices'),
-        unsubscribeUrl: createUnsubscribeUrl(context, user.id, categories),
-    };
+        button: { text: 'Open Sevenish', url: getAppUrl(buttonPath) },
+        footerLinks: [
+            { text: 'Choose what we send', url: getAppUrl('settings/notices') },
+            { text: 'Unsubscribe', url: unsubscribeUrl },
+        ],
+    });
     await context.mailer.sendMail({
         to: user.email,
         subject,
-        text: renderMailText(content),
-        html: renderMailHtml(content),
-        list: { unsubscribe: content.unsubscribeUrl },
+        ...body,
+        list: { unsubscribe: unsubscribeUrl },
         headers: { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
     });
 }

@@ -3,8 +3,8 @@ import { formatInviteCode, INVITE_LIFETIME_DAYS } from '@sevenish/core/invites/c
 import { parseEmailAddresses } from '@sevenish/core/invites/emailAddresses';
 import { getInviteLeadIn } from '@sevenish/core/invites/inviteText';
 import { isBlockedWith } from '../../accounts/blockConditions.js';
-import { renderMailHtml, renderMailText } from '../../notices/mailTemplate.js';
 import { enqueueJob } from '../../platform/jobs.js';
+import { renderMail } from '../../platform/mailTemplate.js';
 import { consumeQuota } from '../../platform/quotas.js';
 import { getInviteTarget, getInviteUrl, insertInvites } from './invites.js';
 import { findInvitePreview } from './redemption.js';
@@ -42,11 +42,17 @@ async function isRecipientBlocked(context, { inviterId, pendingEmail }) {
 }
 
 function buildInviteMail(context, preview) {
-    const url = getInviteUrl(context, preview.code);
     const heading = `${getInviteLeadIn(preview)} ${preview.title}`;
-    const text = `Your code is ${formatInviteCode(preview.code)}. It works once, for ${INVITE_LIFETIME_DAYS} days.`;
-    const content = { heading, items: [{ text, url }], buttonUrl: url };
-    return { subject: `${heading} on Sevenish`, text: renderMailText(content), html: renderMailHtml(content) };
+    const body = renderMail({
+        heading,
+        paragraphs: [
+            preview.facts.map(({ label, value }) => `${label}: ${value}`).join('\n'),
+            'Sevenish is an app for meeting people nearby who share your hobby.',
+            `Your code is ${formatInviteCode(preview.code)}. It works once, for ${INVITE_LIFETIME_DAYS} days.`,
+        ],
+        button: { text: 'See the invite', url: getInviteUrl(context, preview.code) },
+    });
+    return { subject: `${heading} on Sevenish`, ...body };
 }
 
 /** Blocks are checked here, so the inviter's response reveals nothing about who owns an address. */
