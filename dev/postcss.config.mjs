@@ -1,0 +1,1 @@
+export { default } from '@sevenish/app/postcss.config.mjs';
