@@ -1,4 +1,4 @@
-import { findButton, pressButton } from '../browser/actions.js';
+import { findButton, findText, pressButton } from '../browser/actions.js';
 
 const mapScene = { getPath: () => '/map', expectedText: 'Within 25 km of home' };
 
@@ -19,6 +19,17 @@ export const scenes = [
                 .getByRole('button', { name: /, .+ (group|event)$/ })
                 .first()
                 .click(),
+    },
+    {
+        ...mapScene,
+        name: 'spot',
+        getMember: (demo) => demo.accounts.teen,
+        hasBrowserOnlySteps: true,
+        // The junior tennis group and its three weekly sessions share one point.
+        async interact(page) {
+            await pressButton(page, '4 pins here');
+            await findText(page, 'At this spot').waitFor();
+        },
     },
     { ...mapScene, name: 'list', hasBrowserOnlySteps: true, interact: (page) => pressButton(page, 'List') },
     { ...mapScene, name: 'filters', interact: (page) => pressButton(page, 'Filters') },

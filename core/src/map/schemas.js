@@ -3,6 +3,7 @@ import { MAX_AGE, MIN_AGE } from '../accounts/age.js';
 import { createPageSchema, idSchema, pointSchema, radiusKmSchema, timestampSchema } from '../common/schemas.js';
 import { ageLimitSchema, ageOrderCheck } from '../groups/ageRange.js';
 import { groupTypeSchema } from '../groups/schemas.js';
+import { levelSchema } from '../hobbies/schemas.js';
 import { hobbyNameSchema } from '../hobbies/schemas.js';
 import { pointQuerySchema } from '../places/schemas.js';
 
@@ -50,6 +51,7 @@ const eventItemSchema = baseItemSchema.extend({
     timeZone: z.string(),
     isLive: z.boolean(),
     goingCount: z.number(),
+    level: levelSchema.nullable(),
 });
 
 /** `isTruncated` is true if more items match than the nearest ones in `items`. */

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { layOutLabels } from '../../src/map/labelLayout.js';
 import { getRoundLengthKm } from '../../src/map/scale.js';
 import { getResultRadiusKm, hasMovedFromSearch } from '../../src/map/searchArea.js';
+import { fitUnobstructedCamera } from '../../src/map/unobstructedCamera.js';
 import {
     fitCamera,
     getRevealingCamera,
@@ -79,6 +80,36 @@ test('a label moves to its next offset to avoid a marker', () => {
 
 test('a label with no free offset is omitted', () => {
     assert.equal(layOutLabels(viewport, { labels: [label, label], markers: [marker], reservedBounds: [] }).length, 1);
+});
+
+const listVisibleKeys = (labels) =>
+    layOutLabels(viewport, { labels, markers: [], reservedBounds: [] }).map(({ key }) => key);
+
+const fallbackLabel = { ...label, key: 'fallback', fallbackForKey: 'town' };
+
+test('a fallback label replaces a label outside the viewport', () => {
+    const distantLabel = { ...label, key: 'town', point: getDestinationPoint(CENTER, 50) };
+    assert.deepEqual(listVisibleKeys([distantLabel, fallbackLabel]), ['fallback']);
+});
+
+test('a fallback label is omitted while its primary label is visible', () => {
+    assert.deepEqual(listVisibleKeys([{ ...label, key: 'town' }, fallbackLabel]), ['town']);
+});
+
+const coveredBounds = { left: 340, right: 400, top: 0, bottom: 150 };
+
+function fitAroundMarker(point) {
+    const obstruction = { markers: [{ ...marker, point }], coveredBounds };
+    return { ...fitUnobstructedCamera({ center: CENTER, radiusKm: 10 }, SIZE, obstruction), ...SIZE };
+}
+
+test('a fit zooms out until a marker is clear of the covered bounds', () => {
+    const point = unprojectPosition(viewport, { x: 350, y: 40 });
+    assert.ok(projectPoint(fitAroundMarker(point), point).x + marker.width / 2 <= coveredBounds.left);
+});
+
+test('a fit with no covered marker keeps its zoom', () => {
+    assert.equal(fitAroundMarker(CENTER).zoom, viewport.zoom);
 });
 
 const circle = { center: CENTER, radiusKm: 25 };

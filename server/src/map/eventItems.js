@@ -7,7 +7,7 @@ import { selectNearestRows } from './nearestRows.js';
 export async function listEventItems(context, user, search) {
     const now = context.clock.getNow();
     const rows = await selectNearestRows(context, 'events', search)
-        .select(['title', 'venueLabel as locationLabel', 'startsAt', 'endsAt', 'timeZone', 'goingCount'])
+        .select(['title', 'venueLabel as locationLabel', 'startsAt', 'endsAt', 'timeZone', 'goingCount', 'level'])
         .where(isEventOpen(context))
         .where(isNextOccurrence(context))
         .where(isEventVisibleTo(context, user))

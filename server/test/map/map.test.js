@@ -135,6 +135,12 @@ test('a series has one pin', async () => {
     assert.deepEqual(await listTitles(), ['Weekly match']);
 });
 
+test('an event carries its level', async () => {
+    const { viewer, addEvent } = await createArea();
+    await addEvent('Social doubles', { level: 'casual' });
+    assert.equal((await viewer.get('/map')).items[0].level, 'casual');
+});
+
 test('an event that has started is marked live', async () => {
     const { viewer, addEvent } = await createArea();
     const event = await addEvent('Match');

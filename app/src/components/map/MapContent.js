@@ -9,10 +9,11 @@ import { getControlBounds, MapControls } from './MapControls';
 import { buildLayers } from './mapLayers';
 import { getLegendBounds, MapLegend } from './MapLegend';
 import { buildClusterMarker, buildPinMarker } from './mapMarkers';
+import { getPinBox } from './MapPin';
 
 const NO_PINS = [];
 const DEFAULT_VIEW_RADIUS_KM = 2;
-// Without streets, a static map must be wide enough to include a town's name.
+// Without streets, a static map must be wide enough to show the outline of a town.
 const MIN_STATIC_SCHEMATIC_RADIUS_KM = 4;
 
 /**
@@ -40,6 +41,8 @@ export const MapContent = ({
     const minViewRadiusKm = hasBasemap || isInteractive ? 0 : MIN_STATIC_SCHEMATIC_RADIUS_KM;
     const { viewport, targetCamera, moveCamera, resetCamera, recordCamera } = useMapCamera({
         area: { center, radiusKm: Math.max(viewRadiusKm, minViewRadiusKm) },
+        markers: isInteractive ? pins.map(({ point }) => ({ point, ...getPinBox(false) })) : [],
+        coveredBounds: getControlBounds(size),
         focusPoint: pins.find((pin) => pin.id === selectedPinId)?.point,
         bottomInset,
         size,
@@ -72,7 +75,7 @@ export const MapContent = ({
 
     const markers = clusters.map(buildMarker);
     const lonePins = clusters.filter((cluster) => cluster.pins.length === 1).map((cluster) => cluster.pins[0]);
-    const layers = buildLayers({ viewport, center, radiusKm, towns, lonePins, hasBasemap }, colors);
+    const layers = buildLayers({ viewport, center, radiusKm, towns, lonePins, hasBasemap, isInteractive }, colors);
     const reservedBounds = [getLegendBounds(size), ...(isInteractive ? [getControlBounds(size)] : [])];
     const labels = layOutLabels(viewport, { labels: layers.labels, markers, reservedBounds });
 

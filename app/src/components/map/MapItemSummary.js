@@ -22,14 +22,13 @@ export const MapItemSummary = ({ item, trailing }) => (
                     {item.title}
                 </AppText>
                 <AppText variant="small" color="quiet" numberOfLines={1}>
-                    {item.locationLabel}
+                    {item.distanceLabel} · {item.locationLabel}
                 </AppText>
             </Column>
             {trailing}
         </Row>
         <Row gap={6} wraps>
-            <HobbyTag hobbyName={item.hobbyName} />
-            <Tag icon="location-outline" label={item.distanceLabel} />
+            <HobbyTag hobbyName={item.hobbyName} level={item.level} />
             <Tag icon="people-outline" label={formatItemSize(item)} />
         </Row>
     </>

@@ -1,7 +1,7 @@
 import { getRoundLengthKm } from '@sevenish/core/map/scale';
 import { getKmPerPixel, isPointInViewport } from '@sevenish/core/map/viewport';
 import { formatLength } from '@sevenish/core/places/describePoint';
-import { getDestinationPoint } from '@sevenish/core/places/distance';
+import { getDestinationPoint, getDistanceKm } from '@sevenish/core/places/distance';
 import { estimateTownRadiusKm } from '@sevenish/core/places/townExtent';
 import { buildLabelMarker } from './mapMarkers';
 
@@ -18,7 +18,7 @@ const MIN_CITY_POPULATION = 80_000;
 const MAX_TOWN_LABEL_COUNT = 20;
 const TOWN_OFFSETS_Y = [0, 14, -14];
 // Pins and the search's centre dot gather in a city's centre, so its name is always offset.
-const CITY_OFFSETS_Y = [18, -18, 36, -36, 54, -54, 72, -72];
+const CITY_OFFSETS_Y = [18, -18, 36, -36, 54, -54, 72, -72, 108, -108, 144, -144];
 const CAPTION_OFFSETS_Y = [16, -59];
 
 const buildCircle = (circle) => ({ fillColor: 'transparent', strokeColor: 'transparent', strokeWidth: 0, ...circle });
@@ -85,17 +85,34 @@ function buildTownLayer(towns, viewport, colors) {
     };
 }
 
+/** A static map cannot be panned to a town's name, so it names the town at its `center` below the pin. */
+function buildCenterTownLabel(center, towns) {
+    const getGapKm = (town) => getDistanceKm(center, town.point) - estimateTownRadiusKm(town);
+    const [town] = [...towns].sort((left, right) => getGapKm(left) - getGapKm(right));
+    const text = getGapKm(town) <= 0 ? town.name : `Near ${town.name}`;
+    const label = buildLabelMarker({
+        id: 'center',
+        point: center,
+        text,
+        variant: 'caption',
+        offsetsY: CAPTION_OFFSETS_Y,
+    });
+    return { ...label, fallbackForKey: buildTownLabel(town).key };
+}
+
 const buildCaptionLabel = ({ id, point, caption }) =>
     buildLabelMarker({ id, point, text: caption, variant: 'caption', offsetsY: CAPTION_OFFSETS_Y });
 
 /** Returns the map's `circles` from bottom to top, and its `labels` in descending priority. */
-export function buildLayers({ viewport, center, radiusKm, towns, lonePins, hasBasemap }, colors) {
+export function buildLayers({ viewport, center, radiusKm, towns, lonePins, hasBasemap, isInteractive }, colors) {
     const townLayer = hasBasemap ? EMPTY_LAYER : buildTownLayer(towns, viewport, colors);
     const ringLayer = hasBasemap ? EMPTY_LAYER : buildRingLayer(center, viewport, colors);
     const radiusLayer = radiusKm ? buildRadiusLayer({ center, radiusKm, hasBasemap }, viewport, colors) : EMPTY_LAYER;
     const captions = lonePins.filter((pin) => pin.caption).map(buildCaptionLabel);
+    const needsCenterLabel = !hasBasemap && !isInteractive && towns.length > 0;
+    const centerLabels = needsCenterLabel ? [buildCenterTownLabel(center, towns)] : [];
     return {
         circles: [...townLayer.circles, ...ringLayer.circles, ...radiusLayer.circles],
-        labels: [...radiusLayer.labels, ...captions, ...townLayer.labels, ...ringLayer.labels],
+        labels: [...radiusLayer.labels, ...captions, ...townLayer.labels, ...centerLabels, ...ringLayer.labels],
     };
 }

@@ -1,4 +1,5 @@
-import { fitCamera, getRevealingCamera } from '@sevenish/core/map/viewport';
+import { fitUnobstructedCamera } from '@sevenish/core/map/unobstructedCamera';
+import { getRevealingCamera } from '@sevenish/core/map/viewport';
 import { useState } from 'react';
 
 const createCameraState = (camera) => ({ camera, targetCamera: camera });
@@ -6,12 +7,14 @@ const createCameraState = (camera) => ({ camera, targetCamera: camera });
 /**
  * Tracks the map's camera. `targetCamera` is the last one that the app requested, and `viewport` also follows
  * gestures. The camera refits when `area` changes, and pans when `focusPoint` moves out of view.
+ * A fit keeps `markers` out of `coveredBounds`.
  */
-export function useMapCamera({ area, focusPoint, bottomInset, size }) {
-    const [{ camera, targetCamera }, setCameraState] = useState(() => createCameraState(fitCamera(area, size)));
+export function useMapCamera({ area, markers, coveredBounds, focusPoint, bottomInset, size }) {
+    const fitArea = () => fitUnobstructedCamera(area, size, { markers, coveredBounds });
+    const [{ camera, targetCamera }, setCameraState] = useState(() => createCameraState(fitArea()));
     const viewport = { ...camera, ...size };
     const moveCamera = (nextCamera) => setCameraState(createCameraState(nextCamera));
-    const resetCamera = () => moveCamera(fitCamera(area, size));
+    const resetCamera = () => moveCamera(fitArea());
     const recordCamera = (nextCamera) => setCameraState((state) => ({ ...state, camera: nextCamera }));
 
     const keys = { area: JSON.stringify(area), focus: JSON.stringify(focusPoint) };
