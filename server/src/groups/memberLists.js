@@ -5,16 +5,19 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { PERSON_COLUMNS, presentPerson } from '../accounts/users.js';
 import { containsText } from '../platform/database/expressions.js';
-import { createPage, decodeCursor } from '../platform/database/pagination.js';
+import { fetchPage } from '../platform/database/pagination.js';
 import { loadGroup } from './groupAccess.js';
 import { isInviteOpen } from './invites/openInvites.js';
 import { isMemberVisibleTo } from './memberVisibility.js';
 
-const positionSchema = z.tuple([z.int32(), z.string(), idSchema]);
-
 const ROLE_RANK = sql`array_position(${ROLES}::text[], memberships.role)`;
 const SORT_NAME = sql`lower(users.display_name)`;
-const SORT_KEY = sql`(${ROLE_RANK}, ${SORT_NAME}, users.id)`;
+
+const MEMBER_ORDER = {
+    columns: [ROLE_RANK, SORT_NAME, 'users.id'],
+    getPosition: (member) => [member.roleRank, member.sortName, member.id],
+    positionSchemas: [z.int32(), z.string(), idSchema],
+};
 
 const SINCE_COLUMNS_BY_STATUS = { active: 'joinedAt', requested: 'requestedAt', banned: 'bannedAt' };
 
@@ -42,13 +45,12 @@ function selectMemberships(context, status) {
 }
 
 /** Lists the people whom `viewerId` may see, by role and then by name. Any other `status` than active is for organisers. */
-export async function listMembers(context, viewerId, groupId, { status, query, cursor, limit }) {
+export async function listMembers(context, viewerId, groupId, { status, query, ...pageQuery }) {
     const group = await loadGroup(context, viewerId, groupId, status === 'active' ? null : 'manageMembers');
     if (!canListMembers(group)) {
         throw groupRefusals.notFound();
     }
-    const position = decodeCursor(cursor, positionSchema);
-    const rows = await context.db
+    const members = context.db
         .selectFrom('groups')
         .innerJoin(selectMemberships(context, status).as('memberships'), 'memberships.groupId', 'groups.id')
         .innerJoin('users', 'users.id', 'memberships.userId')
@@ -56,13 +58,7 @@ export async function listMembers(context, viewerId, groupId, { status, query, c
         .select([...PERSON_COLUMNS, ROLE_RANK.as('roleRank'), SORT_NAME.as('sortName')])
         .where('groups.id', '=', groupId)
         .where(isMemberVisibleTo(context, viewerId))
-        .$if(query !== '', (builder) => builder.where(containsText('users.displayName', query)))
-        .$if(position !== null, (builder) => builder.where(SORT_KEY, '>', sql`(${sql.join(position)})`))
-        .orderBy(ROLE_RANK)
-        .orderBy(SORT_NAME)
-        .orderBy('users.id')
-        .limit(limit + 1)
-        .execute();
-    const members = rows.map((row) => ({ ...row, person: presentPerson(row) }));
-    return createPage(members, limit, (member) => [member.roleRank, member.sortName, member.id]);
+        .$if(query !== '', (builder) => builder.where(containsText('users.displayName', query)));
+    const page = await fetchPage(members, MEMBER_ORDER, pageQuery);
+    return { ...page, items: page.items.map((row) => ({ ...row, person: presentPerson(row) })) };
 }
