@@ -11,12 +11,16 @@ async function getInvitePath(demo) {
     return `/${notice.path}`;
 }
 
+const leaderScene = { name: 'leader', getPath: getGroupPath('tennis'), expectedText: '2 people want to join' };
+const nearbyScene = { name: 'nearby', getPath: () => '/groups?tab=nearby', expectedText: 'Pavement Sketchers' };
 const membersScene = { getPath: getGroupPath('tennis', '/members'), expectedText: 'Co-organiser' };
 const inviteScene = { getPath: getGroupPath('tennis', '/invite'), expectedText: 'Priya Nair' };
 
 export const scenes = [
     { name: 'own', getPath: () => '/groups', expectedText: 'After-work Tennis' },
-    { name: 'nearby', getPath: () => '/groups?tab=nearby', expectedText: 'Pavement Sketchers' },
+    nearbyScene,
+    { ...nearbyScene, name: 'radius', interact: (page) => pressButton(page, 'Within 25 km') },
+    { ...nearbyScene, name: 'create-menu', interact: (page) => pressButton(page, 'Create') },
     {
         name: 'code',
         getPath: () => '/groups',
@@ -24,7 +28,18 @@ export const scenes = [
         interact: (page) => pressButton(page, 'Have a code?'),
     },
     { name: 'create', getPath: () => '/groups/new', expectedText: 'Add a cover photo' },
-    { name: 'leader', getPath: getGroupPath('tennis'), expectedText: '2 people want to join' },
+    { name: 'edit', getPath: getGroupPath('tennis', '/edit'), expectedText: 'Add a cover photo' },
+    leaderScene,
+    { ...leaderScene, name: 'menu', interact: (page) => pressButton(page, 'Group options') },
+    {
+        ...leaderScene,
+        name: 'hand-over',
+        async interact(page) {
+            await pressButton(page, 'Group options');
+            await pressButton(page, /^Hand over leadership/);
+            await findField(page, 'Search members').waitFor();
+        },
+    },
     { name: 'outsider', getPath: getGroupPath('running'), expectedText: 'Open to all' },
     {
         name: 'request',

@@ -17,8 +17,10 @@ export const getDefaultAgeRange = (isMinor) =>
     isMinor ? { minAge: MIN_AGE, maxAge: ADULT_AGE - 1 } : { minAge: ADULT_AGE, maxAge: MAX_AGE };
 
 /** MAX_AGE is the top of the scale, so it includes everyone older. */
+export const getCappedAge = (birthDate, now) => Math.min(getAge(birthDate, now), MAX_AGE);
+
 export function isWithinAgeRange({ minAge, maxAge }, birthDate, now) {
-    const age = Math.min(getAge(birthDate, now), MAX_AGE);
+    const age = getCappedAge(birthDate, now);
     return age >= minAge && age <= maxAge;
 }
 

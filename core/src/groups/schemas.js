@@ -56,6 +56,7 @@ export const joinInputSchema = z.object({
 export const nearbyGroupSearchSchema = searchQuerySchema.extend({
     radiusKm: radiusKmSchema,
     onlyMyHobbies: z.stringbool().default(false),
+    onlyMyAge: z.stringbool().default(false),
 });
 
 export const memberSearchSchema = searchQuerySchema.extend({

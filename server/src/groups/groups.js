@@ -16,9 +16,9 @@ import { sendGroupNotice } from './groupNotices.js';
 import { writeLogEntry } from './logEntries.js';
 import { listMemberIds, saveMembership } from './memberships.js';
 
-function assertCanLeadAgeRange(tx, user, input) {
-    const organiser = { isMinor: isMinor(user.birthDate, tx.clock.getNow()), groupType: input.type };
-    const refusal = findOrganiserAgeRefusal(input, organiser, groupRefusals);
+export function assertCanLeadAgeRange(tx, { birthDate }, group) {
+    const organiser = { isMinor: isMinor(birthDate, tx.clock.getNow()), groupType: group.type };
+    const refusal = findOrganiserAgeRefusal(group, organiser, groupRefusals);
     if (refusal) {
         throw refusal;
     }

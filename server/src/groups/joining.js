@@ -1,4 +1,4 @@
-import { isWithinAgeRange } from '@sevenish/core/groups/ageRange';
+import { findLimitRefusal } from '@sevenish/core/groups/limits';
 import { getBaseRole } from '@sevenish/core/groups/permissions';
 import { groupRefusals } from '@sevenish/core/groups/refusals';
 import { assertAcceptableText } from '../platform/wordFilter.js';
@@ -8,11 +8,9 @@ import { selectInvitesTo } from './invites/openInvites.js';
 import { findMembership, saveMembership } from './memberships.js';
 
 function assertWithinLimits(tx, group, birthDate) {
-    if (!isWithinAgeRange(group, birthDate, tx.clock.getNow())) {
-        throw groupRefusals.outsideAgeRange(group);
-    }
-    if (group.memberCount >= group.maxMembers) {
-        throw groupRefusals.full();
+    const refusal = findLimitRefusal(group, birthDate, tx.clock.getNow());
+    if (refusal) {
+        throw refusal;
     }
 }
 

@@ -5,7 +5,7 @@ import { cancelInvite } from './groupInvites.js';
 import { approveRequest, declineRequest } from './joining.js';
 import { banMember, removeMember, unbanMember } from './leaving.js';
 import { listMembers } from './memberLists.js';
-import { demoteMember, promoteMember, transferLeadership } from './roles.js';
+import { demoteMember, handOverLeadership, promoteMember } from './roles.js';
 
 const memberParamsSchema = idParamsSchema.extend({ userId: idSchema });
 
@@ -18,7 +18,7 @@ const MEMBER_ACTIONS = {
     uninvite: { summary: 'Withdraw an invite, or decline my own', applyAction: cancelInvite },
     promote: { summary: 'Give a member the staff role', applyAction: promoteMember },
     demote: { summary: 'Take the staff role from a member', applyAction: demoteMember },
-    'make-leader': { summary: 'Hand over leadership to an active member', applyAction: transferLeadership },
+    'make-leader': { summary: 'Hand over leadership to an active member', applyAction: handOverLeadership },
 };
 
 export function registerMemberRoutes(app) {

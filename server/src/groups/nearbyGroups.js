@@ -1,4 +1,5 @@
 import { idSchema } from '@sevenish/core/common/schemas';
+import { getCappedAge } from '@sevenish/core/groups/ageRange';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { listUserHobbies } from '../accounts/hobbies.js';
@@ -18,13 +19,13 @@ const positionSchema = z.tuple([z.number(), idSchema]);
 function selectCandidates(context, chordLength, position) {
     return context.db
         .selectFrom('groups')
-        .select(['id', 'hobbyId', 'searchText', chordLength.as('chordLength')])
+        .select(['id', 'hobbyId', 'searchText', 'minAge', 'maxAge', chordLength.as('chordLength')])
         .where('closedAt', 'is', null)
         .$if(position !== null, (builder) => builder.where(sql`(${chordLength}, id) > (${sql.join(position)})`));
 }
 
 /** Returns the nearest `rowCount` of `candidates` that match the search and that `userId` is not in. */
-function listMatches(context, candidates, { userId, query, hobbyIds, distanceKm, rowCount }) {
+function listMatches(context, candidates, { userId, query, hobbyIds, age, distanceKm, rowCount }) {
     // A second sort column here would prevent the scan from stopping early, so the outer query resolves ties.
     const matches = context.db
         .selectFrom(candidates.as('groups'))
@@ -32,6 +33,7 @@ function listMatches(context, candidates, { userId, query, hobbyIds, distanceKm,
         .where(matchesSearch(query))
         .where('id', 'not in', selectGroupIds(context, userId, ['active']))
         .$if(hobbyIds !== null, (builder) => builder.where(isAnyOf('hobbyId', hobbyIds)))
+        .$if(age !== null, (builder) => builder.where('minAge', '<=', age).where('maxAge', '>=', age))
         .orderBy('chordLength')
         .fetch(rowCount, 'with ties');
     return selectGroups(context, userId)
@@ -48,11 +50,12 @@ function listMatches(context, candidates, { userId, query, hobbyIds, distanceKm,
  * from the nearest groups; a selective one falls back to the trigram or hobby index. The radius is applied last,
  * because the planner expects any radius to hold 0.1% of the rows and would sort a whole city.
  */
-export async function listNearbyGroups(context, user, { query, radiusKm, onlyMyHobbies, cursor, limit }) {
+export async function listNearbyGroups(context, user, { query, radiusKm, onlyMyHobbies, onlyMyAge, cursor, limit }) {
     const position = decodeCursor(cursor, positionSchema);
     const { chordLength, distanceKm } = buildProximity('groups', getHomePoint(user));
     const hobbyIds = onlyMyHobbies ? (await listUserHobbies(context, user.id)).map((hobby) => hobby.id) : null;
-    const search = { userId: user.id, query, hobbyIds, distanceKm, rowCount: limit + 1 };
+    const age = onlyMyAge ? getCappedAge(user.birthDate, context.clock.getNow()) : null;
+    const search = { userId: user.id, query, hobbyIds, age, distanceKm, rowCount: limit + 1 };
 
     const nearestCandidates = selectCandidates(context, chordLength, position)
         .orderBy('chordLength')

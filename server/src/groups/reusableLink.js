@@ -1,3 +1,4 @@
+import { invalidateForWatchers } from '../platform/live/liveUpdates.js';
 import { loadGroup, lockGroup } from './groupAccess.js';
 import { generateInviteCode, presentInviteLink } from './invites/invites.js';
 
@@ -15,6 +16,7 @@ export async function findReusableLink(context, userId, groupId) {
 /** Creates the link if the group has none, or revokes it. A revoked code is never issued again. */
 export async function setReusableLinkEnabled(tx, userId, groupId, isEnabled) {
     await lockGroup(tx, userId, groupId, 'invite');
+    await invalidateForWatchers(tx, `/groups/${groupId}`);
     const columns = { groupId, isReusable: true };
     if (!isEnabled) {
         await tx.db

@@ -2,6 +2,7 @@ import { canTransferLeadership, getBaseRole, hasPermission } from '@sevenish/cor
 import { groupRefusals } from '@sevenish/core/groups/refusals';
 import { lockGroup } from './groupAccess.js';
 import { sendGroupNotice } from './groupNotices.js';
+import { assertCanLeadAgeRange } from './groups.js';
 import { revokeInvitesFrom } from './leaving.js';
 import { findMembership, saveMembership } from './memberships.js';
 
@@ -57,4 +58,11 @@ export async function transferLeadership(tx, { actorId, groupId, userId }) {
     await tx.db.updateTable('groups').set({ leaderId: userId }).where('id', '=', groupId).execute();
     await assignRole(tx, group, { actorId, userId: actorId, role: 'staff' });
     await assignRole(tx, group, { actorId, userId, role: 'leader' });
+}
+
+/** A leader's own hand-over, which is refused if the successor is too old or too young to have opened the group. */
+export async function handOverLeadership(tx, { actorId, groupId, userId }) {
+    const group = await lockGroup(tx, actorId, groupId, 'manageRoles');
+    assertCanLeadAgeRange(tx, await loadAssignableMembership(tx, groupId, userId), group);
+    await transferLeadership(tx, { actorId, groupId, userId });
 }

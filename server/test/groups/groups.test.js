@@ -117,6 +117,16 @@ test('nearby groups can be limited to the viewer’s hobbies', async () => {
     assert.deepEqual(await listNames(viewer, '/groups/nearby', { onlyMyHobbies: true }), ['Rooks']);
 });
 
+test('nearby groups can be limited to those that admit the viewer’s age', async () => {
+    const homePoint = { lat: 25, lng: 25 };
+    await createArea(homePoint, [
+        { name: 'From 15', minAge: 15 },
+        { name: 'From 16', minAge: 16 },
+    ]);
+    const viewer = await createMember(server, { homePoint, age: 15 });
+    assert.deepEqual(await listNames(viewer, '/groups/nearby', { onlyMyAge: true }), ['From 15']);
+});
+
 test('search matches words of the name, hobby and area in any order, case and accent', async () => {
     const viewer = await createArea({ lat: 30, lng: 30 }, [{ name: 'Café Knights', hobby: 'Chess' }, { name: 'Aces' }]);
     assert.deepEqual(await listNames(viewer, '/groups/nearby', { query: ' CHESS harbour cafe' }), ['Café Knights']);

@@ -116,6 +116,14 @@ test('the leader can leave only after handing over', async () => {
     assert.equal((await leaveGroup(leader, group)).leaderId, ann.id);
 });
 
+test('a group only for under-18s cannot be handed over to an adult', async () => {
+    const minor = await createMember(server, { age: 16 });
+    const group = await createGroup(minor, { minAge: 13 });
+    await joinGroup(ann, group);
+    await minor.patch(`/groups/${group.id}`, { maxAge: 17 });
+    await assert.rejects(manageMember(minor, group, ann, 'make-leader'), { code: 'only_for_minors' });
+});
+
 test('a handover and the successor’s departure cannot both succeed', async () => {
     const group = await createGroupOf([ann]);
     const outcomes = await runSimultaneously([

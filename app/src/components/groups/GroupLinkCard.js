@@ -3,13 +3,14 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { groupQueries, setGroupLinkEnabled } from '../../services/groupService';
 import { Button } from '../common/Button';
+import { QueryView } from '../common/QueryView';
 import { Row } from '../common/Row';
 import { InviteLinkSheet } from '../invites/InviteLinkSheet';
 import { InviteOptionCard } from '../invites/InviteOptionCard';
 
 export const GroupLinkCard = ({ group }) => {
     const linkSheet = useDisclosure();
-    const link = useApiQuery(groupQueries.link(group.id)).data?.link;
+    const linkQuery = useApiQuery(groupQueries.link(group.id));
     const creation = useGroupMutation(() => setGroupLinkEnabled(group.id, true), { onSuccess: linkSheet.open });
     const revocation = useGroupMutation(() => setGroupLinkEnabled(group.id, false), {
         successMessage: 'That link no longer works.',
@@ -22,16 +23,29 @@ export const GroupLinkCard = ({ group }) => {
             confirmLabel: 'Revoke link',
         });
 
-    const outcome = group.type === 'public' ? 'join' : 'ask to join';
-    return (
-        <InviteOptionCard
-            icon="link"
-            title="Group link"
-            description={`For other chats and posters. Any number of people can open it and ${outcome}.`}
-        >
-            {link ? (
+    const renderActions = ({ link }) => {
+        if (!link) {
+            return (
+                <Button
+                    label="Create group link"
+                    icon="link"
+                    variant="tinted"
+                    isBusy={creation.isPending}
+                    onPress={() => creation.mutate()}
+                />
+            );
+        }
+        return (
+            <>
                 <Row>
-                    <Button label="Show link" icon="qr-code-outline" variant="tinted" fills onPress={linkSheet.open} />
+                    <Button
+                        label="Show link"
+                        icon="qr-code-outline"
+                        variant="tinted"
+                        fills
+                        disabled={revocation.isPending}
+                        onPress={linkSheet.open}
+                    />
                     <Button
                         label="Revoke"
                         variant="outlined"
@@ -40,16 +54,6 @@ export const GroupLinkCard = ({ group }) => {
                         onPress={confirmRevoke}
                     />
                 </Row>
-            ) : (
-                <Button
-                    label="Create group link"
-                    icon="link"
-                    variant="tinted"
-                    isBusy={creation.isPending}
-                    onPress={() => creation.mutate()}
-                />
-            )}
-            {link ? (
                 <InviteLinkSheet
                     title="Group link"
                     link={link}
@@ -57,7 +61,20 @@ export const GroupLinkCard = ({ group }) => {
                     isOpen={linkSheet.isOpen}
                     onClose={linkSheet.close}
                 />
-            ) : null}
+            </>
+        );
+    };
+
+    const outcome = group.type === 'public' ? 'join' : 'ask to join';
+    return (
+        <InviteOptionCard
+            icon="link"
+            title="Group link"
+            description={`For other chats and posters. Any number of people can open it and ${outcome}.`}
+        >
+            <QueryView query={linkQuery} waitsForRefetch>
+                {renderActions}
+            </QueryView>
         </InviteOptionCard>
     );
 };

@@ -34,7 +34,7 @@ export const GroupOverview = ({ group }) => (
                     value={group.areaLabel}
                     maxLineCount={3}
                 />
-                <FactTile icon="people" label="Size" value={`${group.memberCount} of ${group.maxMembers}`} />
+                <FactTile icon="people" label="Members" value={`${group.memberCount} of ${group.maxMembers}`} />
                 <FactTile icon="id-card" label="Ages" value={formatAgeRange(group)} />
                 <FactTile
                     icon={GROUP_TYPE_DETAILS[group.type].icon}

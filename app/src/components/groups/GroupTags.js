@@ -1,12 +1,14 @@
 import { formatCount } from '@sevenish/core/common/text';
 import { getRoleLabel, GROUP_TYPE_LABELS } from '@sevenish/core/groups/labels';
+import { isGroupFull } from '@sevenish/core/groups/limits';
 import { hasPermission } from '@sevenish/core/groups/permissions';
 import { HobbyTag } from '../common/HobbyTag';
 import { Row } from '../common/Row';
 import { Tag } from '../common/Tag';
 import { GROUP_TYPE_DETAILS } from './groupTypes';
 
-function getStatusTag({ type, role, membershipStatus, memberCount, maxMembers }) {
+function getStatusTag(group) {
+    const { type, role, membershipStatus } = group;
     if (role) {
         return hasPermission(role, 'manageMembers')
             ? { label: getRoleLabel(type, role), icon: 'ribbon', color: 'brandText' }
@@ -18,7 +20,7 @@ function getStatusTag({ type, role, membershipStatus, memberCount, maxMembers })
     if (membershipStatus === 'requested') {
         return { label: 'Requested', icon: 'time', color: 'caution' };
     }
-    return memberCount >= maxMembers ? { label: 'Full', color: 'caution' } : null;
+    return isGroupFull(group) ? { label: 'Full', color: 'caution' } : null;
 }
 
 const getRequestTag = ({ requestCount }) => ({

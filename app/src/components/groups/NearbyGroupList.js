@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '@sevenish/core/common/schemas';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { GUTTER } from '../../constants/theme';
+import { useMe } from '../../contexts/MeContext';
 import { useApiList } from '../../hooks/useApiList';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useStoredState } from '../../hooks/useStoredState';
@@ -12,7 +13,6 @@ import { Chip } from '../common/Chip';
 import { ChipsField } from '../common/ChipsField';
 import { EmptyState } from '../common/EmptyState';
 import { QueryList } from '../common/QueryList';
-import { Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
 import { GroupCard } from './GroupCard';
 
@@ -23,10 +23,13 @@ const RADIUS_OPTIONS = [2, 5, 10, DEFAULT_RADIUS_KM, 50, 100, MAX_RADIUS_KM].map
 
 export const NearbyGroupList = ({ searchQuery }) => {
     const navigation = useNavigation();
+    const { isMinor } = useMe();
     const radiusSheet = useDisclosure();
     const [radiusKm, setRadiusKm, isRadiusLoaded] = useStoredState('groupRadiusKm', DEFAULT_RADIUS_KM);
     const [onlyMyHobbies, setOnlyMyHobbies] = useState(false);
-    const query = useApiList(groupQueries.nearby({ query: searchQuery, radiusKm, onlyMyHobbies }), {
+    // Most groups are for adults, so an under-18 starts with those that admit them.
+    const [onlyMyAge, setOnlyMyAge] = useState(isMinor);
+    const query = useApiList(groupQueries.nearby({ query: searchQuery, radiusKm, onlyMyHobbies, onlyMyAge }), {
         enabled: isRadiusLoaded,
         placeholderData: keepPreviousData,
     });
@@ -38,15 +41,19 @@ export const NearbyGroupList = ({ searchQuery }) => {
 
     return (
         <>
-            <Row wraps style={styles.filters}>
+            <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="handled"
+                style={styles.filterBar}
+                contentContainerStyle={styles.filters}
+            >
                 <Chip role="button" icon="locate-outline" label={`Within ${radiusKm} km`} onPress={radiusSheet.open} />
-                <Chip
-                    icon="heart-outline"
-                    label="My hobbies"
-                    isSelected={onlyMyHobbies}
-                    onPress={() => setOnlyMyHobbies(!onlyMyHobbies)}
-                />
-            </Row>
+                {isMinor ? (
+                    <Chip label="My age" isSelected={onlyMyAge} onPress={() => setOnlyMyAge(!onlyMyAge)} />
+                ) : null}
+                <Chip label="My hobbies" isSelected={onlyMyHobbies} onPress={() => setOnlyMyHobbies(!onlyMyHobbies)} />
+            </ScrollView>
             <QueryList
                 query={query}
                 hasFloatingButton
@@ -72,5 +79,6 @@ export const NearbyGroupList = ({ searchQuery }) => {
 };
 
 const styles = StyleSheet.create({
-    filters: { paddingHorizontal: GUTTER, paddingVertical: 4 },
+    filterBar: { flexGrow: 0, flexShrink: 0 },
+    filters: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 4 },
 });

@@ -1,3 +1,4 @@
+import { findLimitRefusal } from '@sevenish/core/groups/limits';
 import { groupRefusals } from '@sevenish/core/groups/refusals';
 import { useMe } from '../../contexts/MeContext';
 import { useGroupMutation } from '../../hooks/groups/useGroupMutation';
@@ -31,7 +32,8 @@ export const OutsiderActions = ({ group }) => {
                 />
                 <Button
                     label="Decline"
-                    variant="outlined"
+                    variant="tinted"
+                    color="text"
                     isBusy={declining.isPending}
                     onPress={() => declining.mutate({ groupId: group.id, userId: me.id, action: 'uninvite' })}
                 />
@@ -53,6 +55,11 @@ export const OutsiderActions = ({ group }) => {
         return (
             <Banner icon="time-outline" message="Request sent. We'll tell you when it's answered." action={action} />
         );
+    }
+    // A request takes a note, so its refusal is shown before the member writes one.
+    const refusal = findLimitRefusal(group, me.birthDate, new Date());
+    if (refusal && !requestSheet.isOpen) {
+        return <Banner color="caution" message={refusal.message} />;
     }
     return (
         <>

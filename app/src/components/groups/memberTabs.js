@@ -2,18 +2,16 @@
 export const MEMBER_TABS = {
     active: {
         label: 'Members',
-        icon: 'people',
         sinceLabel: 'Joined',
         buttons: [],
         empty: { icon: 'people-outline', title: 'Nobody to show' },
     },
     requested: {
         label: 'Requests',
-        icon: 'hand-right',
         sinceLabel: 'Asked',
         buttons: [
             { action: 'approve', permission: 'manageMembers', label: 'Approve', icon: 'checkmark', variant: 'solid' },
-            { action: 'decline', permission: 'manageMembers', label: 'Decline', icon: 'close', variant: 'outlined' },
+            { action: 'decline', permission: 'manageMembers', label: 'Decline', variant: 'tinted', color: 'text' },
         ],
         empty: {
             icon: 'hand-right-outline',
@@ -23,7 +21,6 @@ export const MEMBER_TABS = {
     },
     invited: {
         label: 'Invited',
-        icon: 'mail',
         sinceLabel: 'Invited',
         buttons: [{ action: 'uninvite', permission: 'invite', label: 'Withdraw invite', variant: 'tinted' }],
         empty: {
@@ -34,7 +31,6 @@ export const MEMBER_TABS = {
     },
     banned: {
         label: 'Banned',
-        icon: 'ban',
         sinceLabel: 'Banned',
         buttons: [{ action: 'unban', permission: 'liftBans', label: 'Lift ban', variant: 'tinted' }],
         empty: { icon: 'happy-outline', title: 'Nobody is banned', message: 'Long may it last.' },

@@ -4,7 +4,7 @@ import { closeGroup, leaveGroup } from '../../services/groupService';
 import { useGroupMutation } from './useGroupMutation';
 
 /** Returns the ActionSheet actions that the viewer's role allows on `group`. */
-export function useGroupMenuActions(group) {
+export function useGroupMenuActions(group, { onHandOver }) {
     const navigation = useNavigation();
     const { id: groupId, name, role } = group;
     const departure = useGroupMutation(leaveGroup, { successMessage: `You left ${name}.` });
@@ -38,12 +38,17 @@ export function useGroupMenuActions(group) {
             title: 'Edit group',
             onPress: () => navigation.navigate('EditGroup', { groupId }),
         },
+        hasPermission(role, 'manageMembers') && {
+            icon: 'people-outline',
+            title: 'Manage members',
+            onPress: () => navigation.navigate('GroupMembers', { groupId }),
+        },
         canTransferLeadership(group) &&
             group.memberCount > 1 && {
                 icon: 'swap-horizontal',
                 title: 'Hand over leadership',
-                description: "Needed before you leave. It's in each member's menu.",
-                onPress: () => navigation.navigate('GroupMembers', { groupId, tab: 'active' }),
+                description: 'Needed before you can leave',
+                onPress: onHandOver,
             },
         !isLeader && {
             icon: 'flag-outline',

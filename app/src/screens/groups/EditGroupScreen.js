@@ -1,9 +1,14 @@
+import { hasPermission } from '@sevenish/core/groups/permissions';
 import { CLUB_TYPES } from '@sevenish/core/groups/schemas';
 import { QueryScreen } from '../../components/common/QueryScreen';
+import { Screen } from '../../components/common/Screen';
 import { GroupForm } from '../../components/groups/GroupForm';
+import { NoPermissionState } from '../../components/groups/NoPermissionState';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useGroupMutation } from '../../hooks/groups/useGroupMutation';
 import { updateGroup } from '../../services/groupService';
+
+const TITLE = 'Edit group';
 
 export const EditGroupScreen = ({ navigation, route }) => {
     const { groupId } = route.params;
@@ -13,17 +18,28 @@ export const EditGroupScreen = ({ navigation, route }) => {
         onSuccess: () => navigation.goBack(),
     });
 
+    const renderForm = (group) => {
+        if (!hasPermission(group.role, 'editGroup')) {
+            return (
+                <Screen title={TITLE}>
+                    <NoPermissionState message="Only the group's leader can edit it." />
+                </Screen>
+            );
+        }
+        return (
+            <GroupForm
+                title={TITLE}
+                submitLabel="Save"
+                defaultValues={group}
+                types={group.type === 'business' ? ['business'] : CLUB_TYPES}
+                mutation={update}
+            />
+        );
+    };
+
     return (
-        <QueryScreen title="Edit group" query={groupQuery}>
-            {(group) => (
-                <GroupForm
-                    title="Edit group"
-                    submitLabel="Save"
-                    defaultValues={group}
-                    types={group.type === 'business' ? ['business'] : CLUB_TYPES}
-                    mutation={update}
-                />
-            )}
+        <QueryScreen title={TITLE} query={groupQuery} waitsForRefetch>
+            {renderForm}
         </QueryScreen>
     );
 };

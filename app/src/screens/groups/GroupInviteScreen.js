@@ -1,7 +1,9 @@
+import { hasPermission } from '@sevenish/core/groups/permissions';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { BondInvitePanel } from '../../components/groups/BondInvitePanel';
 import { GroupLinkCard } from '../../components/groups/GroupLinkCard';
+import { NoPermissionState } from '../../components/groups/NoPermissionState';
 import { InviteTabs } from '../../components/invites/InviteTabs';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useHasBonds } from '../../hooks/invites/useHasBonds';
@@ -9,21 +11,27 @@ import { useHasBonds } from '../../hooks/invites/useHasBonds';
 export const GroupInviteScreen = ({ route }) => {
     const groupQuery = useGroup(route.params.groupId);
     const hasBonds = useHasBonds();
+
+    const renderTabs = (group) => {
+        if (!hasPermission(group.role, 'invite')) {
+            return <NoPermissionState message="Only the group's organisers can invite people." />;
+        }
+        return (
+            <InviteTabs
+                targetKind="group"
+                targetId={group.id}
+                title={group.name}
+                peopleLabel="Bonds"
+                peoplePanel={<BondInvitePanel groupId={group.id} />}
+                hasPeople={hasBonds}
+                extraLinkCard={<GroupLinkCard group={group} />}
+            />
+        );
+    };
+
     return (
         <Screen title="Invite people">
-            <QueryView query={groupQuery}>
-                {(group) => (
-                    <InviteTabs
-                        targetKind="group"
-                        targetId={group.id}
-                        title={group.name}
-                        peopleLabel="Bonds"
-                        peoplePanel={<BondInvitePanel groupId={group.id} />}
-                        hasPeople={hasBonds}
-                        extraLinkCard={<GroupLinkCard group={group} />}
-                    />
-                )}
-            </QueryView>
+            <QueryView query={groupQuery}>{renderTabs}</QueryView>
         </Screen>
     );
 };

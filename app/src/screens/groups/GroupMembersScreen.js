@@ -1,9 +1,9 @@
 import { hasPermission } from '@sevenish/core/groups/permissions';
 import { StyleSheet } from 'react-native';
-import { PillTabs } from '../../components/common/PillTabs';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
+import { Tabs } from '../../components/common/Tabs';
 import { MemberList } from '../../components/groups/MemberList';
 import { MEMBER_TABS } from '../../components/groups/memberTabs';
 import { GUTTER } from '../../constants/theme';
@@ -11,10 +11,9 @@ import { useGroup } from '../../hooks/groups/useGroup';
 import { useSearch } from '../../hooks/useSearch';
 
 const listTabs = (group) =>
-    Object.entries(MEMBER_TABS).map(([value, { label, icon }]) => ({
+    Object.entries(MEMBER_TABS).map(([value, { label }]) => ({
         value,
         label,
-        icon,
         count: value === 'requested' ? group.requestCount : 0,
     }));
 
@@ -32,7 +31,7 @@ export const GroupMembersScreen = ({ navigation, route }) => {
                 {(group) => (
                     <>
                         {canManage ? (
-                            <PillTabs
+                            <Tabs
                                 tabs={listTabs(group)}
                                 value={status}
                                 onChange={(value) => navigation.setParams({ tab: value })}
