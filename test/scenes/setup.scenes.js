@@ -19,6 +19,7 @@ async function fillHobbiesStep(page) {
 
 export const scenes = [
     startScene,
+    { ...startScene, name: 'photo', interact: (page) => pressButton(page, 'Add a photo') },
     {
         ...startScene,
         name: 'under-18',

@@ -32,12 +32,14 @@ const DAY_GROUP_LABELS = {
     [WEEKDAYS.slice(5).join()]: 'Weekend',
 };
 
-/** Returns text such as "Sat mornings · Tue, Thu evenings". */
+/** Returns text such as "Tue, Thu evenings · Sat mornings", in the order of the week. */
 export function formatFreeTimes(freeTimes) {
-    const phrases = DAY_PARTS.flatMap((dayPart) => {
+    const orderedTimes = FREE_TIMES.filter((freeTime) => freeTimes.includes(freeTime));
+    const dayParts = new Set(orderedTimes.map((freeTime) => freeTime.split('-')[1]));
+    const phrases = [...dayParts].map((dayPart) => {
         const weekdays = WEEKDAYS.filter((weekday) => freeTimes.includes(`${weekday}-${dayPart}`));
         const daysLabel = DAY_GROUP_LABELS[weekdays.join()] ?? weekdays.map(capitalize).join(', ');
-        return weekdays.length > 0 ? `${daysLabel} ${dayPart}s` : [];
+        return `${daysLabel} ${dayPart}s`;
     });
     return phrases.join(' · ');
 }

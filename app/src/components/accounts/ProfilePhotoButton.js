@@ -31,6 +31,7 @@ export const ProfilePhotoButton = ({ displayName, size = 104 }) => {
     });
     const photoRemoval = useMeMutation(() => setProfilePhoto(null));
     const isBusy = photoChange.isPending || photoRemoval.isPending;
+    const person = { ...me, displayName: displayName.trim() };
 
     const actions = [
         { icon: 'images-outline', title: 'Choose a photo', onPress: () => photoChange.mutate(pickPhoto) },
@@ -51,7 +52,7 @@ export const ProfilePhotoButton = ({ displayName, size = 104 }) => {
                 onPress={menu.open}
                 style={styles.button}
             >
-                <Avatar person={{ ...me, displayName: displayName.trim() }} size={size} />
+                <Avatar person={person} size={size} style={person.displayName === '' && styles.unnamedAvatar} />
                 <Gradient style={styles.badge}>
                     {isBusy ? (
                         <ActivityIndicator aria-hidden color={colors.onGradient} />
@@ -67,6 +68,7 @@ export const ProfilePhotoButton = ({ displayName, size = 104 }) => {
 
 const useStyles = createThemedStyles((colors) => ({
     button: { alignSelf: 'center' },
+    unnamedAvatar: { backgroundColor: colors.brand },
     badge: {
         position: 'absolute',
         right: -4,

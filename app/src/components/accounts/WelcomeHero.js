@@ -9,7 +9,7 @@ import { Row } from '../common/Row';
 
 const FEATURED_HOBBIES = ['Tennis', 'Chess', 'Football', 'Guitar', 'Hiking'];
 
-export const WelcomeHero = () => {
+export const WelcomeHero = ({ showsHobbies }) => {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     return (
@@ -21,13 +21,15 @@ export const WelcomeHero = () => {
             <AppText color="onGradient" isCentered>
                 Find someone nearby who loves what you do. Meet around seven.
             </AppText>
-            <Row style={styles.hobbies}>
-                {FEATURED_HOBBIES.map((hobbyName) => (
-                    <View key={hobbyName} style={styles.disc}>
-                        <HobbyIcon hobbyName={hobbyName} size={22} color="onGradient" />
-                    </View>
-                ))}
-            </Row>
+            {showsHobbies ? (
+                <Row style={styles.hobbies}>
+                    {FEATURED_HOBBIES.map((hobbyName) => (
+                        <View key={hobbyName} style={styles.disc}>
+                            <HobbyIcon hobbyName={hobbyName} size={22} color="onGradient" />
+                        </View>
+                    ))}
+                </Row>
+            ) : null}
         </Gradient>
     );
 };

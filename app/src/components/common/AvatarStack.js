@@ -29,6 +29,6 @@ export const AvatarStack = ({ people, totalCount = people.length, maxShown = 4, 
 
 const useStyles = createThemedStyles((colors) => ({
     face: { borderWidth: 2, borderColor: colors.card },
-    overlapping: { marginLeft: -6 },
+    overlapping: { marginLeft: -4 },
     count: { marginLeft: 4 },
 }));

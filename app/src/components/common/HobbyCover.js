@@ -21,14 +21,14 @@ export const HobbyCover = ({ hobbyName, photoUrl, height = 160, style }) => {
             >
                 <G fill={colors.onGradient}>
                     <Circle cx={200} cy={80} r={60} opacity={0.16} />
-                    <Circle cx={20} cy={10} r={110} opacity={0.1} />
-                    <Circle cx={390} cy={170} r={120} opacity={0.1} />
-                    <Circle cx={292} cy={40} r={6} opacity={0.45} />
-                    <Circle cx={62} cy={124} r={8} opacity={0.35} />
+                    <Circle cx={10} cy={10} r={110} opacity={0.1} />
+                    <Circle cx={400} cy={170} r={120} opacity={0.1} />
+                    <Circle cx={305} cy={40} r={6} opacity={0.45} />
+                    <Circle cx={48} cy={124} r={8} opacity={0.35} />
                 </G>
                 <G fill="none" stroke={colors.onGradient} strokeWidth={1.5}>
-                    <Circle cx={200} cy={80} r={100} opacity={0.25} />
-                    <Circle cx={200} cy={80} r={145} opacity={0.15} />
+                    <Circle cx={200} cy={80} r={112} opacity={0.25} />
+                    <Circle cx={200} cy={80} r={158} opacity={0.15} />
                 </G>
             </Svg>
             <HobbyIcon hobbyName={hobbyName} size={height * 0.45} color="onGradient" />

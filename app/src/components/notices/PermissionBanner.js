@@ -23,7 +23,7 @@ export const PermissionBanner = ({
                 isFlush
                 icon="notifications-off-outline"
                 color="caution"
-                message="Alerts are blocked on this device. Notices still arrive behind the bell."
+                message="Alerts are blocked on this device. Tap the bell on any tab to see what's new."
                 action={openSystemSettings ? { label: 'Open settings', onPress: openSystemSettings } : null}
             />
         );

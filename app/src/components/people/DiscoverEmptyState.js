@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '@sevenish/core/common/schemas';
+import { useMe } from '../../contexts/MeContext';
 import { countCriteria, EMPTY_CRITERIA } from '../../hooks/people/useDiscoverFilters';
 import { EmptyState } from '../common/EmptyState';
 
@@ -7,6 +8,7 @@ const WIDER_RADII_KM = [10, DEFAULT_RADIUS_KM, 50, 100, MAX_RADIUS_KM];
 
 export const DiscoverEmptyState = ({ filters, onChange }) => {
     const navigation = useNavigation();
+    const { isMinor } = useMe();
     const widerRadiusKm = WIDER_RADII_KM.find((radiusKm) => radiusKm > filters.radiusKm);
 
     if (countCriteria(filters) > 0) {
@@ -30,7 +32,7 @@ export const DiscoverEmptyState = ({ filters, onChange }) => {
         <EmptyState
             icon="compass-outline"
             title={widerRadiusKm ? 'No one nearby yet — widen your radius.' : 'No one nearby yet.'}
-            message={`Nobody within ${filters.radiusKm} km shares a hobby with you so far.`}
+            message={`${isMinor ? 'No other under-18' : 'Nobody'} within ${filters.radiusKm} km shares a hobby with you so far.`}
             action={action}
         />
     );

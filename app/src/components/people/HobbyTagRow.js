@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { HobbyTag } from '../common/HobbyTag';
 import { Row } from '../common/Row';
 import { Tag } from '../common/Tag';
@@ -15,15 +16,23 @@ export const HobbyTagRow = ({ sharedHobbies, otherHobbies = [] }) => {
             ? otherHobbies
             : otherHobbies.slice(0, Math.max(0, remainingTagCount - 1));
     const hiddenCount = sharedHobbies.length + otherHobbies.length - shownShared.length - shownOthers.length;
+    const tags = [
+        ...shownShared.map(({ id, name, level }) => <HobbyTag key={id} hobbyName={name} level={level} />),
+        ...shownOthers.map(({ id, name }) => <HobbyTag key={id} hobbyName={name} isMuted />),
+    ];
     return (
         <Row wraps gap={6}>
-            {shownShared.map(({ id, name, level }) => (
-                <HobbyTag key={id} hobbyName={name} level={level} />
-            ))}
-            {shownOthers.map(({ id, name }) => (
-                <HobbyTag key={id} hobbyName={name} isMuted />
-            ))}
-            {hiddenCount > 0 ? <Tag label={`+${hiddenCount}`} /> : null}
+            {tags.slice(0, -1)}
+            {/* "+N" wraps together with the last tag, so it never has a line to itself. */}
+            <Row gap={6} style={styles.ending}>
+                <View style={styles.lastTag}>{tags.at(-1)}</View>
+                {hiddenCount > 0 ? <Tag label={`+${hiddenCount}`} /> : null}
+            </Row>
         </Row>
     );
 };
+
+const styles = StyleSheet.create({
+    ending: { maxWidth: '100%' },
+    lastTag: { flexShrink: 1 },
+});

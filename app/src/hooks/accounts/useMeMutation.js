@@ -8,8 +8,11 @@ export function useMeMutation(write, { onSuccess, ...options } = {}) {
     const queryClient = useQueryClient();
     return useApiMutation(write, {
         ...options,
-        onSuccess(me) {
-            queryClient.setQueryData(getQueryKey(accountQueries.me), me);
+        async onSuccess(me) {
+            const queryKey = getQueryKey(accountQueries.me);
+            // A read that started before the write would overwrite its result.
+            await queryClient.cancelQueries({ queryKey, exact: true });
+            queryClient.setQueryData(queryKey, me);
             onSuccess?.(me);
         },
     });

@@ -4,7 +4,13 @@ import { memberStorage } from '../../services/storage';
 const STORAGE_KEY = 'setupDraft';
 
 // The home is left out, because its exact point is never stored.
-const pickDraft = ({ displayName, birthDate, hobbies, freeTimes }) => ({ displayName, birthDate, hobbies, freeTimes });
+const pickDraft = ({ displayName, birthDate, discoverable, hobbies, freeTimes }) => ({
+    displayName,
+    birthDate,
+    discoverable,
+    hobbies,
+    freeTimes,
+});
 
 /** Keeps the setup `form`'s entries across a restart of the app. */
 export function useSetupDraft({ getValues, reset, subscribe }) {

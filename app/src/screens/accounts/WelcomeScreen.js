@@ -35,7 +35,7 @@ export const WelcomeScreen = ({ navigation }) => {
     return (
         <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
             <ScrollContent isFlush>
-                <WelcomeHero />
+                <WelcomeHero showsHobbies={!pendingInviteCode} />
                 <Column gap={16} style={styles.form}>
                     {pendingInviteCode ? (
                         <PendingInviteBanner code={pendingInviteCode} onDismiss={() => setPendingInviteCode(null)} />
@@ -56,18 +56,20 @@ export const WelcomeScreen = ({ navigation }) => {
                         onSubmitEditing={submitEmail}
                     />
                     <Button label="Send me a code" isBusy={codeRequest.isPending} onPress={submitEmail} />
-                    <Row gap={0} wraps style={styles.invitePrompt}>
-                        <AppText variant="small" color="quiet">
-                            Here with an invite?
-                        </AppText>
-                        <Button
-                            label="Have a code?"
-                            icon="ticket-outline"
-                            variant="plain"
-                            isCompact
-                            onPress={codeSheet.open}
-                        />
-                    </Row>
+                    {pendingInviteCode ? null : (
+                        <Row gap={0} wraps style={styles.invitePrompt}>
+                            <AppText variant="small" color="quiet">
+                                Here with an invite?
+                            </AppText>
+                            <Button
+                                label="Have a code?"
+                                icon="ticket-outline"
+                                variant="plain"
+                                isCompact
+                                onPress={codeSheet.open}
+                            />
+                        </Row>
+                    )}
                     {SignInFooter ? <SignInFooter /> : null}
                 </Column>
             </ScrollContent>

@@ -22,7 +22,7 @@ export const NoticeSettingsScreen = () => {
     const [channel, setChannel] = useState('app');
     const settingsQuery = useApiQuery(noticeQueries.settings);
     const introductions = {
-        app: 'Choose what alerts you and shows behind the bell.',
+        app: 'Choose what you get alerts and notices about.',
         email: `We write to ${me.email} when something can't wait, and at most once a day about what you left unread.`,
     };
 
