@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { markAsPrepared } from '../platform/database/preparedStatements.js';
 import { enqueueMentionNotices, enqueueMessageNotices } from './messageNotices.js';
 import { lockThread } from './threadAccess.js';
 
@@ -24,10 +25,13 @@ const toDraftColumns = (draft) => ({
  * Calls append_messages (see the chat migration) and returns `{ threadId, afterSeq, afterChangeNumber,
  * needsNoticeJob }` for each thread that it wrote. The process named by `originId` ignores the bus notification.
  */
-export async function appendMessages(context, drafts, { sentAt, originId = null }) {
+export function appendMessages(context, drafts, { sentAt, originId = null }) {
     const json = JSON.stringify(drafts.map(toDraftColumns));
-    const { rows } = await sql`SELECT * FROM append_messages(${json}, ${sentAt}, ${originId})`.execute(context.db);
-    return rows;
+    return context.db
+        .selectFrom(sql`append_messages(${json}, ${sentAt}, ${originId})`.as('written'))
+        .select(['threadId', 'afterSeq', 'afterChangeNumber', 'needsNoticeJob'])
+        .$call(markAsPrepared)
+        .execute();
 }
 
 /** Appends one message in the caller's transaction, without checking any rights. Returns `{ id, seq }`. */

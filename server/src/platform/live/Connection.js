@@ -1,9 +1,8 @@
 import { FloodGuard } from './FloodGuard.js';
+import { corkSocket, flushSocket } from './flushQueue.js';
 
 const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
 const TEXT_FRAME = { binary: false };
-
-const uncorkSocket = (tcpSocket) => tcpSocket.uncork();
 
 /** One authenticated WebSocket. `tcpSocket` is its transport. */
 export class Connection {
@@ -23,21 +22,19 @@ export class Connection {
         return this.webSocket.readyState === this.webSocket.OPEN;
     }
 
+    /** Sends `event` ahead of other sockets' queued output, because the client is waiting for it. */
     sendEvent(event) {
         this.sendSerialized(JSON.stringify(event));
+        flushSocket(this.tcpSocket);
     }
 
-    /** Sends JSON (a string or Buffer). A client that has stopped reading is dropped. */
+    /** Queues JSON (a string or Buffer). A client that has stopped reading is dropped. */
     sendSerialized(json) {
-        if (!this.tcpSocket.writableCorked) {
-            if (this.webSocket.bufferedAmount > MAX_BUFFERED_BYTES) {
-                this.webSocket.terminate();
-                return;
-            }
-            // Corking lets the frames of one event loop turn, such as a batch of messages, leave in one system call.
-            this.tcpSocket.cork();
-            setImmediate(uncorkSocket, this.tcpSocket);
+        if (!this.tcpSocket.writableCorked && this.webSocket.bufferedAmount > MAX_BUFFERED_BYTES) {
+            this.webSocket.terminate();
+            return;
         }
+        corkSocket(this.tcpSocket);
         this.webSocket.send(json, TEXT_FRAME);
     }
 
