@@ -7,6 +7,8 @@ const healthSchema = z.object({ status: z.literal('ok') });
 const clientConfigSchema = z.object({ mapTileUrl: z.string(), mapAttribution: z.string() });
 
 export function registerSystemRoutes(app) {
+    let openApiJson = null;
+
     app.get(
         '/health',
         { config, schema: { summary: 'Check that the server is ready', response: { 200: healthSchema } } },
@@ -25,6 +27,9 @@ export function registerSystemRoutes(app) {
     app.get(
         '/openapi.json',
         { config, schema: { summary: 'Get this document', response: { 200: z.looseObject({}) } } },
-        () => app.swagger(),
+        (request, reply) => {
+            openApiJson ??= JSON.stringify(app.swagger());
+            return reply.type('application/json').send(openApiJson);
+        },
     );
 }
