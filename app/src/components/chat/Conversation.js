@@ -3,16 +3,13 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useChatEngine } from '../../contexts/ChatContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
-import { useMessageRows } from '../../hooks/chat/useMessageRows';
 import { useReadTracking } from '../../hooks/chat/useReadTracking';
 import { useScrollTarget } from '../../hooks/chat/useScrollTarget';
 import { useTimeline } from '../../hooks/chat/useTimeline';
-import { hasMessage } from '../../services/chat/timeline';
 import { Banner } from '../common/Banner';
 import { IconButton } from '../common/IconButton';
 import { Composer } from './composer/Composer';
-import { ConversationPlaceholder } from './ConversationPlaceholder';
-import { MessageList } from './MessageList';
+import { MessagePane } from './MessagePane';
 import { MessageMenuSheet } from './messages/MessageMenuSheet';
 import { ReadersSheet } from './messages/ReadersSheet';
 import { ThreadBars } from './ThreadBars';
@@ -28,11 +25,10 @@ export const Conversation = ({ thread, jumpRequest }) => {
     const [sheet, setSheet] = useState({ name: null, message: null });
 
     const timelineState = useTimeline(thread.id);
-    const { timeline, sync, error, hasNewer } = timelineState;
+    const { timeline, sync, hasNewer } = timelineState;
     const isAtEnd = isScrolledToEnd && !hasNewer;
     const { target, jumpTo, showFirstUnread } = useScrollTarget(thread, sync);
     const unreadAfterSeq = useReadTracking(thread, { timeline, isAtEnd, onBacklog: showFirstUnread });
-    const { rows, unfoldMessages } = useMessageRows(thread, timelineState, unreadAfterSeq);
 
     useEffect(() => {
         if (jumpRequest) {
@@ -53,35 +49,21 @@ export const Conversation = ({ thread, jumpRequest }) => {
         }
     };
 
-    const hasTarget = timeline !== null && (target.seq === null ? !hasNewer : hasMessage(timeline, target.seq));
-    const isLoading = !hasTarget && !target.isSettled;
     return (
         <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.conversation}>
             <ThreadBars thread={thread} onJump={jumpTo} />
             <View style={styles.filling}>
-                {isLoading || rows.length === 0 ? (
-                    <ConversationPlaceholder
-                        thread={thread}
-                        isLoaded={!isLoading && timeline !== null}
-                        error={error}
-                        sync={sync}
-                    />
-                ) : (
-                    <MessageList
-                        key={target.key}
-                        ref={listRef}
-                        thread={thread}
-                        rows={rows}
-                        target={target}
-                        hasNewer={hasNewer}
-                        sync={sync}
-                        onAtEndChange={setIsScrolledToEnd}
-                        onUnfold={unfoldMessages}
-                        onOpenMenu={openMenu}
-                        onShowReaders={showReaders}
-                        onJump={jumpTo}
-                    />
-                )}
+                <MessagePane
+                    ref={listRef}
+                    thread={thread}
+                    timelineState={timelineState}
+                    unreadAfterSeq={unreadAfterSeq}
+                    target={target}
+                    onAtEndChange={setIsScrolledToEnd}
+                    onOpenMenu={openMenu}
+                    onShowReaders={showReaders}
+                    onJump={jumpTo}
+                />
                 {isAtEnd ? null : (
                     <IconButton
                         icon="chevron-down"

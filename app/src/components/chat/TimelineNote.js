@@ -7,6 +7,8 @@ import { Button } from '../common/Button';
 import { Row } from '../common/Row';
 import { Tag } from '../common/Tag';
 
+const FOLDED_NOUNS_BY_KIND = { message: 'blocked message', line: 'earlier update' };
+
 /** Draws a row from buildMessageRows that is not a message. */
 export const TimelineNote = ({ row, onUnfold }) => {
     const styles = useStyles();
@@ -14,7 +16,7 @@ export const TimelineNote = ({ row, onUnfold }) => {
         case 'day':
             return (
                 <View style={[styles.note, styles.divider]}>
-                    <Tag label={formatDay(row.sentAt)} />
+                    <Tag label={formatDay(row.message.sentAt)} />
                 </View>
             );
         case 'unread':
@@ -31,7 +33,7 @@ export const TimelineNote = ({ row, onUnfold }) => {
             return (
                 <View style={styles.note}>
                     <Button
-                        label={`Show ${formatCount(row.seqs.length, 'blocked message')}`}
+                        label={`Show ${formatCount(row.seqs.length, FOLDED_NOUNS_BY_KIND[row.kind])}`}
                         icon="eye-off-outline"
                         variant="plain"
                         color="quiet"

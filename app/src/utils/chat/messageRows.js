@@ -4,7 +4,11 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 const MAX_RUN_GAP_MS = 10 * MINUTE_MS;
 
-const rowsByMessage = new WeakMap();
+// A longer run of quiet lines, such as the joins of a new club, shows only its last ones.
+const MAX_UNFOLDED_LINE_COUNT = 4;
+const TRAILING_LINE_COUNT = 2;
+
+const previousRowsByType = { day: new WeakMap(), line: new WeakMap(), message: new WeakMap() };
 
 /** Gives an outbox entry the fields of a message, so one bubble draws both. */
 export const toPendingMessage = (entry, me) => ({
@@ -41,14 +45,29 @@ function appendMessageRow(rows, message) {
     rows.push({ type: 'message', key, seq: message.seq, message, isFirstOfRun, isLastOfRun: true });
 }
 
-function appendFoldedRow(rows, { seq }) {
+function appendFoldedRow(rows, { kind, seq }) {
     const previousRow = rows.at(-1);
-    if (previousRow?.type === 'folded') {
+    if (previousRow?.type === 'folded' && previousRow.kind === kind) {
         previousRow.seqs.push(seq);
         previousRow.seq = seq;
     } else {
-        rows.push({ type: 'folded', key: `folded:${seq}`, seq, seqs: [seq] });
+        rows.push({ type: 'folded', key: `folded:${seq}`, seq, kind, seqs: [seq] });
     }
+}
+
+function findFoldableLines(messages) {
+    const runs = [[]];
+    for (const message of messages) {
+        const run = runs.at(-1);
+        if (message.kind !== 'line' || (run.length > 0 && !isSameDay(run[0].sentAt, message.sentAt))) {
+            runs.push([]);
+        }
+        if (message.kind === 'line') {
+            runs.at(-1).push(message);
+        }
+    }
+    const longRuns = runs.filter((run) => run.length > MAX_UNFOLDED_LINE_COUNT);
+    return new Set(longRuns.flatMap((run) => run.slice(0, -TRAILING_LINE_COUNT)));
 }
 
 /** Returns the message's previous row if it equals `row`, because FlashList renders a cell again for a new object. */
@@ -56,13 +75,15 @@ function reuseEqualRow(row) {
     if (!row.message) {
         return row;
     }
-    rowsByMessage.set(row.message, replaceEqualDeep(rowsByMessage.get(row.message), row));
-    return rowsByMessage.get(row.message);
+    const previousRows = previousRowsByType[row.type];
+    previousRows.set(row.message, replaceEqualDeep(previousRows.get(row.message), row));
+    return previousRows.get(row.message);
 }
 
 /**
  * Returns the rows of a thread screen. A row has a `key`, the `seq` of the message it holds or precedes, and a
- * `type`: "day", "unread", "line", "folded" (messages of blocked people, unless in `unfoldedSeqs`) or "message".
+ * `type`: "day", "unread", "line", "message" or "folded". A folded row stands for messages of blocked people or
+ * for a long run of lines, unless they are in `unfoldedSeqs`.
  */
 export function buildMessageRows(messages, { userId, blockedUserIds, unfoldedSeqs, unreadAfterSeq, hasOlder }) {
     const isFromOthers = ({ kind, senderId }) =>
@@ -72,6 +93,9 @@ export function buildMessageRows(messages, { userId, blockedUserIds, unfoldedSeq
             ? null
             : messages.find((message) => message.seq > unreadAfterSeq && isFromOthers(message));
     const visibleMessages = messages.filter((message) => message.kind !== 'hidden');
+    const foldableLines = findFoldableLines(visibleMessages);
+    const isFoldable = (message) =>
+        message.kind === 'line' ? foldableLines.has(message) : blockedUserIds.includes(message.senderId);
     const rows = [];
 
     visibleMessages.forEach((message, index) => {
@@ -79,15 +103,15 @@ export function buildMessageRows(messages, { userId, blockedUserIds, unfoldedSeq
         // The top row anchors the scroll position, so it must not be a divider that an older page would remove.
         const startsDay = index === 0 ? !hasOlder : !isSameDay(visibleMessages[index - 1].sentAt, sentAt);
         if (startsDay) {
-            rows.push({ type: 'day', key: `day:${getMessageKey(message)}`, seq, sentAt });
+            rows.push({ type: 'day', key: `day:${getMessageKey(message)}`, seq, message });
         }
         if (message === firstUnread) {
             rows.push({ type: 'unread', key: 'unread', seq });
         }
-        if (message.kind === 'line') {
-            rows.push({ type: 'line', key: message.id, seq, message });
-        } else if (blockedUserIds.includes(message.senderId) && !unfoldedSeqs.includes(seq)) {
+        if (isFoldable(message) && !unfoldedSeqs.includes(seq)) {
             appendFoldedRow(rows, message);
+        } else if (message.kind === 'line') {
+            rows.push({ type: 'line', key: message.id, seq, message });
         } else {
             appendMessageRow(rows, message);
         }

@@ -44,3 +44,19 @@ test("a blocked person's consecutive messages fold into one row", () => {
 test('a hidden line leaves no row', () => {
     expect(buildRows([{ kind: 'hidden' }], { hasOlder: false })).toEqual([]);
 });
+
+const createLines = (count) => Array.from({ length: count }, () => ({ kind: 'line' }));
+
+test('a long run of quiet lines shows only its last two', () => {
+    const rows = buildRows([{}, ...createLines(6), {}]);
+    expect(getTypes(rows)).toEqual(['message', 'folded', 'line', 'line', 'message']);
+});
+
+test('a short run of quiet lines is not folded', () => {
+    expect(getTypes(buildRows([{}, ...createLines(4)]))).not.toContain('folded');
+});
+
+test('unfolded quiet lines all show', () => {
+    const rows = buildRows(createLines(5), { unfoldedSeqs: [1, 2, 3] });
+    expect(getTypes(rows)).toEqual(['line', 'line', 'line', 'line', 'line']);
+});

@@ -89,6 +89,8 @@ export const Composer = ({ thread, editedMessage, onEditEnd, onSend }) => {
                     disabled={!composer.canSubmit}
                     isBusy={composer.isSubmitting}
                     onPress={composer.submitDraft}
+                    // In a browser, the click would take the focus from the field.
+                    onMouseDown={(event) => event.preventDefault()}
                 />
             </View>
             {isTrayOpen ? (
