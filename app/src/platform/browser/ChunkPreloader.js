@@ -10,7 +10,6 @@ export const ChunkPreloader = () => {
     const isFetching = useIsFetching() > 0;
     const [hasBeenIdle, setHasBeenIdle] = useState(false);
     useQuery({ ...chunkQueries.deferredComponents, enabled: hasBeenIdle });
-    useQuery({ ...chunkQueries.hobbyFont, enabled: hasBeenIdle });
 
     useEffect(() => {
         if (isFetching || hasBeenIdle) {

@@ -1,5 +1,3 @@
-import { loadHobbyFont } from '../../components/common/HobbyIcon';
-
 /** Query options for a chunk of the bundle. Unlike React.lazy, a query retries a failed download after a reconnect. */
 const createChunkQuery = (name, importChunk) => ({
     queryKey: ['chunks', name],
@@ -20,7 +18,5 @@ async function importDeferredComponents() {
 
 export const chunkQueries = {
     deferredComponents: createChunkQuery('deferredComponents', importDeferredComponents),
-    // The first screen may show no hobby, and the font cannot be downloaded once the member is offline.
-    hobbyFont: createChunkQuery('hobbyFont', () => loadHobbyFont().then(() => true)),
     leafletCanvas: createChunkQuery('leafletCanvas', async () => (await import('./map/LeafletCanvas')).LeafletCanvas),
 };

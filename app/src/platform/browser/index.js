@@ -3,7 +3,7 @@ import { ChunkPreloader } from './ChunkPreloader';
 import { watchConnectivity } from './connectivity';
 import { DateInput } from './DateInput';
 import { DeferredComponentsLoader } from './DeferredComponentsLoader';
-import { IconFont } from './IconFont';
+import { HobbyFont, IconFont } from './iconFonts';
 import { localNotifications } from './localNotifications';
 import { MapProvider } from './map/MapProvider';
 import { MessageInput } from './MessageInput';
@@ -12,6 +12,7 @@ import { paymentPages } from './paymentPages';
 import { createUploadForm, shareFile, shareText } from './sharing';
 import { SheetDialog } from './SheetDialog';
 import { openSocket } from './socket';
+import { TabScene } from './TabScene';
 import { tokenStore } from './tokenStore';
 
 export const browserPlatform = {
@@ -28,6 +29,8 @@ export const browserPlatform = {
     DeferredComponentsLoader,
     ChunkPreloader,
     IconFont,
+    HobbyFont,
+    TabScene,
     DateInput,
     MessageInput,
     MapProvider,

@@ -1,9 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Fragment } from 'react';
 import { Platform } from 'react-native';
 import { watchConnectivity } from './connectivity';
 import { DateInput } from './DateInput';
 import { DeferredComponentsLoader } from './DeferredComponentsLoader';
+import { HobbyFont, IconFont } from './iconFonts';
 import { localNotifications } from './localNotifications';
 import { hasMapLibrary, MapProvider } from './map/MapProvider';
 import { MessageInput } from './MessageInput';
@@ -26,8 +27,9 @@ export const phonePlatform = {
     shareText,
     paymentPages,
     DeferredComponentsLoader,
-    // The full set, because a newer server may name any icon in a notice.
-    IconFont: Ionicons,
+    IconFont,
+    HobbyFont,
+    TabScene: Fragment,
     DateInput,
     MessageInput,
     MapProvider,
