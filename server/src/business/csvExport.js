@@ -1,25 +1,10 @@
 import { Readable } from 'node:stream';
-import { getCurrencyDigits } from '@sevenish/core/business/currencies';
-import { toMajorUnits } from '@sevenish/core/business/money';
-import { toWallClock } from '@sevenish/core/time/wallClock';
 import { stringify } from 'csv-stringify/sync';
 import { sendDownload } from '../platform/http/download.js';
 
 const EXPORT_PAGE_SIZE = 1000;
 
 const CSV_OPTIONS = { record_delimiter: 'windows', escape_formulas: true, quoted_match: /[;\n\r]/ };
-
-export const formatCsvAmount = (amountMinor, currency) =>
-    toMajorUnits(amountMinor, currency).toFixed(getCurrencyDigits(currency));
-
-/** Returns "YYYY-MM-DD HH:mm", which spreadsheets read as a date in every locale. */
-export function formatCsvTime(instant, timeZone) {
-    if (!instant) {
-        return '';
-    }
-    const { date, time } = toWallClock(instant, timeZone);
-    return `${date} ${time}`;
-}
 
 async function* generateCsvChunks(columns, fetchPage) {
     // Without a byte order mark, Excel does not read the file as UTF-8.

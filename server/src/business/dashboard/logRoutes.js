@@ -2,11 +2,12 @@ import { logEntrySchema, logFilterSchema } from '@sevenish/core/business/dashboa
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '@sevenish/core/common/schemas';
 import { timeZoneQuerySchema } from '@sevenish/core/time/schemas';
 import { loadBusinessGroup, loadExportableGroup } from '../access.js';
-import { formatCsvTime, sendCsv } from '../csvExport.js';
+import { createCsvTimeFormatter } from '../csvCells.js';
+import { sendCsv } from '../csvExport.js';
 import { listLogEntries } from './log.js';
 
-const getCsvColumns = (timeZone) => ({
-    Date: (entry) => formatCsvTime(entry.at, timeZone),
+const getCsvColumns = (formatTime) => ({
+    Date: (entry) => formatTime(entry.at),
     Action: (entry) => entry.action,
     Entry: (entry) => entry.text,
 });
@@ -39,7 +40,7 @@ export function registerLogRoutes(app) {
             const group = await loadExportableGroup(context, user.id, params.id, 'viewLog');
             return sendCsv(reply, {
                 name: 'log.csv',
-                columns: getCsvColumns(timeZone),
+                columns: getCsvColumns(createCsvTimeFormatter(timeZone)),
                 fetchPage: (pageQuery) => listLogEntries(context, group, { ...filters, ...pageQuery }),
             });
         },

@@ -3,18 +3,19 @@ import { createPageSchema, idParamsSchema, searchQuerySchema } from '@sevenish/c
 import { timeZoneQuerySchema } from '@sevenish/core/time/schemas';
 import { createSinglePage } from '../../platform/database/pagination.js';
 import { loadBusinessGroup, loadExportableGroup } from '../access.js';
-import { formatCsvAmount, formatCsvTime, sendCsv } from '../csvExport.js';
+import { createCsvTimeFormatter, formatCsvAmount } from '../csvCells.js';
+import { sendCsv } from '../csvExport.js';
 import { listChargeTotals, listGroupCharges } from './chargeLists.js';
 
-const getCsvColumns = (timeZone) => ({
-    'Requested on': (charge) => formatCsvTime(charge.createdAt, timeZone),
+const getCsvColumns = (formatTime) => ({
+    'Requested on': (charge) => formatTime(charge.createdAt),
     Customer: (charge) => charge.customer.displayName,
     Description: (charge) => charge.description,
     Amount: (charge) => formatCsvAmount(charge.amountMinor, charge.currency),
     Currency: (charge) => charge.currency,
     Status: (charge) => charge.status,
-    'Paid on': (charge) => formatCsvTime(charge.paidAt, timeZone),
-    'Refunded on': (charge) => formatCsvTime(charge.refundedAt, timeZone),
+    'Paid on': (charge) => formatTime(charge.paidAt),
+    'Refunded on': (charge) => formatTime(charge.refundedAt),
     Reference: (charge) => charge.providerOrderId,
 });
 
@@ -64,7 +65,7 @@ export function registerGroupChargeRoutes(app) {
             const group = await loadExportableGroup(context, user.id, params.id, 'manageMoney');
             return sendCsv(reply, {
                 name: 'charges.csv',
-                columns: getCsvColumns(query.timeZone),
+                columns: getCsvColumns(createCsvTimeFormatter(query.timeZone)),
                 fetchPage: (pageQuery) => listGroupCharges(context, group.id, pageQuery),
             });
         },

@@ -13,14 +13,15 @@ import { timeZoneQuerySchema } from '@sevenish/core/time/schemas';
 import { createSinglePage } from '../../platform/database/pagination.js';
 import { runInTransaction } from '../../platform/database/transactions.js';
 import { loadBusinessGroup, loadExportableGroup } from '../access.js';
-import { formatCsvAmount, formatCsvTime, sendCsv } from '../csvExport.js';
+import { createCsvTimeFormatter, formatCsvAmount } from '../csvCells.js';
+import { sendCsv } from '../csvExport.js';
 import { listBusinessBalances, listCreditEntries, listCreditTotals } from './creditLists.js';
 import { changeCredit } from './credits.js';
 import { listAttendedEvents, spendForEvent } from './eventSpends.js';
 
 // Separate In and Out columns avoid a leading minus sign, which would be escaped as a formula.
-const getCsvColumns = (timeZone) => ({
-    Date: (entry) => formatCsvTime(entry.createdAt, timeZone),
+const getCsvColumns = (formatTime) => ({
+    Date: (entry) => formatTime(entry.createdAt),
     Customer: (entry) => entry.customer.displayName,
     Type: (entry) => CREDIT_KIND_LABELS[entry.kind],
     Reason: (entry) => entry.reason,
@@ -75,7 +76,7 @@ export function registerGroupCreditRoutes(app) {
             const { businessId } = await loadExportableGroup(context, user.id, params.id, 'manageMoney');
             return sendCsv(reply, {
                 name: 'credits.csv',
-                columns: getCsvColumns(query.timeZone),
+                columns: getCsvColumns(createCsvTimeFormatter(query.timeZone)),
                 fetchPage: (pageQuery) => listCreditEntries(context, { businessId }, pageQuery),
             });
         },
