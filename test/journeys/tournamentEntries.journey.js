@@ -1,5 +1,6 @@
-import { confirmDialog, findButton, findText, pressButton } from '../browser/actions.js';
+import { confirmDialog, findButton, findField, findText, pressButton } from '../browser/actions.js';
 import { expect, test } from '../browser/fixtures.js';
+import { delayResponses } from '../browser/network.js';
 import { answerEvent } from '../scenarios/events.js';
 import { createMembers } from '../scenarios/members.js';
 import { createTournament, enterTournament } from '../scenarios/tournaments.js';
@@ -29,4 +30,18 @@ test('the host enters someone who only answered Going', async ({ server, openApp
 
     await expect(findText(page, '1 player entered')).toBeVisible();
     await expect(findButton(page, 'Review')).toHaveCount(0);
+});
+
+test('on a slow connection, reopened settings start from what was just saved', async ({ server, openApp }) => {
+    const [host] = await createMembers(server, 1);
+    const tournament = await createTournament(host);
+    const page = await openApp(host, tournament.path);
+    await pressButton(page, /^Entries and scoring/);
+    await findField(page, 'Maximum teams').fill('12');
+
+    await delayResponses(page, `**${tournament.path}`);
+    await pressButton(page, 'Save');
+    await pressButton(page, /^Entries and scoring/);
+
+    await expect(findField(page, 'Maximum teams')).toHaveValue('12');
 });

@@ -8,7 +8,6 @@ import { fetchPage } from '../platform/database/pagination.js';
 import { selectVisiblePeople } from './entries/attendees.js';
 import { loadEntrantLookup } from './entries/presentEntrants.js';
 
-// `names` is the entrant, or both sides of the match. Entries store ids, so names are looked up when they are read.
 const ENTRY_ORDER = {
     columns: ['id'],
     direction: 'desc',
@@ -16,6 +15,7 @@ const ENTRY_ORDER = {
     positionSchemas: [z.int()],
 };
 
+// `names` is the entrant, or both sides of the match. Entries store ids, so names are looked up when they are read.
 const TEXT_BUILDERS = {
     drawn: () => 'Made the draw',
     draw_undone: () => 'Undid the draw',

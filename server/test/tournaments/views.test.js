@@ -196,11 +196,13 @@ test('the table of an unplayed pool of odd size lists every entrant', async () =
     assert.equal(table.rows.length, 5);
 });
 
-test('the format comparison has its own rate limit', async () => {
-    const { event } = await createTournament(host);
-    const response = await host.fetchResponse(`/events/${event.id}/tournament/plans`);
-    assert.equal(response.headers.get('x-ratelimit-limit'), '180');
-});
+for (const path of ['plans', 'tables', 'bracket']) {
+    test(`GET /${path} has its own rate limit`, async () => {
+        const { event } = await createTournament(host);
+        const response = await host.fetchResponse(`/events/${event.id}/tournament/${path}`);
+        assert.equal(response.headers.get('x-ratelimit-limit'), '180');
+    });
+}
 
 test('the format comparison is charged by the size of the field', async () => {
     const organiser = await createMember(server);

@@ -14,12 +14,15 @@ export const EventPeoplePicker = ({ groupId, isGroupOnly = false, excludedIds = 
     const me = useMe();
     const [sourceGroupId, setSourceGroupId] = useState(groupId);
     const groupOptions = useOwnGroups().map(toGroupOption);
+    // The preselected group comes first, where it shows without scrolling.
+    groupOptions.sort((first, second) => (second.value === groupId) - (first.value === groupId));
     const pickerProps = { ...fieldProps, excludedIds: [me.id, ...excludedIds] };
     return (
         <>
             {isGroupOnly || groupOptions.length === 0 ? null : (
                 <ChipsField
                     label="Choose from"
+                    isScrollable
                     options={[BONDS_OPTION, ...groupOptions]}
                     value={sourceGroupId}
                     onChange={setSourceGroupId}
@@ -30,7 +33,7 @@ export const EventPeoplePicker = ({ groupId, isGroupOnly = false, excludedIds = 
                     key={sourceGroupId}
                     label="Group members"
                     noun="member"
-                    emptyMessage="Nobody else is listed in this group."
+                    emptyMessage="Nobody is left to choose in this group."
                     getRequest={(query) => groupQueries.members(sourceGroupId, { status: 'active', query })}
                     {...pickerProps}
                 />

@@ -6,24 +6,27 @@ import { useMe } from '../../contexts/MeContext';
 import { useNudge } from '../../hooks/events/useNudge';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { offerFreePlaces } from '../../services/eventService';
-import { showSuccessToast } from '../../utils/toasts';
+import { showErrorToast, showSuccessToast } from '../../utils/toasts';
 import { Column } from '../common/Column';
 import { Section } from '../common/Section';
 import { SettingsRow } from '../common/SettingsRow';
 
-const describeOffer = (count) =>
-    count > 0
-        ? `Asked ${formatCount(count, 'person', 'people')} nearby. The first to accept gets a place.`
-        : 'Nobody else nearby fits right now. Try inviting someone.';
+function showOfferOutcome({ notifiedCount }) {
+    if (notifiedCount === 0) {
+        showErrorToast({ message: 'Nobody else nearby fits right now. Try inviting someone.' });
+    } else {
+        showSuccessToast(
+            `Asked ${formatCount(notifiedCount, 'person', 'people')} nearby. The first to accept gets a place.`,
+        );
+    }
+}
 
 export const HostToolsSection = ({ event }) => {
     const me = useMe();
     const navigation = useNavigation();
     const params = { eventId: event.id };
     const nudge = useNudge(event.id);
-    const offer = useApiMutation(offerFreePlaces, {
-        onSuccess: ({ notifiedCount }) => showSuccessToast(describeOffer(notifiedCount)),
-    });
+    const offer = useApiMutation(offerFreePlaces, { onSuccess: showOfferOutcome });
     return (
         <Section
             title="You're hosting"

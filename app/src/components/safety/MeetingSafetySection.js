@@ -1,7 +1,6 @@
-import { getEventStatus, isOpenStatus } from '@sevenish/core/events/status';
+import { isOpenStatus } from '@sevenish/core/events/status';
 import { useMe } from '../../contexts/MeContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useNow } from '../../hooks/useNow';
 import { Banner } from '../common/Banner';
 import { Section } from '../common/Section';
 import { SafetyTipsSheet } from './SafetyTipsSheet';
@@ -12,10 +11,9 @@ const MINOR_TIP = 'Tell a parent or carer where you will be, and bring them alon
 
 export const MeetingSafetySection = ({ event }) => {
     const me = useMe();
-    const now = useNow();
     const sheet = useDisclosure();
     const isAttending = event.isHost || event.myAnswer === 'going' || event.myAnswer === 'maybe';
-    if (!isAttending || !isOpenStatus(getEventStatus(event, now))) {
+    if (!isAttending || !isOpenStatus(event.status)) {
         return null;
     }
     return (

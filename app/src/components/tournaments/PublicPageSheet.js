@@ -8,6 +8,12 @@ import { Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
 import { SwitchRow } from '../common/SwitchRow';
 
+const SWITCH_OFF_QUESTION = {
+    title: 'Switch the page off?',
+    message: 'The link you shared stops working for good. Switching it on again makes a new one.',
+    confirmLabel: 'Switch off',
+};
+
 export const PublicPageSheet = ({ tournament, isOpen, onClose }) => {
     const { publicUrl, isHost } = tournament;
     const { shareText } = usePlatform();
@@ -21,7 +27,9 @@ export const PublicPageSheet = ({ tournament, isOpen, onClose }) => {
                     description="Spectators can follow and print the results without the app."
                     value={publicUrl !== null}
                     disabled={change.isPending}
-                    onChange={(hasPublicPage) => change.mutate({ hasPublicPage })}
+                    onChange={(hasPublicPage) =>
+                        change.confirmAndMutate(hasPublicPage ? null : SWITCH_OFF_QUESTION, { hasPublicPage })
+                    }
                 />
             ) : null}
             <Banner

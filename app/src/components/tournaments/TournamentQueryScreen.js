@@ -1,7 +1,7 @@
 import { useTournament } from '../../hooks/tournaments/useTournament';
-import { EmptyState } from '../common/EmptyState';
 import { isAwaitingRefetch, QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
+import { HostsOnlyState } from '../events/HostsOnlyState';
 
 /** Loads the tournament of `route` for a screen whose `children(tournament)` render their own frame. */
 export const TournamentQueryScreen = ({ title, route, isHostOnly = false, waitsForRefetch = false, children }) => {
@@ -14,13 +14,7 @@ export const TournamentQueryScreen = ({ title, route, isHostOnly = false, waitsF
     return (
         <Screen title={title}>
             <QueryView query={query} waitsForRefetch={waitsForRefetch}>
-                {() => (
-                    <EmptyState
-                        icon="lock-closed-outline"
-                        title="For hosts only"
-                        message="Only a host of this tournament can change this."
-                    />
-                )}
+                {() => <HostsOnlyState />}
             </QueryView>
         </Screen>
     );

@@ -5,20 +5,19 @@ import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
 import { AttendeeList } from '../../components/events/attendance/AttendeeList';
-import { ANSWER_STYLES } from '../../components/events/eventDisplay';
 import { GUTTER } from '../../constants/theme';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useSearch } from '../../hooks/useSearch';
 
 function listTabs({ goingCount, maybeCount, waitingCount, isHost }) {
     const hostTabs = [
-        { value: 'none', label: 'No answer', icon: 'mail' },
-        { value: 'no', label: ANSWER_LABELS.no, icon: ANSWER_STYLES.no.icon },
+        { value: 'none', label: 'No answer' },
+        { value: 'no', label: ANSWER_LABELS.no },
     ];
     return [
-        { value: 'going', label: `${ANSWER_LABELS.going} (${goingCount})`, icon: ANSWER_STYLES.going.icon },
-        { value: 'waiting', label: `${ANSWER_LABELS.waiting} (${waitingCount})`, icon: ANSWER_STYLES.waiting.icon },
-        { value: 'maybe', label: `${ANSWER_LABELS.maybe} (${maybeCount})`, icon: ANSWER_STYLES.maybe.icon },
+        { value: 'going', label: `${ANSWER_LABELS.going} (${goingCount})` },
+        { value: 'waiting', label: `${ANSWER_LABELS.waiting} (${waitingCount})` },
+        { value: 'maybe', label: `${ANSWER_LABELS.maybe} (${maybeCount})` },
         ...(isHost ? hostTabs : []),
     ];
 }
@@ -53,5 +52,5 @@ export const EventAttendeesScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-    search: { paddingHorizontal: GUTTER, paddingTop: 12 },
+    search: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
 });

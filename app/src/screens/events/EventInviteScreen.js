@@ -1,6 +1,7 @@
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { EventInvitePanel } from '../../components/events/EventInvitePanel';
+import { HostsOnlyState } from '../../components/events/HostsOnlyState';
 import { InviteTabs } from '../../components/invites/InviteTabs';
 import { useEvent } from '../../hooks/events/useEvent';
 import { useOwnGroups } from '../../hooks/events/useOwnGroups';
@@ -13,16 +14,20 @@ export const EventInviteScreen = ({ route }) => {
     return (
         <Screen title="Invite people">
             <QueryView query={eventQuery}>
-                {(event) => (
-                    <InviteTabs
-                        targetKind="event"
-                        targetId={event.id}
-                        title={event.title}
-                        peopleLabel="People"
-                        hasPeople={hasBonds || hasGroups || event.groupId !== null}
-                        peoplePanel={<EventInvitePanel event={event} />}
-                    />
-                )}
+                {(event) =>
+                    event.isHost ? (
+                        <InviteTabs
+                            targetKind="event"
+                            targetId={event.id}
+                            title={event.title}
+                            peopleLabel="People"
+                            hasPeople={hasBonds || hasGroups || event.groupId !== null}
+                            peoplePanel={<EventInvitePanel event={event} />}
+                        />
+                    ) : (
+                        <HostsOnlyState />
+                    )
+                }
             </QueryView>
         </Screen>
     );

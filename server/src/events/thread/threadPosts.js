@@ -1,3 +1,4 @@
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { postCard, postLine } from '../../chat/posts.js';
 import { addPostingRights, selectMemberThreads } from '../../chat/threadAccess.js';
 import { isAnyOf } from '../../platform/database/expressions.js';
@@ -40,7 +41,7 @@ export async function postEventCard(tx, event) {
             threadId: thread.id,
             senderId: event.creatorId,
             card: { kind: 'event', id: event.id },
-            body: describeEvent(event),
+            body: describeEvent({ ...event, title: isolateRightToLeft(event.title) }),
         });
     }
 }

@@ -13,6 +13,8 @@ import { addReadRoute, addWriteRoute } from './routeBuilders.js';
 
 // Each request draws and schedules every format, and the app sends one for each change of an option.
 const MAX_PLAN_REQUESTS_PER_MINUTE = 180;
+// The tables and the bracket are not paged, and the app reads the one that it shows after each result.
+const MAX_UNPAGED_READS_PER_MINUTE = 180;
 
 export function registerDrawRoutes(app) {
     addReadRoute(app, {
@@ -73,6 +75,7 @@ export function registerDrawRoutes(app) {
     addReadRoute(app, {
         path: '/tables',
         summary: 'List the pool tables or the Swiss standings',
+        rateLimit: { max: MAX_UNPAGED_READS_PER_MINUTE },
         response: createPageSchema(tableSchema),
         async read(context, tournament, { user }) {
             const state = await loadStandingsState(context, tournament);
@@ -83,6 +86,7 @@ export function registerDrawRoutes(app) {
     addReadRoute(app, {
         path: '/bracket',
         summary: 'List the matches of the bracket',
+        rateLimit: { max: MAX_UNPAGED_READS_PER_MINUTE },
         response: createPageSchema(matchSchema),
         read: async (context, tournament, { user }) =>
             createSinglePage(await listBracketMatches(context, tournament, user)),

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { acceptsWalkIns } from '@sevenish/core/events/rules';
 import { isOpenStatus } from '@sevenish/core/events/status';
 import { keepPreviousData } from '@tanstack/react-query';
@@ -26,7 +27,11 @@ const EMPTY_STATES = {
         message: 'The waitlist opens when the event is full.',
     },
     no: { icon: 'close-circle-outline', title: 'Nobody has said no' },
-    none: { icon: 'mail-outline', title: 'Everyone has answered', message: 'Invite more people from the event page.' },
+    none: {
+        icon: 'mail-outline',
+        title: 'No answers to wait for',
+        message: 'People you invite appear here until they answer.',
+    },
 };
 
 const NO_MATCH_STATE = {
@@ -37,6 +42,7 @@ const NO_MATCH_STATE = {
 
 /** The people who gave `answer` ("none" for no answer), with the host's tools. */
 export const AttendeeList = ({ event, answer, searchQuery, onShowUnanswered }) => {
+    const navigation = useNavigation();
     const query = useApiList(eventQueries.attendees(event.id, { answer, query: searchQuery }), {
         placeholderData: keepPreviousData,
     });
@@ -49,6 +55,11 @@ export const AttendeeList = ({ event, answer, searchQuery, onShowUnanswered }) =
     const canCheckIn = event.isHost && answer === 'going' && event.status !== 'cancelled';
     const canAddWalkIns = event.isHost && acceptsWalkIns(event, now);
     const hasPeople = query.data?.items.length > 0;
+    const inviteAction = {
+        label: 'Invite people',
+        icon: 'person-add',
+        onPress: () => navigation.navigate('EventInvite', { eventId: event.id }),
+    };
 
     const toggleCheckIn = (attendee) => {
         if (answer === 'going') {
@@ -94,7 +105,12 @@ export const AttendeeList = ({ event, answer, searchQuery, onShowUnanswered }) =
                 keyExtractor={(attendee) => attendee.person.id}
                 renderItem={renderAttendee}
                 header={renderHeader()}
-                empty={<EmptyState {...(searchQuery ? NO_MATCH_STATE : EMPTY_STATES[answer])} />}
+                empty={
+                    <EmptyState
+                        {...(searchQuery ? NO_MATCH_STATE : EMPTY_STATES[answer])}
+                        action={canManage && ['going', 'none'].includes(answer) ? inviteAction : null}
+                    />
+                }
             />
             {canCheckIn && query.data?.checkedInCount > 0 ? <Slot name="event.checkInFooter" event={event} /> : null}
             {canManage && answer === 'none' && hasPeople ? (

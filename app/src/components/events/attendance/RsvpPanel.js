@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { eventRefusals } from '@sevenish/core/events/refusals';
 import { getFreePlaceCount } from '@sevenish/core/events/status';
 import { isWithinAgeRange } from '@sevenish/core/groups/ageRange';
@@ -68,7 +69,7 @@ export const RsvpPanel = ({ event }) => {
                     key={clash.id}
                     icon="warning-outline"
                     color="caution"
-                    message={`Clashes with ${clash.title}: ${formatStart(clash)}`}
+                    message={`Clashes with ${isolateRightToLeft(clash.title)}: ${formatStart(clash)}`}
                     action={{ label: 'View', onPress: () => navigation.push('Event', { eventId: clash.id }) }}
                 />
             ))}

@@ -29,6 +29,7 @@ export const EventGroupField = () => {
             as={ChipsField}
             name="groupId"
             label="Group"
+            isScrollable
             options={[NO_GROUP_OPTION, ...groups.map(toGroupOption)]}
             onChange={selectGroup}
         />

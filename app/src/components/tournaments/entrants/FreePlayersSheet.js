@@ -9,7 +9,7 @@ export const FreePlayersSheet = ({ tournament, isBusy, onAdd, ...sheetProps }) =
         <AttendeeList
             tournament={tournament}
             withoutTeam
-            emptyMessage="Everyone who is going is already in an entry."
+            emptyMessage="Nobody to add. People who answer Going without entering appear here."
             renderPerson={(person) => (
                 <PersonRow key={person.id} person={person}>
                     <Button

@@ -20,7 +20,7 @@ export const MatchSideRow = ({ tournament, match, sideIndex, isCompact = false }
                 {...textProps}
                 color={isOwn ? 'brandText' : color}
                 isBold={isWinner || isOwn}
-                numberOfLines={1}
+                numberOfLines={isCompact ? 1 : 2}
                 style={styles.name}
             >
                 {label}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { slotSchema } from '@sevenish/core/tournaments/inputSchemas';
 import { COURT_LABELS } from '@sevenish/core/tournaments/labels';
 import { findVenue } from '@sevenish/core/tournaments/timetable';
@@ -46,9 +47,7 @@ export const MoveMatchForm = ({ tournament, match }) => {
             submitLabel={acceptsClashes ? 'Move anyway' : 'Move the match'}
             submitIcon="swap-horizontal"
         >
-            <AppText variant="subtitle">
-                {sides[0].label} v {sides[1].label}
-            </AppText>
+            <AppText variant="subtitle">{sides.map(({ label }) => isolateRightToLeft(label)).join(' v ')}</AppText>
             <FormField as={DateTimeField} name="startsAt" label="Start" timeZone={timeZone} />
             <FormField as={VenueField} name="venueId" timetable={timetable} />
             <FormField

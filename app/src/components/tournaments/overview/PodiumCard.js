@@ -59,7 +59,7 @@ export const PodiumCard = ({ podium }) => {
     const label = podium.map(({ rank, entrant }) => `${formatOrdinal(rank)}: ${entrant.name}`).join(', ');
     return (
         <Gradient style={styles.card}>
-            <AppText role="heading" aria-level={2} variant="title" color="onGradient" isCentered>
+            <AppText role="heading" aria-level={2} variant="title" color="onGradient" isCentered numberOfLines={3}>
                 {champion ? `Champion: ${champion.name}` : 'The final was not played'}
             </AppText>
             <Row accessible role="img" aria-label={label} gap={4} style={styles.steps}>

@@ -28,6 +28,6 @@ export const TableCells = ({ columns, getText, variant = 'small' }) => (
 );
 
 const styles = StyleSheet.create({
-    narrow: { width: 22 },
-    wide: { width: 36 },
+    narrow: { minWidth: 22 },
+    wide: { minWidth: 36 },
 });
