@@ -51,7 +51,7 @@ export const scenes = [
     chargeScene,
     createSheetScene(chargeScene, 'charge-customers', /^Customers:/),
     createSheetScene(chargeScene, 'charge-currency', /^Currency:/),
-    createTabScene('credits', 'Credit held across your business'),
+    createTabScene('credits', 'Unspent credit'),
     {
         name: 'add-credit',
         getMember: getOwner,

@@ -4,7 +4,7 @@ import { findCountry } from './countries.js';
 
 export const businessInputSchema = z.object({
     name: createLineSchema({ label: 'The business name', min: 2, max: 60 }),
-    category: createLineSchema({ label: 'The category', min: 1, max: 40 }),
+    category: createLineSchema({ label: 'The category', max: 40 }).refine(Boolean, 'Choose a category.'),
     country: z.string('Choose a country.').trim().toUpperCase().refine(findCountry, 'Choose a country.'),
 });
 

@@ -7,7 +7,7 @@ export const DEFAULT_RADIUS_KM = 25;
 
 export const MAX_SEARCH_LENGTH = 100;
 const DEFAULT_PAGE_SIZE = 20;
-const MAX_PAGE_SIZE = 100;
+export const MAX_PAGE_SIZE = 100;
 const MIN_COORDINATE_DEGREES = 1e-9;
 
 // ISO 8601 allows longer fractions and larger offsets than PostgreSQL parses.

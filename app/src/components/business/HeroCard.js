@@ -9,6 +9,9 @@ import { Row } from '../common/Row';
 // A longer amount in the largest type would wrap between its digits on a narrow phone.
 const MAX_DISPLAY_VALUE_LENGTH = 13;
 
+/** formatMoney joins a currency code to its digits with U+00A0, which would force a line break between the digits. */
+const allowBreakAfterCurrency = (text) => text.replace('\u00a0', ' ');
+
 /** The gradient card that leads a screen with one figure or name. `children` go below it. */
 export const HeroCard = ({ icon, label, value, caption, trailing, children }) => {
     const styles = useStyles();
@@ -25,7 +28,7 @@ export const HeroCard = ({ icon, label, value, caption, trailing, children }) =>
                         {label}
                     </AppText>
                     <AppText variant={value.length > MAX_DISPLAY_VALUE_LENGTH ? 'title' : 'display'} color="onGradient">
-                        {value}
+                        {allowBreakAfterCurrency(value)}
                     </AppText>
                     {caption ? (
                         <AppText variant="caption" color="onGradient">

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
+import { NameText } from './NameText';
 import { Touchable } from './Touchable';
 
 export const PersonCheckbox = ({ person, isSelected, onPress }) => (
@@ -13,9 +13,9 @@ export const PersonCheckbox = ({ person, isSelected, onPress }) => (
         style={styles.row}
     >
         <Avatar person={person} size={40} />
-        <AppText isBold numberOfLines={1} style={styles.name}>
+        <NameText numberOfLines={1} style={styles.name}>
             {person.displayName}
-        </AppText>
+        </NameText>
         <Icon
             name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
             size={26}
@@ -26,5 +26,5 @@ export const PersonCheckbox = ({ person, isSelected, onPress }) => (
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52 },
-    name: { flex: 1, textAlign: 'left' },
+    name: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Column } from './Column';
+import { NameText } from './NameText';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
 
@@ -14,9 +15,7 @@ export const PersonRow = ({ person, subtitle, avatarSize = 44, onPress, children
         <>
             <Avatar person={person} size={avatarSize} />
             <Column gap={0} fills>
-                <AppText isBold numberOfLines={1} style={styles.name}>
-                    {person.displayName}
-                </AppText>
+                <NameText numberOfLines={1}>{person.displayName}</NameText>
                 {subtitle ? (
                     <AppText variant="small" color="quiet" numberOfLines={2}>
                         {subtitle}
@@ -41,6 +40,4 @@ export const PersonRow = ({ person, subtitle, avatarSize = 44, onPress, children
 
 const styles = StyleSheet.create({
     identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: MIN_TOUCH_SIZE },
-    // Keeps a right-to-left name beside its avatar.
-    name: { textAlign: 'left' },
 });

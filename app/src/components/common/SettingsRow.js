@@ -3,6 +3,7 @@ import { AppText } from './AppText';
 import { Column } from './Column';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
+import { NameText } from './NameText';
 import { Touchable } from './Touchable';
 
 const CHEVRON = <Icon name="chevron-forward" color="quiet" />;
@@ -11,9 +12,7 @@ export const SettingsRow = ({ icon, title, description, isDestructive = false, t
     <Touchable style={styles.row} {...props}>
         {icon ? <IconDisc icon={icon} color={isDestructive ? 'bad' : 'brand'} /> : null}
         <Column gap={0} fills>
-            <AppText color={isDestructive ? 'bad' : 'text'} isBold>
-                {title}
-            </AppText>
+            <NameText color={isDestructive ? 'bad' : 'text'}>{title}</NameText>
             {description ? (
                 <AppText variant="small" color="quiet">
                     {description}

@@ -19,7 +19,7 @@ const EFFECTS = [
     {
         icon: 'archive-outline',
         title: 'What stays',
-        text: 'Your messages, match results and payments, shown as "Deleted user".',
+        text: 'Your messages, match results and payments, shown as “Deleted user”.',
     },
 ];
 

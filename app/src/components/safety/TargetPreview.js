@@ -3,6 +3,7 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Column } from '../common/Column';
 import { IconDisc } from '../common/IconDisc';
+import { NameText } from '../common/NameText';
 import { Row } from '../common/Row';
 import { TARGET_KIND_ICONS } from './reportIcons';
 
@@ -17,9 +18,7 @@ export const TargetPreview = ({ targetKind, preview }) => {
                 <IconDisc icon={TARGET_KIND_ICONS[targetKind]} size={44} />
             )}
             <Column gap={0} fills>
-                <AppText isBold numberOfLines={2}>
-                    {preview.title}
-                </AppText>
+                <NameText numberOfLines={2}>{preview.title}</NameText>
                 {preview.excerpt ? (
                     <AppText variant="small" color="quiet" numberOfLines={3}>
                         {preview.excerpt}

@@ -1,5 +1,6 @@
 import { UNPAID_STATUSES } from '@sevenish/core/business/chargeSchemas';
 import { formatMoney } from '@sevenish/core/business/money';
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { useMe } from '../../contexts/MeContext';
 import { cancelCharge, getMoneyPaths, getReceiptFile, refundCharge, resendCharge } from '../../services/paymentService';
 import { useApiMutation } from '../useApiMutation';
@@ -15,7 +16,7 @@ export function useChargeActions(charge) {
     const shareFile = useShareFile();
 
     const amount = formatMoney(charge.amountMinor, charge.currency);
-    const name = charge.customer.displayName;
+    const name = isolateRightToLeft(charge.customer.displayName);
     const isUnpaid = UNPAID_STATUSES.includes(charge.status);
 
     const confirmCancel = () => {

@@ -1,3 +1,4 @@
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { ERASURE_DELAY_DAYS } from '@sevenish/core/dataRights/deletion';
 import { useState } from 'react';
 import { Banner } from '../../components/common/Banner';
@@ -37,7 +38,12 @@ export const DeleteAccountScreen = () => {
 
     const renderGroup = (group) =>
         group.willClose ? (
-            <Banner key={group.id} icon="warning-outline" color="caution" message={`${group.name} will close.`} />
+            <Banner
+                key={group.id}
+                icon="warning-outline"
+                color="caution"
+                message={`${isolateRightToLeft(group.name)} will close.`}
+            />
         ) : (
             <SuccessorRow
                 key={group.id}

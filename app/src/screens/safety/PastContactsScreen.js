@@ -6,6 +6,7 @@ import { Card } from '../../components/common/Card';
 import { Column } from '../../components/common/Column';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Icon } from '../../components/common/Icon';
+import { NameText } from '../../components/common/NameText';
 import { QueryList } from '../../components/common/QueryList';
 import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
@@ -20,9 +21,7 @@ export const PastContactsScreen = ({ navigation }) => {
             <Row gap={12}>
                 <Avatar person={person} />
                 <Column gap={0} fills>
-                    <AppText isBold numberOfLines={1}>
-                        {person.displayName}
-                    </AppText>
+                    <NameText numberOfLines={1}>{person.displayName}</NameText>
                     <AppText variant="small" color="quiet">
                         {wasBonded ? 'Bond ended' : 'Request closed'}: {formatDay(endedAt)}
                     </AppText>

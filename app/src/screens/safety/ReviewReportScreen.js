@@ -1,4 +1,4 @@
-import { formatCount } from '@sevenish/core/common/text';
+import { formatCount, isolateRightToLeft } from '@sevenish/core/common/text';
 import { formatDayTime } from '@sevenish/core/time/format';
 import { AppText } from '../../components/common/AppText';
 import { QueryView } from '../../components/common/QueryView';
@@ -39,7 +39,7 @@ const renderReport = (report) => (
                 <Section title="Decision">
                     <OutcomeTags actions={report.actions} />
                     <AppText variant="small" color="quiet">
-                        {report.moderator.displayName} · {formatDayTime(report.closedAt)}
+                        {isolateRightToLeft(report.moderator.displayName)} · {formatDayTime(report.closedAt)}
                     </AppText>
                 </Section>
             ) : null}

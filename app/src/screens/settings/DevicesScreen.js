@@ -5,6 +5,7 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Column } from '../../components/common/Column';
 import { IconDisc } from '../../components/common/IconDisc';
+import { NameText } from '../../components/common/NameText';
 import { QueryList } from '../../components/common/QueryList';
 import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
@@ -28,9 +29,7 @@ export const DevicesScreen = () => {
                 <Row gap={12}>
                     <IconDisc icon={name.includes('browser') ? 'laptop-outline' : 'phone-portrait-outline'} size={44} />
                     <Column gap={0} fills>
-                        <AppText isBold numberOfLines={2}>
-                            {name}
-                        </AppText>
+                        <NameText>{name}</NameText>
                         <AppText variant="small" color={isCurrent ? 'good' : 'quiet'}>
                             {isCurrent ? 'This device' : formatDayTime(createdAt)}
                         </AppText>

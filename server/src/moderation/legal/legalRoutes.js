@@ -14,6 +14,7 @@ const PAGES = {
 };
 
 const STYLES = `
+h2 + * { margin-top: 0; }
 ul { padding-left: 20px; }
 li { margin: 6px 0; }
 nav { display: flex; flex-wrap: wrap; gap: 0 20px; margin-top: 24px; padding-top: 8px; border-top: 1px solid var(--outline); }

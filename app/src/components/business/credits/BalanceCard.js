@@ -5,22 +5,22 @@ import { Avatar } from '../../common/Avatar';
 import { Card } from '../../common/Card';
 import { Column } from '../../common/Column';
 import { Row } from '../../common/Row';
+import { AmountLine } from '../AmountLine';
 
 export const BalanceCard = ({ balance: { customer, balanceMinor, currency, updatedAt }, onPress }) => (
     <Card onPress={onPress}>
         <Row gap={12}>
             <Avatar person={customer} />
             <Column gap={0} fills>
-                <AppText isBold numberOfLines={1}>
-                    {customer.displayName}
-                </AppText>
+                <AmountLine
+                    title={customer.displayName}
+                    amount={formatSignedMoney(balanceMinor, currency)}
+                    amountColor={balanceMinor > 0 ? 'good' : 'quiet'}
+                />
                 <AppText variant="caption" color="quiet">
-                    {formatDay(updatedAt)}
+                    Last change: {formatDay(updatedAt)}
                 </AppText>
             </Column>
-            <AppText isBold color={balanceMinor > 0 ? 'good' : 'quiet'}>
-                {formatSignedMoney(balanceMinor, currency)}
-            </AppText>
         </Row>
     </Card>
 );

@@ -7,6 +7,7 @@ import { Card } from '../../common/Card';
 import { Column } from '../../common/Column';
 import { IconDisc } from '../../common/IconDisc';
 import { Row } from '../../common/Row';
+import { AmountLine } from '../AmountLine';
 
 const DISC_PROPS_BY_KIND = {
     charge: { icon: 'card', color: 'good' },
@@ -19,26 +20,26 @@ export const CreditEntryCard = ({ entry: { kind, reason, deltaMinor, balanceAfte
     <Card>
         <Row gap={12}>
             <IconDisc {...DISC_PROPS_BY_KIND[kind]} />
-            <Column gap={0} fills>
-                <AppText variant="small" isBold>
-                    {reason}
-                </AppText>
-                <AppText variant="caption" color="quiet">
-                    {CREDIT_KIND_LABELS[kind]} · {formatDay(createdAt)}
-                </AppText>
-            </Column>
-            <Column gap={0} style={styles.amounts}>
-                <AppText isBold color={deltaMinor > 0 ? 'good' : 'text'}>
-                    {formatSignedMoney(deltaMinor, currency)}
-                </AppText>
-                <AppText variant="caption" color="quiet">
-                    {formatMoney(balanceAfterMinor, currency)} left
-                </AppText>
+            <Column gap={2} fills>
+                <AmountLine
+                    title={reason}
+                    maxLineCount={6}
+                    amount={formatSignedMoney(deltaMinor, currency)}
+                    amountColor={deltaMinor > 0 ? 'good' : 'text'}
+                />
+                <Row gap={2} wraps style={styles.details}>
+                    <AppText variant="caption" color="quiet">
+                        {CREDIT_KIND_LABELS[kind]} · {formatDay(createdAt)}
+                    </AppText>
+                    <AppText variant="caption" color="quiet">
+                        {formatMoney(balanceAfterMinor, currency)} left
+                    </AppText>
+                </Row>
             </Column>
         </Row>
     </Card>
 );
 
 const styles = StyleSheet.create({
-    amounts: { alignItems: 'flex-end' },
+    details: { justifyContent: 'space-between' },
 });

@@ -10,10 +10,15 @@ export const CreditTotalsCard = ({ totals: { currency, balanceMinor, chargeMinor
     const styles = useStyles();
     const amountsByKind = { charge: chargeMinor, cash: cashMinor, spend: spentMinor };
     return (
-        <HeroCard icon="wallet" label="Credit held across your business" value={formatMoney(balanceMinor, currency)}>
+        <HeroCard
+            icon="wallet"
+            label="Unspent credit"
+            value={formatMoney(balanceMinor, currency)}
+            caption="In all your business groups"
+        >
             <Column gap={4} style={styles.breakdown}>
                 {Object.entries(amountsByKind).map(([kind, amountMinor]) => (
-                    <Row key={kind} style={styles.line}>
+                    <Row key={kind} gap={2} wraps style={styles.line}>
                         <AppText variant="small" color="onGradient">
                             {CREDIT_KIND_LABELS[kind]}
                         </AppText>

@@ -8,6 +8,7 @@ import { EmptyState } from '../../common/EmptyState';
 import { QueryList } from '../../common/QueryList';
 import { Row } from '../../common/Row';
 import { SearchField } from '../../common/SearchField';
+import { CurrencySwitch } from '../CurrencySwitch';
 import { CustomerPickerSheet } from '../customers/CustomerPickerSheet';
 import { ExportRow } from '../ExportRow';
 import { Toolbar } from '../Toolbar';
@@ -36,9 +37,7 @@ export const CreditsTab = ({ dashboard }) => {
 
     const summary = (
         <>
-            {totals.map((item) => (
-                <CreditTotalsCard key={item.currency} totals={item} />
-            ))}
+            <CurrencySwitch items={totals}>{(item) => <CreditTotalsCard totals={item} />}</CurrencySwitch>
             <Row>
                 <Button label="Add credit" icon="cash-outline" variant="tinted" isCompact fills onPress={picker.open} />
                 <Button

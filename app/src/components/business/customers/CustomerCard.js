@@ -7,6 +7,7 @@ import { Avatar } from '../../common/Avatar';
 import { Card } from '../../common/Card';
 import { Column } from '../../common/Column';
 import { Icon } from '../../common/Icon';
+import { NameText } from '../../common/NameText';
 import { Row } from '../../common/Row';
 import { Tag } from '../../common/Tag';
 import { describePrivacy } from './privacyDetails';
@@ -19,9 +20,7 @@ export const CustomerCard = ({ customer, onPress }) => {
             <Row gap={12}>
                 <Avatar person={person} size={52} />
                 <Column gap={4} fills>
-                    <AppText isBold numberOfLines={1}>
-                        {person.displayName}
-                    </AppText>
+                    <NameText numberOfLines={1}>{person.displayName}</NameText>
                     <AppText variant="caption" color="quiet">
                         Joined {formatCalendarDate(toWallClock(joinedAt).date, { withYear: true })}
                     </AppText>
@@ -31,7 +30,7 @@ export const CustomerCard = ({ customer, onPress }) => {
                         ) : (
                             <Tag icon="ribbon" label={getRoleLabel('business', role)} color="brandText" />
                         )}
-                        {shareLocation ? <Tag icon={location.icon} label={location.label} color="brandText" /> : null}
+                        {shareLocation ? <Tag icon={location.icon} label="Sharing location" color="brandText" /> : null}
                         {balances
                             .filter((balance) => balance.balanceMinor > 0)
                             .map(({ id, balanceMinor, currency }) => (

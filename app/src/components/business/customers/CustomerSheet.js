@@ -13,8 +13,8 @@ export const CustomerSheet = ({ dashboard, customer, ...sheetProps }) => {
         <ActionSheet title={customer.person.displayName} actions={actions} {...sheetProps}>
             <Column>
                 <TileGrid>
-                    <FactTile icon={listing.icon} label="Name and photo" value={listing.sentence} />
-                    <FactTile icon={location.icon} label="Location" value={location.sentence} />
+                    <FactTile icon={listing.icon} label="To customers" value={listing.label} />
+                    <FactTile icon={location.icon} label="Location" value={location.label} />
                 </TileGrid>
                 <AppText variant="caption" color="quiet">
                     Each member chooses their own privacy settings.

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { DOCUMENT_AUDIENCE_LABELS } from '@sevenish/core/business/documentSchemas';
-import { StyleSheet } from 'react-native';
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { useMe } from '../../../contexts/MeContext';
+import { createThemedStyles } from '../../../contexts/ThemeContext';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useShareFile } from '../../../hooks/useShareFile';
 import { deleteDocument, setDocumentAudience } from '../../../services/businessService';
@@ -16,6 +17,7 @@ const AUDIENCE_SWITCHES = {
 };
 
 export const DocumentSheet = ({ document, canManage, ...sheetProps }) => {
+    const styles = useStyles();
     const me = useMe();
     const navigation = useNavigation();
     const shareFile = useShareFile();
@@ -28,7 +30,7 @@ export const DocumentSheet = ({ document, canManage, ...sheetProps }) => {
     const confirmDeletion = () => {
         const question = {
             title: 'Delete this document?',
-            message: `${name} will be removed for everyone.`,
+            message: `${isolateRightToLeft(name)} will be removed for everyone.`,
             confirmLabel: 'Delete',
         };
         deletion.confirmAndMutate(question, id);
@@ -55,13 +57,13 @@ export const DocumentSheet = ({ document, canManage, ...sheetProps }) => {
                 <RemoteImage path={url} label={name} contentFit="contain" style={styles.preview} />
             ) : null}
             <TileGrid>
-                <FactTile icon="person-outline" label="Shared by" value={uploader.displayName} />
+                <FactTile icon="person-outline" label="Shared by" value={uploader.displayName} maxLineCount={2} />
                 <FactTile icon="eye-outline" label="Visible to" value={DOCUMENT_AUDIENCE_LABELS[document.visibleTo]} />
             </TileGrid>
         </ActionSheet>
     );
 };
 
-const styles = StyleSheet.create({
-    preview: { height: 280, borderRadius: 12 },
-});
+const useStyles = createThemedStyles((colors) => ({
+    preview: { height: 220, borderRadius: 12, backgroundColor: colors.field },
+}));

@@ -5,6 +5,7 @@ import { AppText } from '../../common/AppText';
 import { Column } from '../../common/Column';
 import { Icon } from '../../common/Icon';
 import { IconDisc } from '../../common/IconDisc';
+import { NameText } from '../../common/NameText';
 import { RemoteImage } from '../../common/RemoteImage';
 import { Row } from '../../common/Row';
 import { Tag } from '../../common/Tag';
@@ -20,9 +21,7 @@ export const DocumentSummary = ({ document }) => (
             <IconDisc icon="document-text" size={THUMBNAIL_SIZE} />
         )}
         <Column gap={4} fills>
-            <AppText isBold numberOfLines={2}>
-                {document.name}
-            </AppText>
+            <NameText numberOfLines={2}>{document.name}</NameText>
             <Row wraps>
                 <AppText variant="caption" color="quiet">
                     {formatFileSize(document.sizeBytes)} · {formatDay(document.createdAt)}

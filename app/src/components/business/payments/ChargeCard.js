@@ -1,11 +1,12 @@
 import { formatMoney } from '@sevenish/core/business/money';
 import { formatDay } from '@sevenish/core/time/format';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { Column } from '../../common/Column';
+import { NameText } from '../../common/NameText';
 import { Row } from '../../common/Row';
 import { Tag } from '../../common/Tag';
+import { AmountLine } from '../AmountLine';
 import { CHARGE_STATUS_PROPS } from './chargeStatuses';
 
 /** A charge in a list. `title` and `leading` name and picture the other party. */
@@ -14,17 +15,12 @@ export const ChargeCard = ({ charge, title, leading, onPress }) => (
         <Row gap={12}>
             {leading}
             <Column gap={4} fills>
-                <Row>
-                    <AppText isBold numberOfLines={1} style={styles.filling}>
-                        {title}
-                    </AppText>
-                    <AppText isBold>{formatMoney(charge.amountMinor, charge.currency)}</AppText>
-                </Row>
+                <AmountLine title={title} amount={formatMoney(charge.amountMinor, charge.currency)} />
                 <Row>
                     <Column gap={0} fills>
-                        <AppText variant="small" color="quiet" numberOfLines={1}>
+                        <NameText variant="small" color="quiet" isBold={false} numberOfLines={1}>
                             {charge.description}
-                        </AppText>
+                        </NameText>
                         <AppText variant="caption" color="quiet">
                             {formatDay(charge.createdAt)}
                         </AppText>
@@ -35,7 +31,3 @@ export const ChargeCard = ({ charge, title, leading, onPress }) => (
         </Row>
     </Card>
 );
-
-const styles = StyleSheet.create({
-    filling: { flex: 1 },
-});

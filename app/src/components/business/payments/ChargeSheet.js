@@ -1,5 +1,4 @@
 import { listChargeDetails } from '@sevenish/core/business/chargeDetails';
-import { formatMoney } from '@sevenish/core/business/money';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
 import { useChargeActions } from '../../../hooks/business/useChargeActions';
 import { AppText } from '../../common/AppText';
@@ -7,8 +6,7 @@ import { Button } from '../../common/Button';
 import { Column } from '../../common/Column';
 import { Row } from '../../common/Row';
 import { Sheet } from '../../common/Sheet';
-import { Tag } from '../../common/Tag';
-import { CHARGE_STATUS_PROPS } from './chargeStatuses';
+import { ChargeHeadline } from './ChargeHeadline';
 
 /** A charge's details, which are its receipt once it is paid, and the viewer's actions. */
 export const ChargeSheet = ({ charge, isOpen, onClose }) => {
@@ -30,10 +28,7 @@ export const ChargeSheet = ({ charge, isOpen, onClose }) => {
             isOpen={isOpen}
             onClose={onClose}
         >
-            <Row wraps style={styles.headline}>
-                <AppText variant="display">{formatMoney(charge.amountMinor, charge.currency)}</AppText>
-                <Tag {...CHARGE_STATUS_PROPS[charge.status]} />
-            </Row>
+            <ChargeHeadline charge={charge} />
             <Column gap={0}>
                 {listChargeDetails(charge).map(({ label, value }) => (
                     <Row key={label} gap={16} style={styles.detail}>
@@ -51,7 +46,6 @@ export const ChargeSheet = ({ charge, isOpen, onClose }) => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
-    headline: { justifyContent: 'space-between' },
     detail: { alignItems: 'flex-start', paddingVertical: 10, borderTopWidth: 1, borderColor: colors.outline },
     value: { flex: 1, textAlign: 'right' },
 }));

@@ -9,9 +9,9 @@ import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Column } from '../../common/Column';
 import { IconDisc } from '../../common/IconDisc';
+import { NameText } from '../../common/NameText';
 import { Row } from '../../common/Row';
-import { Tag } from '../../common/Tag';
-import { CHARGE_STATUS_PROPS } from './chargeStatuses';
+import { ChargeHeadline } from './ChargeHeadline';
 
 const UNPAYABLE_MESSAGES = {
     pending: 'Online payment is not set up for this business. Ask them how to pay.',
@@ -34,17 +34,14 @@ export const PaymentRequestCard = ({ charge }) => {
             <Row gap={12}>
                 <IconDisc icon="briefcase" />
                 <Column gap={0} fills>
-                    <AppText isBold numberOfLines={2}>
-                        {business.name}
-                    </AppText>
+                    <NameText numberOfLines={2}>{business.name}</NameText>
                     <AppText variant="caption" color="quiet">
                         {formatDay(charge.createdAt)}
                     </AppText>
                 </Column>
-                <Tag {...CHARGE_STATUS_PROPS[status]} />
             </Row>
             <Column gap={0}>
-                <AppText variant="display">{amount}</AppText>
+                <ChargeHeadline charge={charge} />
                 <AppText color="quiet">{charge.description}</AppText>
             </Column>
             {status === 'failed' ? (

@@ -12,6 +12,7 @@ import { QueryList } from '../../common/QueryList';
 import { SearchField } from '../../common/SearchField';
 import { BusinessStatusBanner } from '../BusinessStatusBanner';
 import { ChipScroller } from '../ChipScroller';
+import { CurrencySwitch } from '../CurrencySwitch';
 import { ExportRow } from '../ExportRow';
 import { Toolbar } from '../Toolbar';
 import { ChargeCard } from './ChargeCard';
@@ -38,18 +39,14 @@ export const PaymentsTab = ({ dashboard }) => {
     const summary = (
         <>
             <BusinessStatusBanner business={business} />
-            {totals.length > 0 ? <ChargeTotals totals={totals} /> : null}
+            <CurrencySwitch items={totals}>{(item) => <ChargeTotals totals={item} />}</CurrencySwitch>
         </>
     );
 
     const emptyState = isFiltered ? (
         <EmptyState icon="search-outline" title="No charges match" message="Try another name or status." />
     ) : (
-        <EmptyState
-            icon="card-outline"
-            title="No charges yet"
-            message="Tap + to send a customer a request. What they pay becomes their credit."
-        />
+        <EmptyState icon="card-outline" title="No charges yet" message="Tap + to ask a customer to pay." />
     );
 
     const renderCharge = (charge) => (

@@ -26,7 +26,7 @@ function getViewRadiusKm(center, positions) {
 
 function formatVenueDistance(distanceKm) {
     const distance = distanceKm < 1 ? `${Math.round(distanceKm * 100) * 10} m` : `${distanceKm.toFixed(1)} km`;
-    return `${distance} from the venue`;
+    return `${distance} from venue`;
 }
 
 /** The venue and the shared positions of a live event, on a map and in a list with each position's age. */

@@ -8,6 +8,7 @@ import { Card } from '../../common/Card';
 import { Column } from '../../common/Column';
 import { HobbyCover } from '../../common/HobbyCover';
 import { Icon } from '../../common/Icon';
+import { NameText } from '../../common/NameText';
 import { Row } from '../../common/Row';
 import { ScrollContent } from '../../common/ScrollContent';
 import { HeroCard } from '../HeroCard';
@@ -26,9 +27,7 @@ export const BusinessOverview = ({ business }) => {
             <Row gap={12}>
                 <HobbyCover hobbyName={group.hobbyName} height={56} style={styles.cover} />
                 <Column gap={0} fills>
-                    <AppText isBold numberOfLines={2}>
-                        {group.name}
-                    </AppText>
+                    <NameText numberOfLines={2}>{group.name}</NameText>
                     <AppText variant="small" color="quiet">
                         {group.closedAt ? 'Closed · Export records' : 'Open the dashboard'}
                     </AppText>

@@ -2,11 +2,11 @@ import { TASK_STATUS_LABELS } from '@sevenish/core/business/taskSchemas';
 import { formatDay } from '@sevenish/core/time/format';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../constants/theme';
-import { AppText } from '../../common/AppText';
 import { Avatar } from '../../common/Avatar';
 import { Card } from '../../common/Card';
 import { Column } from '../../common/Column';
 import { Icon } from '../../common/Icon';
+import { NameText } from '../../common/NameText';
 import { Row } from '../../common/Row';
 import { Tag } from '../../common/Tag';
 import { Touchable } from '../../common/Touchable';
@@ -31,12 +31,12 @@ export const TaskCard = ({ task, onToggle, onOpen }) => {
             </Touchable>
             <Touchable onPress={onOpen} style={styles.body}>
                 <Column gap={4} fills>
-                    <AppText isBold color={isDone ? 'quiet' : 'text'} style={isDone && styles.doneTitle}>
+                    <NameText color={isDone ? 'quiet' : 'text'} style={isDone && styles.doneTitle}>
                         {title}
-                    </AppText>
-                    <AppText variant="caption" color="quiet" numberOfLines={1}>
+                    </NameText>
+                    <NameText variant="caption" color="quiet" isBold={false} numberOfLines={1}>
                         {assignee?.displayName ?? 'Not assigned'}
-                    </AppText>
+                    </NameText>
                     <Row gap={4} wraps>
                         {status === 'doing' ? (
                             <Tag icon="play" label={TASK_STATUS_LABELS.doing} color="brandText" />

@@ -22,8 +22,7 @@ const getOptionsByAction = (report) => ({
     suspend_member: {
         icon: 'person-remove-outline',
         title: `Suspend ${report.subject.displayName}`,
-        description:
-            'Hides them, takes them off their events and suspends their business. Their other groups get a new leader, or close if empty.',
+        description: 'Hides them, takes away their events and leadership, and suspends any business they own.',
     },
 });
 

@@ -1,3 +1,4 @@
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { formatDayTime } from '@sevenish/core/time/format';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
 import { AppText } from '../../common/AppText';
@@ -22,7 +23,7 @@ export const EvidenceMessage = ({ entry, isHighlighted = false }) => {
             <Column gap={4} fills>
                 <AppText variant="caption" color="quiet">
                     <AppText variant="caption" isBold>
-                        {entry.author.displayName}
+                        {isolateRightToLeft(entry.author.displayName)}
                     </AppText>{' '}
                     · {formatDayTime(entry.sentAt)}
                 </AppText>

@@ -1,6 +1,7 @@
 import { AppText } from '../../common/AppText';
 import { Avatar } from '../../common/Avatar';
 import { Column } from '../../common/Column';
+import { NameText } from '../../common/NameText';
 import { Row } from '../../common/Row';
 import { Tag } from '../../common/Tag';
 
@@ -9,9 +10,9 @@ export const PartyRow = ({ party, subtitle, avatarSize = 44 }) => (
     <Row gap={12}>
         <Avatar person={party} size={avatarSize} />
         <Column gap={0} fills>
-            <AppText variant="small" isBold numberOfLines={2}>
+            <NameText variant="small" numberOfLines={2}>
                 {party.displayName}
-            </AppText>
+            </NameText>
             <AppText variant="caption" color="quiet" numberOfLines={2}>
                 {subtitle}
             </AppText>

@@ -11,6 +11,7 @@ import { Card } from '../../common/Card';
 import { Column } from '../../common/Column';
 import { EmptyState } from '../../common/EmptyState';
 import { IconDisc } from '../../common/IconDisc';
+import { NameText } from '../../common/NameText';
 import { QueryList } from '../../common/QueryList';
 import { Row } from '../../common/Row';
 
@@ -46,7 +47,7 @@ export const SuspensionList = () => {
                         <IconDisc icon="briefcase" size={44} />
                     )}
                     <Column gap={0} fills>
-                        <AppText isBold>{name}</AppText>
+                        <NameText>{name}</NameText>
                         <AppText variant="small" color="quiet">
                             {REASON_LABELS[reason ?? 'other']}
                         </AppText>
