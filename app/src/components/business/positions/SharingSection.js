@@ -1,8 +1,7 @@
-import { getEventStatus, isOpenStatus } from '@sevenish/core/events/status';
+import { isOpenStatus } from '@sevenish/core/events/status';
 import { useLocationSharing } from '../../../contexts/LocationSharingContext';
 import { useMe } from '../../../contexts/MeContext';
 import { useApiQuery } from '../../../hooks/useApiQuery';
-import { useNow } from '../../../hooks/useNow';
 import { groupQueries } from '../../../services/groupService';
 import { Section } from '../../common/Section';
 import { SwitchRow } from '../../common/SwitchRow';
@@ -10,9 +9,8 @@ import { SwitchRow } from '../../common/SwitchRow';
 /** The location switch on a business group's event, for an adult member who is going. */
 export const SharingSection = ({ event }) => {
     const me = useMe();
-    const now = useNow();
     const { shares, startSharing, stopSharing, isSwitching } = useLocationSharing();
-    const status = getEventStatus(event, now);
+    const { status } = event;
     const isEligible =
         event.group?.type === 'business' && event.myAnswer === 'going' && isOpenStatus(status) && !me.isMinor;
     const { data: group } = useApiQuery(groupQueries.group(event.groupId), { enabled: isEligible });
