@@ -45,7 +45,7 @@ test('an invalid query parameter is named in the refusal', async () => {
 });
 
 test('an invalid path parameter is named in the refusal', async () => {
-    await assert.rejects(member.post('/notices/not-a-uuid/read'), { status: 422, message: /^id: / });
+    await assert.rejects(member.post('/notices/not-a-uuid/read'), { status: 422, message: /^The id in this link/ });
 });
 
 test('a malformed cursor is refused', async () => {

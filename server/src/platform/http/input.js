@@ -25,9 +25,12 @@ function describeIssue(issue) {
     return issue.path?.length ? `${issue.path.join('.')}: ${description}` : description;
 }
 
+// Path parameters come from a link that a member opened, so the message is in their words.
+const describePathIssue = (issue) => `The ${issue.path[0]} in this link is incomplete or mistyped.`;
+
 /** Parses `input` with a zod `schema`, or throws a 422 refusal with the first problem. */
-export function parseInput(schema, input) {
-    const { data, error } = schema.safeParse(input, { error: describeIssue });
+export function parseInput(schema, input, getMessage = describeIssue) {
+    const { data, error } = schema.safeParse(input, { error: getMessage });
     if (error) {
         throw commonRefusals.invalidInput(error.issues[0].message);
     }
@@ -35,11 +38,12 @@ export function parseInput(schema, input) {
 }
 
 /** Fastify's validator compiler. An absent body is read as `{}`, so a body of optional fields can be omitted. */
-export function compileValidator({ schema }) {
+export function compileValidator({ schema, httpPart }) {
+    const getMessage = httpPart === 'params' ? describePathIssue : describeIssue;
     return (input) => {
         try {
             assertStorableInput(input);
-            return { value: parseInput(schema, input ?? {}) };
+            return { value: parseInput(schema, input ?? {}, getMessage) };
         } catch (error) {
             return { error };
         }
