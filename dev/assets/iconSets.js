@@ -7,12 +7,11 @@ const require = createRequire(import.meta.url);
 
 const NAME_LITERAL_PATTERN = /(?<=['"])[a-z][a-z0-9-]*(?=['"])/g;
 
-export const SUBSET_DIRECTORY = path.join(ROOT_DIRECTORY, 'app/src/assets/icons');
-
 /** A set's subset holds each glyph that a string literal in `sourceDirectories` names, with each of `suffixes`. */
 export const ICON_SETS = [
     {
         name: 'interfaceIcons',
+        subsetDirectory: path.join(ROOT_DIRECTORY, 'app/src/assets/icons'),
         fontPath: require.resolve('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
         glyphMap: require('@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json'),
         sourceDirectories: ['app/src', 'core/src', 'server/src', 'dev/app'],
@@ -21,6 +20,7 @@ export const ICON_SETS = [
     },
     {
         name: 'hobbyIcons',
+        subsetDirectory: path.join(ROOT_DIRECTORY, 'core/src/hobbies/icons'),
         fontPath: require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
         glyphMap: require('@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json'),
         sourceDirectories: ['core/src/hobbies'],

@@ -3,10 +3,11 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { CATALOG_HOBBIES } from '@sevenish/core/hobbies/catalog';
-import { ICON_SETS, listUsedGlyphNames, SUBSET_DIRECTORY } from '../assets/iconSets.js';
+import { ICON_SETS, listUsedGlyphNames } from '../assets/iconSets.js';
 
 async function listMissingGlyphNames(setName, glyphNames) {
-    const glyphMap = JSON.parse(await readFile(path.join(SUBSET_DIRECTORY, `${setName}.json`), 'utf8'));
+    const { subsetDirectory } = ICON_SETS.find(({ name }) => name === setName);
+    const glyphMap = JSON.parse(await readFile(path.join(subsetDirectory, `${setName}.json`), 'utf8'));
     return glyphNames.filter((name) => !Object.hasOwn(glyphMap, name));
 }
 

@@ -1,3 +1,5 @@
+import { HOBBY_HUES } from '@sevenish/core/hobbies/hues';
+
 const SHARED_COLORS = {
     actionGradient: ['#C2185B', '#AD1457'],
     onGradient: '#FFFFFF',
@@ -36,21 +38,7 @@ export const LIGHT_COLORS = {
         radiusOnBasemap: '#E91E630D',
         radiusOnGround: '#FFFFFF47',
     },
-    // Each hobby family's colour for text and icons. It keeps 4.5:1 on its own tint.
-    hues: {
-        racket: '#2A6E2D',
-        team: '#145CB0',
-        fitness: '#B0320B',
-        outdoors: '#4A6410',
-        water: '#00687A',
-        games: '#5E35B1',
-        music: '#8E24AA',
-        arts: '#AD1457',
-        food: '#8F4D00',
-        culture: '#3949AB',
-        tech: '#00695C',
-        other: '#6D4C41',
-    },
+    hues: HOBBY_HUES,
 };
 
 export const DARK_COLORS = {

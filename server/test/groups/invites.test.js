@@ -59,6 +59,13 @@ test('the landing page shows the code and the escaped group name', async () => {
     assert.doesNotMatch(pageHtml, /<[bi]>/);
 });
 
+test('the icon font of the landing page needs no session', async () => {
+    const { invite } = await createInvitedGroup();
+    const pageHtml = await (await fetch(invite.url)).text();
+    const response = await server.anonymous.fetchResponse(pageHtml.match(/src: url\((.+?)\)/)[1]);
+    assert.equal(response.headers.get('content-type'), 'font/ttf');
+});
+
 test('a code works on its seventh day', async () => {
     const { invite } = await createInvitedGroup();
     server.clock.advanceBy(6.9 * DAY_MS);

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@sevenish/core/common/durations';
+import hobbyGlyphMap from '@sevenish/core/hobbies/icons/hobbyIcons.json';
+import hobbyFontAsset from '@sevenish/core/hobbies/icons/hobbyIcons.ttf';
 import { Asset } from 'expo-asset';
 import { StyleSheet, Text } from 'react-native';
-import hobbyGlyphMap from '../../assets/icons/hobbyIcons.json';
-import hobbyFontAsset from '../../assets/icons/hobbyIcons.ttf';
 import interfaceGlyphMap from '../../assets/icons/interfaceIcons.json';
 import interfaceFontAsset from '../../assets/icons/interfaceIcons.ttf';
 

@@ -8,6 +8,7 @@ import {
 } from '@sevenish/core/invites/schemas';
 import { z } from 'zod';
 import { runInTransaction } from '../../platform/database/transactions.js';
+import { HOBBY_FONT_PATH, sendHobbyFont } from './hobbyCover.js';
 import { inviteByEmail } from './inviteMails.js';
 import { createInviteLink } from './invites.js';
 import { sendLandingPage } from './landingPage.js';
@@ -73,5 +74,11 @@ export function registerInviteRoutes(app) {
             },
         },
         ({ context, params }, reply) => sendLandingPage(context, reply, params.code),
+    );
+
+    app.get(
+        HOBBY_FONT_PATH,
+        { config: { access: 'public' }, schema: { summary: "The icon font of the invite page's cover" } },
+        (request, reply) => sendHobbyFont(reply),
     );
 }

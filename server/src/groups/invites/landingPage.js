@@ -4,6 +4,7 @@ import { inviteRefusals } from '@sevenish/core/invites/refusals';
 import { html } from 'ghtml';
 import { sendHtmlPage } from '../../platform/http/htmlPage.js';
 import { PHONE_APP_URL } from '../../platform/phoneAppUrl.js';
+import { COVER_STYLES, renderHobbyCover } from './hobbyCover.js';
 import { findInvitePreview } from './redemption.js';
 
 const STYLES = `
@@ -48,13 +49,15 @@ export async function sendLandingPage(context, reply, typedCode) {
     reply.header('cache-control', 'no-store');
     if (!preview) {
         const bodyHtml = html`<h1>Invite not found</h1>
-            <p class="quiet">${inviteRefusals.notFound().message}</p>`;
+            <p class="quiet">${inviteRefusals.notFound().message}</p>
+            <a class="button outlined" href="${context.settings.webAppUrl}">Open Sevenish</a>`;
         return sendHtmlPage(reply.code(404), { title: 'Invite not found', bodyHtml, styles: STYLES });
     }
-    const bodyHtml = html`<p class="lead-in">${getInviteLeadIn(preview)}</p>
+    const bodyHtml = html`!${renderHobbyCover(preview.hobbyName)}
+        <p class="lead-in">${getInviteLeadIn(preview)}</p>
         <h1 dir="auto">${preview.title}</h1>
         <p class="description quiet" dir="auto">${preview.description}</p>
         <dl class="facts">!${preview.facts.map(renderFact)}</dl>
         !${renderNextStep(context, preview)}`;
-    return sendHtmlPage(reply, { title: preview.title, bodyHtml, styles: STYLES });
+    return sendHtmlPage(reply, { title: preview.title, bodyHtml, styles: STYLES + COVER_STYLES });
 }

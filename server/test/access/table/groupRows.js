@@ -46,5 +46,6 @@ export function buildGroupRows({ people, club, school, publicGroup, invite }) {
         ['GET /invites/:code/preview', PUBLIC, inviteRequest],
         ['POST /invites/:code/accept', SIGNED_IN, inviteRequest],
         ['GET /i/:code', PUBLIC, inviteRequest],
+        ['GET /fonts/hobby-icons.ttf', PUBLIC],
     ];
 }
