@@ -103,7 +103,7 @@ function fitAroundMarker(point) {
     return { ...fitUnobstructedCamera({ center: CENTER, radiusKm: 10 }, SIZE, obstruction), ...SIZE };
 }
 
-test('a fit zooms out until a marker is clear of the covered bounds', () => {
+test('a fit moves a marker clear of the covered bounds', () => {
     const point = unprojectPosition(viewport, { x: 350, y: 40 });
     assert.ok(projectPoint(fitAroundMarker(point), point).x + marker.width / 2 <= coveredBounds.left);
 });

@@ -40,10 +40,14 @@ async function presentItems(context, user, rows) {
     });
 }
 
+/** Nearest first. At one point, groups precede events, which are in the order of their start. */
+const compareItems = (left, right) =>
+    left.chordLength - right.chordLength || (left.startsAt ?? 0) - (right.startsAt ?? 0);
+
 /** Returns the `query.limit` groups and events nearest to the search centre that `user` may see. */
 export async function listMapItems(context, user, query) {
     const candidates = await listCandidates(context, user, query);
-    const rows = candidates.sort((left, right) => left.chordLength - right.chordLength).slice(0, query.limit);
+    const rows = candidates.sort(compareItems).slice(0, query.limit);
     return {
         items: await presentItems(context, user, rows),
         nextCursor: null,

@@ -24,7 +24,7 @@ export function findNearestTown(point) {
     return coveringTown ?? nearestTown;
 }
 
-/** Returns the most populous towns and city districts within `radiusKm` of `center`, largest first. */
+/** Returns the largest towns and city districts within `radiusKm` of `center`, or else the nearest town. */
 export function listLabelTowns(center, radiusKm) {
     const radiusDegrees = radiusKm / KM_PER_DEGREE;
     const labelTowns = [];
@@ -37,5 +37,5 @@ export function listLabelTowns(center, radiusKm) {
             break;
         }
     }
-    return labelTowns;
+    return labelTowns.length > 0 ? labelTowns : listNearestTowns(center, 1);
 }

@@ -43,6 +43,14 @@ test('groups and events are merged, nearest first', async () => {
     assert.deepEqual(await listTitles(), ['First', 'Second', 'Third']);
 });
 
+test('events at one point are in the order of their start', async () => {
+    const { addEvent, listTitles } = await createArea();
+    const { startsAt } = await addEvent('First');
+    await addEvent('Third', { startsAt: addHours(startsAt, 48), endsAt: addHours(startsAt, 49) });
+    await addEvent('Second', { startsAt: addHours(startsAt, 24), endsAt: addHours(startsAt, 25) });
+    assert.deepEqual(await listTitles(), ['First', 'Second', 'Third']);
+});
+
 test('a search around another point still measures distances from home', async () => {
     const { viewer, addGroup, getPointToEast } = await createArea();
     await addGroup('Local');

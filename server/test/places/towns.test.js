@@ -78,6 +78,11 @@ test('labels are the towns within the radius, largest first', async () => {
     assert.ok(items.every((town) => getDistanceKm(CITY_CENTER, town.point) <= 20));
 });
 
+test('a radius without towns gets the nearest one as its label', async () => {
+    const { items } = await newcomer.get('/towns/labels', { lat: -23.5, lng: 133.88, radiusKm: 12 });
+    assert.equal(items.length, 1);
+});
+
 test('the number of labels is bounded', async () => {
     const { items } = await newcomer.get('/towns/labels', { ...CITY_CENTER, radiusKm: 20_000 });
     assert.equal(items.length, 100);

@@ -1,3 +1,4 @@
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { formatItemOverline, formatItemSize } from '@sevenish/core/map/labels';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../common/AppText';
@@ -22,7 +23,7 @@ export const MapItemSummary = ({ item, trailing }) => (
                     {item.title}
                 </AppText>
                 <AppText variant="small" color="quiet" numberOfLines={1}>
-                    {item.distanceLabel} · {item.locationLabel}
+                    {item.distanceLabel} · {isolateRightToLeft(item.locationLabel)}
                 </AppText>
             </Column>
             {trailing}

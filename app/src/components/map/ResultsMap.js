@@ -2,10 +2,9 @@ import { hasMovedFromSearch } from '@sevenish/core/map/searchArea';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Card } from '../common/Card';
 import { Sheet } from '../common/Sheet';
+import { EmptyAreaCard } from './EmptyAreaCard';
 import { MapItemCard } from './MapItemCard';
 import { MapView } from './MapView';
 import { PinPreviewCard } from './PinPreviewCard';
@@ -54,12 +53,7 @@ export const ResultsMap = ({ search, onEditFilters }) => {
             );
         }
         if (items.length === 0 && !query.isFallback) {
-            return (
-                <Card>
-                    <AppText isCentered>Nothing here yet. Widen the radius, or drag the map to another area.</AppText>
-                    <Button label="Change filters" icon="options-outline" onPress={onEditFilters} />
-                </Card>
-            );
+            return <EmptyAreaCard onEditFilters={onEditFilters} />;
         }
         return null;
     };

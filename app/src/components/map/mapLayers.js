@@ -89,7 +89,8 @@ function buildTownLayer(towns, viewport, colors) {
 function buildCenterTownLabel(center, towns) {
     const getGapKm = (town) => getDistanceKm(center, town.point) - estimateTownRadiusKm(town);
     const [town] = [...towns].sort((left, right) => getGapKm(left) - getGapKm(right));
-    const text = getGapKm(town) <= 0 ? town.name : `Near ${town.name}`;
+    const distanceKm = Math.ceil(getDistanceKm(center, town.point));
+    const text = getGapKm(town) <= 0 ? town.name : `${formatLength(distanceKm)} from ${town.name}`;
     const label = buildLabelMarker({
         id: 'center',
         point: center,
