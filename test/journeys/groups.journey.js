@@ -1,6 +1,7 @@
 import { findButton, findField, findText, openTab, pressButton } from '../browser/actions.js';
 import { expect, test } from '../browser/fixtures.js';
 import { tapPointField } from '../browser/mapActions.js';
+import { delayResponses } from '../browser/network.js';
 import { createGroupWithMembers, readGroup } from '../scenarios/groups.js';
 import { createMember } from '../scenarios/members.js';
 
@@ -46,4 +47,19 @@ test('a leader creates a private group and approves a request to join', async ({
     await expect(findText(leaderPage, 'I have a spare racket.')).toBeVisible();
     await pressButton(leaderPage, 'Approve');
     await expect(findButton(requesterPage, 'Open chat')).toBeVisible();
+});
+
+test('on a slow connection, a reopened edit form starts from the saved group', async ({ server, openApp }) => {
+    const { group, leader } = await createGroupWithMembers(server, 0);
+    const page = await openApp(leader, `/groups/${group.id}`);
+    await pressButton(page, 'Group options');
+    await pressButton(page, 'Edit group');
+    await findField(page, 'Name').fill('Net Gains');
+    await delayResponses(page, `**/groups/${group.id}`);
+    await pressButton(page, 'Save');
+
+    await pressButton(page, 'Group options');
+    await pressButton(page, 'Edit group');
+
+    await expect(findField(page, 'Name')).toHaveValue('Net Gains');
 });

@@ -68,7 +68,7 @@ test("a mail's unsubscribe link turns its e-mail toggle off", async ({ server, o
     await page.goto(mail.text.match(/Unsubscribe: (\S+)/)[1]);
     await pressButton(page, 'Unsubscribe');
     await expect(findText(page, "You're unsubscribed")).toBeVisible();
-    await page.getByRole('link', { name: 'Open notification settings' }).click();
+    await page.getByRole('link', { name: 'Notification settings' }).click();
     await openTab(page, 'By e-mail');
 
     await expect(findSwitch(page, /^Events and meetups/)).not.toBeChecked();

@@ -1,4 +1,4 @@
-import { formatCount } from '../common/text.js';
+import { formatCount, isolateRightToLeft } from '../common/text.js';
 import { inviteRefusals } from './refusals.js';
 
 const REFUSALS_BY_STATUS = { expired: inviteRefusals.expired, used: inviteRefusals.used };
@@ -8,6 +8,8 @@ export const findStatusRefusal = (status) => REFUSALS_BY_STATUS[status]?.() ?? n
 
 /** Returns the words that precede the target's title. */
 export const getInviteLeadIn = ({ inviterName }) =>
-    inviterName ? `${inviterName} invited you to` : "You're invited to";
+    inviterName ? `${isolateRightToLeft(inviterName)} invited you to` : "You're invited to";
 
 export const formatInvitesSent = (count) => `${formatCount(count, 'invite')} sent.`;
+
+export const getInviteSentence = (invite) => `${getInviteLeadIn(invite)} ${isolateRightToLeft(invite.title)}`;

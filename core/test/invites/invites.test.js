@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { normalizeInviteCode } from '../../src/invites/codes.js';
 import { parseEmailAddresses } from '../../src/invites/emailAddresses.js';
+import { getInviteSentence } from '../../src/invites/inviteText.js';
 import { addressListInputSchema } from '../../src/invites/schemas.js';
 
 const PASTED_LISTS = {
@@ -40,3 +41,8 @@ for (const text of [' bcdfg-23456 ', 'BCDFG 23456', 'Join us: https://sevenish.e
         assert.equal(normalizeInviteCode(text), 'BCDFG23456');
     });
 }
+
+test('a right-to-left inviter does not reorder the invite sentence', () => {
+    const sentence = getInviteSentence({ inviterName: 'שרה', title: 'Aces' });
+    assert.equal(sentence, '\u200e\u2068שרה\u2069 invited you to Aces');
+});

@@ -1,3 +1,4 @@
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { getRoleLabel } from '@sevenish/core/groups/labels';
 import { sendNotice, withdrawNotices } from '../notices/sendNotice.js';
 import { listMemberIds } from './memberships.js';
@@ -5,6 +6,11 @@ import { listMemberIds } from './memberships.js';
 const getGroupPath = ({ groupId }) => `groups/${groupId}`;
 
 const defineNoticeKind = (icon, getText, getPath = getGroupPath) => ({ category: 'groups', icon, getText, getPath });
+
+const describeNewRole = ({ data: { groupName, groupType, role } }) =>
+    role === 'leader'
+        ? `You now lead ${groupName}`
+        : `Your role in ${groupName} is now ${getRoleLabel(groupType, role).toLowerCase()}`;
 
 export const groupNoticeKinds = {
     'group.requested': {
@@ -28,10 +34,7 @@ export const groupNoticeKinds = {
         ({ data }) => `Your request to join ${data.groupName} wasn't accepted`,
     ),
     'group.removed': defineNoticeKind('person-remove', ({ data }) => `You were removed from ${data.groupName}`),
-    'group.roleChanged': defineNoticeKind(
-        'ribbon',
-        ({ data }) => `Your role in ${data.groupName} is now ${getRoleLabel(data.groupType, data.role).toLowerCase()}`,
-    ),
+    'group.roleChanged': defineNoticeKind('ribbon', describeNewRole),
     'group.closed': defineNoticeKind(
         'lock-closed',
         ({ data }) => `${data.groupName} has closed`,
@@ -40,7 +43,7 @@ export const groupNoticeKinds = {
 };
 
 export const sendGroupNotice = (tx, group, { data, ...notice }) =>
-    sendNotice(tx, { ...notice, data: { groupId: group.id, groupName: group.name, ...data } });
+    sendNotice(tx, { ...notice, data: { groupId: group.id, groupName: isolateRightToLeft(group.name), ...data } });
 
 const getRequestCollapseKey = (group, userId) => `group.requested:${group.id}:${userId}`;
 

@@ -15,7 +15,7 @@ function sendUnsubscribePage(reply, title, contentHtml) {
     const settingsUrl = `${reply.request.context.settings.webAppUrl}/settings/notices`;
     const bodyHtml = html`<h1>${title}</h1>
         !${contentHtml}
-        <a class="button outlined" href="${settingsUrl}">Open notification settings</a>`;
+        <a class="button outlined" href="${settingsUrl}">Notification settings</a>`;
     return sendHtmlPage(reply, { title, bodyHtml });
 }
 

@@ -199,5 +199,5 @@ test('a truncated unsubscribe link shows a page that leads to the settings', asy
     const { url } = await createMemberWithUnsubscribeUrl();
     const response = await fetch(url.slice(0, -10));
     assert.equal(response.status, 404);
-    assert.match(await response.text(), /Open notification settings/);
+    assert.match(await response.text(), /Notification settings/);
 });

@@ -32,6 +32,6 @@ export const Banner = ({
 const styles = StyleSheet.create({
     banner: { paddingHorizontal: 16 },
     rounded: { borderRadius: 12 },
-    message: { flex: 1, paddingVertical: 12 },
+    message: { flex: 1, minWidth: 0, paddingVertical: 12 },
     action: { paddingHorizontal: 4 },
 });

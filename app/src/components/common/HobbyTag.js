@@ -1,3 +1,4 @@
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { describeHobby } from '@sevenish/core/hobbies/catalog';
 import { LEVEL_LABELS } from '@sevenish/core/hobbies/schemas';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -10,7 +11,7 @@ export const HobbyTag = ({ hobbyName, level, isMuted = false }) => {
     const color = isMuted ? colors.quiet : colors.hues[describeHobby(hobbyName).category];
     return (
         <Tag
-            label={level ? `${hobbyName} · ${LEVEL_LABELS[level]}` : hobbyName}
+            label={level ? `${isolateRightToLeft(hobbyName)} · ${LEVEL_LABELS[level]}` : hobbyName}
             color={color}
             leading={<HobbyIcon hobbyName={hobbyName} size={14} color={color} />}
         />

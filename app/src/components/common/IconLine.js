@@ -16,5 +16,5 @@ export const IconLine = ({ icon, text, color = 'quiet' }) => (
 const styles = StyleSheet.create({
     line: { alignItems: 'flex-start', maxWidth: '100%' },
     icon: { lineHeight: 20 },
-    text: { flexShrink: 1 },
+    text: { flexShrink: 1, minWidth: 0 },
 });

@@ -45,7 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
         borderBottomWidth: 1,
         borderColor: colors.outline,
     },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
     content: { gap: GUTTER, padding: GUTTER },
     footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12, borderTopWidth: 1, borderColor: colors.outline },
 }));

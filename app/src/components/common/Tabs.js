@@ -3,7 +3,7 @@ import { createThemedStyles } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** Two or three underlined tabs. `tabs` are `{ value, label, count }`. */
+/** Two to four underlined tabs. `tabs` are `{ value, label, count }`. */
 export const Tabs = ({ tabs, value, onChange }) => {
     const styles = useStyles();
     return (

@@ -28,5 +28,5 @@ const useStyles = createThemedStyles((colors) => ({
         boxShadow: colors.shadow,
         pointerEvents: 'none',
     },
-    message: { flexShrink: 1 },
+    message: { flexShrink: 1, minWidth: 0 },
 }));

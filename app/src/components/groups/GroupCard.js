@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ADULT_AGE, MAX_AGE } from '@sevenish/core/accounts/age';
-import { formatCount } from '@sevenish/core/common/text';
+import { formatCount, isolateRightToLeft } from '@sevenish/core/common/text';
 import { formatAgeRange } from '@sevenish/core/groups/ageRange';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../contexts/MeContext';
@@ -34,7 +34,7 @@ export const GroupCard = ({ group }) => {
                         {group.name}
                     </AppText>
                     <AppText variant="small" color="quiet" numberOfLines={1}>
-                        {group.distanceLabel} · {group.areaLabel}
+                        {group.distanceLabel} · {isolateRightToLeft(group.areaLabel)}
                     </AppText>
                     <Row wraps>
                         {group.previewMembers.length > 0 ? (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isOnlyForMinors } from '@sevenish/core/groups/ageRange';
 import { canListMembers, hasPermission } from '@sevenish/core/groups/permissions';
 import { Banner } from '../common/Banner';
 import { PeopleStrip } from '../common/PeopleStrip';
@@ -15,6 +16,14 @@ export const GroupMembersSection = ({ group }) => {
                     color="quiet"
                     message="Only members can see who is in this group, its chat and its own events."
                 />
+            </Section>
+        );
+    }
+
+    if (!group.role && isOnlyForMinors(group)) {
+        return (
+            <Section title="Members">
+                <HiddenMembersNote group={group} />
             </Section>
         );
     }

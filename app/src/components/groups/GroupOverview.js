@@ -12,6 +12,9 @@ import { GROUP_TYPE_DETAILS } from './groupTypes';
 import { MemberActions } from './MemberActions';
 import { OutsiderActions } from './OutsiderActions';
 
+const formatSize = ({ memberCount, maxMembers }) =>
+    `${memberCount.toLocaleString('en')} of ${maxMembers.toLocaleString('en')}`;
+
 export const GroupOverview = ({ group }) => (
     <Column gap={0}>
         <HobbyCover hobbyName={group.hobby.name} photoUrl={group.coverUrl} />
@@ -34,7 +37,7 @@ export const GroupOverview = ({ group }) => (
                     value={group.areaLabel}
                     maxLineCount={3}
                 />
-                <FactTile icon="people" label="Members" value={`${group.memberCount} of ${group.maxMembers}`} />
+                <FactTile icon="people" label="Members" value={formatSize(group)} />
                 <FactTile icon="id-card" label="Ages" value={formatAgeRange(group)} />
                 <FactTile
                     icon={GROUP_TYPE_DETAILS[group.type].icon}

@@ -61,8 +61,8 @@ export const NearbyGroupList = ({ searchQuery }) => {
                 empty={
                     <EmptyState
                         icon="compass-outline"
-                        title={searchQuery || onlyMyHobbies ? 'No nearby groups match' : 'No groups to join nearby yet'}
-                        message="Widen your radius, or be the one who starts it."
+                        title={searchQuery || onlyMyHobbies ? 'No new groups match' : 'No groups to join nearby yet'}
+                        message="Widen your radius, or start your own."
                         action={{
                             label: 'Start a group',
                             icon: 'add',

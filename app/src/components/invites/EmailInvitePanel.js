@@ -34,7 +34,7 @@ export const EmailInvitePanel = ({ target, form }) => {
                         control={form.control}
                         name="addresses"
                         label="E-mail addresses"
-                        placeholder="ann@example.com, bo@example.com"
+                        placeholder="One or more addresses"
                         hint="Paste a list from a mail or a spreadsheet. Names are skipped."
                         multiline
                         inputMode="email"

@@ -22,7 +22,7 @@ export const InviteSummary = ({ invite }) => (
             {invite.description ? <AppText color="quiet">{invite.description}</AppText> : null}
             <TileGrid>
                 {invite.facts.map((fact) => (
-                    <FactTile key={fact.label} {...fact} />
+                    <FactTile key={fact.label} maxLineCount={3} {...fact} />
                 ))}
             </TileGrid>
         </Section>

@@ -1,4 +1,4 @@
-import { findStatusRefusal, getInviteLeadIn } from '@sevenish/core/invites/inviteText';
+import { findStatusRefusal, getInviteSentence } from '@sevenish/core/invites/inviteText';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { INVITE_QUERY_OPTIONS, inviteQueries } from '../../services/inviteService';
 import { Banner } from '../common/Banner';
@@ -11,6 +11,6 @@ export const PendingInviteBanner = ({ code, onDismiss }) => {
     if (refusal) {
         return <Banner icon="alert-circle-outline" color="caution" message={refusal.message} action={action} />;
     }
-    const invitation = invite ? `${getInviteLeadIn(invite)} ${invite.title}.` : 'Your invite is saved.';
+    const invitation = invite ? `${getInviteSentence(invite)}.` : 'Your invite is saved.';
     return <Banner icon="ticket-outline" message={`${invitation} Sign in to continue.`} action={action} />;
 };

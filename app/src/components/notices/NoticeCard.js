@@ -1,3 +1,4 @@
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { formatTimeAgo } from '@sevenish/core/time/format';
 import { StyleSheet, View } from 'react-native';
 import { getTint } from '../../constants/theme';
@@ -7,7 +8,10 @@ import { Card } from '../common/Card';
 import { Column } from '../common/Column';
 import { NoticeAvatar } from './NoticeAvatar';
 
-const getLeadingName = ({ actor, text }) => (actor && text.startsWith(actor.displayName) ? actor.displayName : '');
+function getLeadingName({ actor, text }) {
+    const name = isolateRightToLeft(actor?.displayName ?? '');
+    return text.startsWith(name) ? name : '';
+}
 
 export const NoticeCard = ({ notice, onPress }) => {
     const styles = useStyles();

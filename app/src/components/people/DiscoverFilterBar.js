@@ -27,7 +27,9 @@ export const DiscoverFilterBar = ({ filters, onChange, onOpenSheet }) => {
                     onPress={onOpenSheet}
                 />
                 {shortcuts.map(({ changes, ...chipProps }) => (
-                    <Chip key={chipProps.label} onPress={() => onChange({ ...filters, ...changes })} {...chipProps} />
+                    <View key={chipProps.label} style={styles.shortcut}>
+                        <Chip onPress={() => onChange({ ...filters, ...changes })} {...chipProps} />
+                    </View>
                 ))}
             </ScrollView>
         </View>
@@ -36,5 +38,6 @@ export const DiscoverFilterBar = ({ filters, onChange, onOpenSheet }) => {
 
 const useStyles = createThemedStyles((colors) => ({
     bar: { borderBottomWidth: 1, borderColor: colors.outline, backgroundColor: colors.card },
+    shortcut: { maxWidth: 200 },
     chips: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
 }));

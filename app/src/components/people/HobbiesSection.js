@@ -49,7 +49,8 @@ export const HobbiesSection = ({ title, hobbies }) => {
 
 const styles = StyleSheet.create({
     disc: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: 20 },
-    name: { flex: 1 },
+    // Keeps a right-to-left name beside its icon.
+    name: { flex: 1, minWidth: 0, textAlign: 'left' },
     meter: { alignItems: 'flex-end' },
     bar: { width: 5, borderRadius: 2 },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { useBondActions } from '../../hooks/people/useBondActions';
 import { useUnblock } from '../../hooks/people/useUnblock';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -31,11 +32,14 @@ export const MemberBondPanel = ({ member }) => {
     if (bond) {
         const message =
             bond.direction === 'incoming'
-                ? `${member.displayName} sent you a bond request.`
+                ? `${isolateRightToLeft(member.displayName)} sent you a bond request.`
                 : 'Your request is waiting for an answer.';
         return (
             <>
-                <Banner icon="mail-outline" message={bond.note ? `${message}\n“${bond.note}”` : message} />
+                <Banner
+                    icon="mail-outline"
+                    message={bond.note ? `${message}\n“${isolateRightToLeft(bond.note)}”` : message}
+                />
                 <RequestButtons bond={bond} actions={actions} />
             </>
         );

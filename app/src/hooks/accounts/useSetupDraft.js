@@ -4,13 +4,7 @@ import { memberStorage } from '../../services/storage';
 const STORAGE_KEY = 'setupDraft';
 
 // The home is left out, because its exact point is never stored.
-const pickDraft = ({ displayName, birthDate, discoverable, hobbies, freeTimes }) => ({
-    displayName,
-    birthDate,
-    discoverable,
-    hobbies,
-    freeTimes,
-});
+const pickDraft = ({ homePoint, cityLabel, ...draft }) => draft;
 
 /** Keeps the setup `form`'s entries across a restart of the app. */
 export function useSetupDraft({ getValues, reset, subscribe }) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { canTransferLeadership, hasPermission } from '@sevenish/core/groups/permissions';
 import { closeGroup, leaveGroup } from '../../services/groupService';
 import { useGroupMutation } from './useGroupMutation';
@@ -6,7 +7,8 @@ import { useGroupMutation } from './useGroupMutation';
 /** Returns the ActionSheet actions that the viewer's role allows on `group`. */
 export function useGroupMenuActions(group, { onHandOver }) {
     const navigation = useNavigation();
-    const { id: groupId, name, role } = group;
+    const { id: groupId, role } = group;
+    const name = isolateRightToLeft(group.name);
     const departure = useGroupMutation(leaveGroup, { successMessage: `You left ${name}.` });
     const closure = useGroupMutation(closeGroup, {
         successMessage: `${name} is closed.`,
@@ -16,7 +18,8 @@ export function useGroupMenuActions(group, { onHandOver }) {
     const confirmLeave = () => {
         const question = {
             title: `Leave ${name}?`,
-            message: "You'll lose its chat and its members-only events.",
+            message:
+                "You'll lose its chat and its members-only events. Any of its events that you host alone are cancelled.",
             confirmLabel: 'Leave group',
         };
         departure.confirmAndMutate(question, groupId);

@@ -4,6 +4,8 @@ import { manageMember } from '../../services/groupService';
 import { useConfirmHandOver } from './useConfirmHandOver';
 import { useGroupMutation } from './useGroupMutation';
 
+const HOSTING_WARNING = "Any of the group's events that they host alone are cancelled.";
+
 /** Returns the ActionSheet actions that the viewer can apply to `member`, or none while `member` is null. */
 export function useMemberMenuActions(group, member) {
     const management = useGroupMutation(manageMember);
@@ -19,14 +21,14 @@ export function useMemberMenuActions(group, member) {
     const confirmRemoval = () =>
         applyAction('remove', {
             title: `Remove ${person.displayName}?`,
-            message: "They lose the group's chat and its members-only events straight away.",
+            message: `They lose the group's chat and its members-only events. ${HOSTING_WARNING}`,
             confirmLabel: 'Remove',
         });
 
     const confirmBan = () =>
         applyAction('ban', {
             title: `Ban ${person.displayName}?`,
-            message: 'They stay out until the leader lifts the ban or invites them back.',
+            message: `They stay out until the leader lifts the ban or invites them back. ${HOSTING_WARNING}`,
             confirmLabel: 'Ban',
         });
 

@@ -1,3 +1,4 @@
+import { isolateRightToLeft } from '@sevenish/core/common/text';
 import { Avatar } from '../../components/common/Avatar';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
@@ -14,7 +15,7 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { peopleQueries } from '../../services/peopleService';
 
 const listFacts = ({ cityLabel, distanceLabel, age, bond }) => [
-    distanceLabel && { icon: 'location-outline', text: `${cityLabel} · ${distanceLabel}` },
+    distanceLabel && { icon: 'location-outline', text: `${isolateRightToLeft(cityLabel)} · ${distanceLabel}` },
     age && { icon: 'person-outline', text: `Age ${age}` },
     bond?.status === 'accepted' && { icon: 'people-outline', text: 'Bonded', color: 'brandText' },
 ];

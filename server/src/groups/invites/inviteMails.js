@@ -1,7 +1,7 @@
 import { DAY_MS } from '@sevenish/core/common/durations';
 import { formatInviteCode, INVITE_LIFETIME_DAYS } from '@sevenish/core/invites/codes';
 import { parseEmailAddresses } from '@sevenish/core/invites/emailAddresses';
-import { getInviteLeadIn } from '@sevenish/core/invites/inviteText';
+import { getInviteSentence } from '@sevenish/core/invites/inviteText';
 import { isBlockedWith } from '../../accounts/blockConditions.js';
 import { enqueueJob } from '../../platform/jobs.js';
 import { renderMail } from '../../platform/mailTemplate.js';
@@ -42,7 +42,7 @@ async function isRecipientBlocked(context, { inviterId, pendingEmail }) {
 }
 
 function buildInviteMail(context, preview) {
-    const heading = `${getInviteLeadIn(preview)} ${preview.title}`;
+    const heading = getInviteSentence(preview);
     const body = renderMail({
         heading,
         paragraphs: [
