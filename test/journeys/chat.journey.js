@@ -9,7 +9,7 @@ import {
 } from '../browser/chatActions.js';
 import { expect, test } from '../browser/fixtures.js';
 import { createBond } from '../scenarios/bonds.js';
-import { createConnectedMembers, listMessages, sendNumberedMessages } from '../scenarios/chat.js';
+import { createConnectedMembers, listMessages, postJoinLines, sendNumberedMessages } from '../scenarios/chat.js';
 import { buildPhotoUpload } from '../scenarios/files.js';
 import { addMembers, createGroup, manageMember } from '../scenarios/groups.js';
 
@@ -117,4 +117,14 @@ test('search opens a long thread at the hit, and one tap returns to the latest',
     await sendMessage(ben.socket, threadId, 'On my way');
     await pressButton(page, 'Jump to latest, 1');
     await expect(findExactText(page, 'On my way')).toBeInViewport();
+});
+
+test('a message stays in view above several pages of folded quiet lines', async ({ server, openApp }) => {
+    const { ana, ben, threadId } = await createBondedPair(server);
+    await sendMessage(ana.socket, threadId, 'Welcome, everyone');
+    await postJoinLines(server, { threadId, member: ben, count: 160 });
+
+    const page = await openApp(ana, `/threads/${threadId}`);
+
+    await expect(findExactText(page, 'Welcome, everyone')).toBeInViewport();
 });

@@ -1,4 +1,5 @@
 import { sendMessage } from '@sevenish/dev/client/messages';
+import { postLine } from '@sevenish/server/chat/posts';
 import { createThread, setThreadMember } from '@sevenish/server/chat/threads';
 import { runInTransaction } from '@sevenish/server/platform/database/transactions';
 import { createMember } from './members.js';
@@ -38,6 +39,14 @@ export const createConnectedMembers = (server, displayNames) =>
 /** Sends "1", "2" and so on up to `count`, without waiting for acks in between. */
 export const sendNumberedMessages = (socket, threadId, count) =>
     Promise.all(Array.from({ length: count }, (_, index) => sendMessage(socket, threadId, String(index + 1))));
+
+/** Adds `count` quiet lines that say that `member` joined. */
+export const postJoinLines = (server, { threadId, member, count }) =>
+    runInTransaction(server.context, async (tx) => {
+        for (let index = 0; index < count; index += 1) {
+            await postLine(tx, { threadId, kind: 'group.joined', userId: member.id });
+        }
+    });
 
 /** Returns the thread's latest messages as `member` sees them, oldest first. */
 export async function listMessages(member, threadId) {

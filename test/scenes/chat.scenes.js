@@ -44,6 +44,7 @@ export const scenes = [
     detailsScene,
     { ...detailsScene, name: 'photos', interact: (page) => openTab(page, 'Photos') },
     { ...detailsScene, name: 'files', interact: (page) => openTab(page, 'Files') },
+    { ...detailsScene, name: 'pinned', interact: (page) => openTab(page, 'Pinned') },
     {
         name: 'search',
         getPath: (demo) => `${getClubPath(demo)}/search`,

@@ -43,6 +43,11 @@ export const scenes = [
         getPath: (demo) => `${getLeadingOptionPath(demo)}/edit`,
         expectedText: 'clears the answers',
     },
+    {
+        name: 'add-option',
+        getPath: (demo) => `/proposals/${demo.proposals.poll.id}/add`,
+        expectedText: 'Add to proposal',
+    },
     { name: 'pick', getPath: (demo) => `/proposals/${demo.proposals.poll.id}/pick`, expectedText: 'Leading' },
     { name: 'draft', getPath: (demo) => `${getLeadingOptionPath(demo)}/event`, expectedText: 'Publish event' },
 ];

@@ -1,3 +1,4 @@
+import { isolateRightToLeft } from '../common/text.js';
 import { formatCalendarDate } from '../time/format.js';
 import { toWallClock } from '../time/wallClock.js';
 
@@ -14,8 +15,8 @@ export function summarizeProposal({ title, options }) {
     const times = listDistinct(wallClocks.map(({ time }) => time));
     if (times.length === 1) {
         const days = listDistinct(wallClocks.map(({ date }) => formatCalendarDate(date)));
-        return `${title}, ${joinAlternatives(days)} at ${times[0]}`;
+        return `${isolateRightToLeft(title)}, ${joinAlternatives(days)} at ${times[0]}`;
     }
     const starts = listDistinct(wallClocks.map(({ date, time }) => `${formatCalendarDate(date)} at ${time}`));
-    return `${title}, ${joinAlternatives(starts)}`;
+    return `${isolateRightToLeft(title)}, ${joinAlternatives(starts)}`;
 }

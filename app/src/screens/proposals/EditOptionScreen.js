@@ -41,7 +41,7 @@ export const EditOptionScreen = ({ route: { params } }) => {
     };
 
     return (
-        <QueryScreen title={TITLE} query={proposalQuery}>
+        <QueryScreen title={TITLE} query={proposalQuery} waitsForRefetch>
             {renderForm}
         </QueryScreen>
     );

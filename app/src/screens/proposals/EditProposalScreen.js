@@ -5,7 +5,7 @@ import { useProposal } from '../../hooks/proposals/useProposal';
 const TITLE = 'Edit proposal';
 
 export const EditProposalScreen = ({ route }) => (
-    <QueryScreen title={TITLE} query={useProposal(route.params.proposalId)}>
+    <QueryScreen title={TITLE} query={useProposal(route.params.proposalId)} waitsForRefetch>
         {(proposal) => <ProposalSettingsForm title={TITLE} proposal={proposal} />}
     </QueryScreen>
 );

@@ -1,4 +1,4 @@
-import { formatCount } from '@sevenish/core/common/text';
+import { formatCount, isolateRightToLeft } from '@sevenish/core/common/text';
 import { isUpcomingOption, PAIR_SIZE } from '@sevenish/core/proposals/rules';
 import { formatDayTime } from '@sevenish/core/time/format';
 
@@ -15,7 +15,7 @@ export const formatOptionTime = ({ at, timeZone }) => formatDayTime(at, { timeZo
 export const describeOption = (option) => `${formatOptionTime(option)} at ${option.label}`;
 
 export const describeVotes = ({ counts }) =>
-    VOTE_CHOICES.map(({ answer }) => `${counts[answer]} ${answer}`).join(' · ');
+    VOTE_CHOICES.map(({ answer }) => `${counts[answer]}\u00a0${answer}`).join(' · ');
 
 const formatDeadline = (deadlineAt) =>
     formatDayTime(deadlineAt).replace(/^(Today|Tomorrow|Yesterday)/, (dayName) => dayName.toLowerCase());
@@ -59,9 +59,9 @@ export function describeClosure({ status, threshold, options, closesAt }) {
 export function describeStanding({ title, options, leadingOptionId }) {
     const leadingOption = options.find(({ id }) => id === leadingOptionId);
     if (leadingOption) {
-        return `${title}: ${formatOptionTime(leadingOption)} leads`;
+        return `${isolateRightToLeft(title)}: ${formatOptionTime(leadingOption)} leads`;
     }
-    return `${title}: ${options.length === 1 ? formatOptionTime(options[0]) : `${options.length} options`}`;
+    return `${isolateRightToLeft(title)}: ${options.length === 1 ? formatOptionTime(options[0]) : `${options.length} options`}`;
 }
 
 export const hasUnansweredOption = ({ options }, now) =>

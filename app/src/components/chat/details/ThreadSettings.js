@@ -31,7 +31,7 @@ export const ThreadSettings = ({ thread }) => {
         <Card>
             <Column style={styles.identity}>
                 <ThreadAvatar thread={thread} size={80} />
-                <Column gap={0}>
+                <Column gap={0} style={styles.names}>
                     <AppText variant="title" isCentered>
                         {thread.title}
                     </AppText>
@@ -76,4 +76,5 @@ export const ThreadSettings = ({ thread }) => {
 
 const styles = StyleSheet.create({
     identity: { alignItems: 'center' },
+    names: { alignSelf: 'stretch' },
 });

@@ -49,6 +49,7 @@ export const PlaceFields = ({ prefix = '', places, hobbyName }) => {
                             icon={SOURCE_ICONS[place.source]}
                             isSelected={place.label === labelField.value}
                             onPress={() => selectPlace(place)}
+                            style={styles.chip}
                         />
                     ))}
                 </ScrollView>
@@ -69,4 +70,5 @@ export const PlaceFields = ({ prefix = '', places, hobbyName }) => {
 const styles = StyleSheet.create({
     scroller: { flexGrow: 0, marginTop: -8, marginHorizontal: -GUTTER },
     chips: { gap: 8, paddingHorizontal: GUTTER },
+    chip: { maxWidth: 260 },
 });
