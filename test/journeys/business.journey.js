@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { payCharge } from '@sevenish/dev/client/business';
 import { confirmDialog, findButton, findField, findText, openTab, pressButton } from '../browser/actions.js';
 import { expect, test } from '../browser/fixtures.js';
+import { delayResponses } from '../browser/network.js';
 import { createCharge, createSchool, startEventWith } from '../scenarios/business.js';
 import { buildPdfUpload } from '../scenarios/files.js';
 import { createMember, getPointKmAway } from '../scenarios/members.js';
@@ -64,6 +65,19 @@ test('a member sets up a business and connects a payout method', async ({ server
     await pressButton(page, 'Connect a test bank account');
 
     await expect(findText(page, 'Your payout method is connected')).toBeVisible();
+});
+
+test('on a slow connection, the business form reopens with the saved name', async ({ server, openApp }) => {
+    const { owner } = await createSchool(server, { customerCount: 0, hasPayout: false });
+    const page = await openApp(owner, '/business');
+    await pressButton(page, 'Edit business');
+    await findField(page, 'Business name').fill('Harbour Yoga');
+    await delayResponses(page, '**/me/business');
+
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Edit business');
+
+    await expect(findField(page, 'Business name')).toHaveValue('Harbour Yoga');
 });
 
 test('business dashboard', async ({ server, openApp }) => {

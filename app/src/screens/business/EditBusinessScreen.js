@@ -6,7 +6,7 @@ import { businessQueries } from '../../services/businessService';
 const TITLE = 'Edit business';
 
 export const EditBusinessScreen = ({ navigation }) => (
-    <QueryScreen title={TITLE} query={useApiQuery(businessQueries.own)}>
+    <QueryScreen title={TITLE} query={useApiQuery(businessQueries.own)} waitsForRefetch>
         {({ name, category, country }) => (
             <BusinessForm
                 title={TITLE}

@@ -81,7 +81,9 @@ export const DeleteAccountScreen = () => {
 
     return (
         <Screen title="Delete account">
-            <QueryView query={groupsQuery}>{renderContent}</QueryView>
+            <QueryView query={groupsQuery} waitsForRefetch>
+                {renderContent}
+            </QueryView>
         </Screen>
     );
 };

@@ -18,16 +18,17 @@ const FILTERS = [
     { value: 'done', label: 'Done', emptyTitle: 'Nothing is finished yet' },
 ];
 
-const toggleTask = (task) => updateTask(task.id, { status: task.status === 'done' ? 'open' : 'done' });
+const toggleStatus = (task) => ({ ...task, status: task.status === 'done' ? 'open' : 'done' });
 
 export const TasksTab = ({ dashboard: { groupId } }) => {
     const navigation = useNavigation();
     const [filter, setFilter] = useState('unfinished');
     const query = useApiList(businessQueries.tasks(groupId, filter));
-    const toggle = useApiMutation(toggleTask, {
+    const toggle = useApiMutation(({ id, status }) => updateTask(id, { status }), {
         invalidates: [`/groups/${groupId}`],
         onSuccess: ({ status }) => showSuccessToast(status === 'done' ? 'Task done' : 'Task reopened'),
     });
+    const pendingTask = toggle.isPending ? toggle.variables : null;
     const { emptyTitle } = FILTERS.find(({ value }) => value === filter);
 
     return (
@@ -40,8 +41,8 @@ export const TasksTab = ({ dashboard: { groupId } }) => {
                 query={query}
                 renderItem={(task) => (
                     <TaskCard
-                        task={task}
-                        onToggle={() => toggle.mutate(task)}
+                        task={task.id === pendingTask?.id ? pendingTask : task}
+                        onToggle={() => toggle.mutate(toggleStatus(task))}
                         onOpen={() => navigation.navigate('EditTask', { groupId, taskId: task.id })}
                     />
                 )}
