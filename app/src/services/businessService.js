@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@sevenish/core/common/schemas';
 import { getDeviceTimeZone } from '@sevenish/core/time/wallClock';
 import { api } from './api';
 import { uploadFile } from './fileService';
@@ -23,6 +24,19 @@ export function getExportFile({ groupId, groupName }, listName, filters) {
         name: `${groupName} ${listName}.csv`,
         mimeType: 'text/csv',
     };
+}
+
+/** Reads every page of the customers whose name matches `query`, and returns them as personSchema values. */
+export async function fetchAllCustomers(groupId, query) {
+    const { path, params } = businessQueries.customers(groupId, query);
+    const members = [];
+    let cursor = null;
+    do {
+        const page = await api.get(path, { params: { ...params, cursor, limit: MAX_PAGE_SIZE } });
+        members.push(...page.items);
+        cursor = page.nextCursor;
+    } while (cursor);
+    return members.filter((member) => member.role === 'customer').map((member) => member.person);
 }
 
 export const saveBusiness = (details) => api.put('/me/business', details);

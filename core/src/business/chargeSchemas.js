@@ -9,7 +9,7 @@ export const CHARGE_STATUSES = ['requested', 'paid', 'failed', 'refunded', 'canc
 /** A charge in one of these can be paid, resent or cancelled. */
 export const UNPAID_STATUSES = ['requested', 'failed'];
 
-const MAX_CUSTOMERS_PER_BATCH = 100;
+const MAX_CUSTOMERS_PER_BATCH = 500;
 
 export const chargeStatusSchema = z.enum(CHARGE_STATUSES);
 

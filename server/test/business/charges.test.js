@@ -253,3 +253,16 @@ describe('account deletion', () => {
         assert.equal((await school.owner.post(`/charges/${charge.id}/refund`)).status, 'refunded');
     });
 });
+
+test("a batch makes the owner's app refetch once", async () => {
+    const { owner, group, customers } = await createSchool(server, { customerCount: 3 });
+    const socket = await owner.openSocket();
+    const customerIds = customers.map((customer) => customer.id);
+    const batch = { groupId: group.id, customerIds, amountMinor: 500, currency: 'GBP', description: 'Balls' };
+    await owner.post('/charges/batch', batch);
+    // Live updates arrive in commit order, so this one follows all of the batch's.
+    await owner.patch('/me/privacy', { showAge: true });
+    await socket.waitForEvent('resource.changed', ({ paths }) => paths.join() === '/me');
+    const updates = socket.listEvents('resource.changed').filter(({ paths }) => paths.includes('/charges'));
+    assert.equal(updates.length, 1);
+});

@@ -38,5 +38,9 @@ export function appendCreditEntry(tx, balance, entry) {
         .executeTakeFirstOrThrow();
 }
 
-export const invalidateMoney = (tx, { groupId, ownerId, customerId }) =>
-    invalidateForUsers(tx, [ownerId, customerId].filter(Boolean), ['/charges', '/credits', `/groups/${groupId}`]);
+/** The owner's message is separate, because PostgreSQL merges a transaction's identical notifications into one. */
+export async function invalidateMoney(tx, { groupId, ownerId, customerId }) {
+    for (const userId of [ownerId, customerId].filter(Boolean)) {
+        await invalidateForUsers(tx, [userId], ['/charges', '/credits', `/groups/${groupId}`]);
+    }
+}

@@ -1,5 +1,6 @@
+import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useSearchableList } from '../../../hooks/useSearchableList';
-import { businessQueries } from '../../../services/businessService';
+import { businessQueries, fetchAllCustomers } from '../../../services/businessService';
 import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
 import { Column } from '../../common/Column';
@@ -13,7 +14,7 @@ import { ShowMoreButton } from '../../common/ShowMoreButton';
 
 /**
  * Lists a group's customers, or with `includesTeam` all its members, and calls `onSelect(person)`.
- * With `selectedIds` the rows are checkboxes, and `onSelectAll(people)` adds a button for all that are listed.
+ * With `selectedIds` the rows are checkboxes, and a button calls `onSelectAll(people)` with every match, or `onClear`.
  */
 export const CustomerPickerSheet = ({
     groupId,
@@ -21,6 +22,7 @@ export const CustomerPickerSheet = ({
     selectedIds,
     onSelect,
     onSelectAll,
+    onClear,
     ...sheetProps
 }) => {
     const { query, isSearching, searchProps } = useSearchableList((text) => businessQueries.customers(groupId, text), {
@@ -28,6 +30,10 @@ export const CustomerPickerSheet = ({
     });
     const members = query.data?.items.filter((member) => includesTeam || member.role === 'customer') ?? [];
     const people = members.map((member) => member.person);
+    const areAllSelected = people.length > 0 && people.every((person) => selectedIds?.includes(person.id));
+    const fullSelection = useApiMutation(() => fetchAllCustomers(groupId, searchProps.value), {
+        onSuccess: onSelectAll,
+    });
 
     const renderPerson = (person) =>
         selectedIds ? (
@@ -52,10 +58,11 @@ export const CustomerPickerSheet = ({
     const footer = (
         <Row gap={12}>
             <Button
-                label={query.hasNextPage ? 'Choose all shown' : 'Choose all'}
+                label={areAllSelected ? 'Clear' : 'Choose all'}
                 variant="outlined"
                 disabled={people.length === 0}
-                onPress={() => onSelectAll(people)}
+                isBusy={fullSelection.isPending}
+                onPress={areAllSelected ? onClear : () => fullSelection.mutate()}
             />
             <Button label="Done" fills onPress={sheetProps.onClose} />
         </Row>

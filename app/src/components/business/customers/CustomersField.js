@@ -6,6 +6,9 @@ import { Row } from '../../common/Row';
 import { SelectBox } from '../SelectBox';
 import { CustomerPickerSheet } from './CustomerPickerSheet';
 
+// More chips than this would push the amount off a small screen.
+const MAX_CHIP_COUNT = 4;
+
 /** Picks customers. `value` is their ids, and `initialNamesById` names those it starts with. */
 export const CustomersField = ({ groupId, initialNamesById, value, onChange, error }) => {
     const picker = useDisclosure();
@@ -27,7 +30,7 @@ export const CustomersField = ({ groupId, initialNamesById, value, onChange, err
                 error={error}
                 onPress={picker.open}
             />
-            {value.length > 0 ? (
+            {value.length > 0 && value.length <= MAX_CHIP_COUNT ? (
                 <Row wraps>
                     {value.map((id) => (
                         <Chip
@@ -48,6 +51,7 @@ export const CustomersField = ({ groupId, initialNamesById, value, onChange, err
                 selectedIds={value}
                 onSelect={(person) => (value.includes(person.id) ? removePerson(person.id) : addPeople([person]))}
                 onSelectAll={addPeople}
+                onClear={() => onChange([])}
                 isOpen={picker.isOpen}
                 onClose={picker.close}
             />
