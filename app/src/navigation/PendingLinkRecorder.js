@@ -1,6 +1,6 @@
 import { findLinkedInviteCode } from '@sevenish/core/invites/codes';
+import * as Linking from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
-import { Linking } from 'react-native';
 import { usePendingLink } from '../contexts/PendingLinkContext';
 import { findMemberPath } from './linking';
 
