@@ -44,7 +44,7 @@ export const BusinessSetupScreen = ({ navigation }) => {
         onPress: () => navigation.navigate('EditBusiness'),
     };
     return (
-        <Screen title="Business" actions={[editAction]}>
+        <Screen title="Business" actions={query.data?.status === 'suspended' ? [] : [editAction]}>
             <QueryView query={query}>{(business) => <BusinessOverview business={business} />}</QueryView>
         </Screen>
     );

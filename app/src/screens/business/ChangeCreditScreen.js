@@ -27,7 +27,7 @@ const TEXTS_BY_KIND = {
 
 /** Adds to or spends from one customer's credit. The `kind` param is "cash" or "spend". */
 export const ChangeCreditScreen = ({ navigation, route }) => {
-    const { groupId, customerId, customerName, kind, currency } = route.params;
+    const { groupId, customerId, customerName = 'Your customer', kind, currency } = route.params;
     const { title, icon, label, placeholder, successMessage } = TEXTS_BY_KIND[kind];
     const form = useSchemaForm(creditFormSchema, { amount: '', currency, reason: '' });
     const change = useApiMutation((values) => changeCredit(groupId, { ...values, customerId, kind }), {

@@ -6,7 +6,7 @@ import { businessQueries } from '../../services/businessService';
 const TITLE = 'Charge customer';
 
 export const ChargeCustomerScreen = ({ route }) => {
-    const { groupId, customerId, customerName } = route.params;
+    const { groupId, customerId, customerName = 'Your customer' } = route.params;
     const initialNamesById = customerId ? { [customerId]: customerName } : {};
     return (
         <QueryScreen title={TITLE} query={useApiQuery(businessQueries.dashboard(groupId))}>
