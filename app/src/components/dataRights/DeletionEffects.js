@@ -1,9 +1,5 @@
 import { ERASURE_DELAY_DAYS } from '@sevenish/core/dataRights/deletion';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../common/AppText';
-import { Column } from '../common/Column';
-import { IconDisc } from '../common/IconDisc';
-import { Row } from '../common/Row';
+import { InfoRow } from '../settings/InfoRow';
 
 const EFFECTS = [
     {
@@ -23,19 +19,4 @@ const EFFECTS = [
     },
 ];
 
-export const DeletionEffects = () =>
-    EFFECTS.map(({ icon, title, text }) => (
-        <Row key={title} gap={12} style={styles.effect}>
-            <IconDisc icon={icon} />
-            <Column gap={0} fills>
-                <AppText isBold>{title}</AppText>
-                <AppText variant="small" color="quiet">
-                    {text}
-                </AppText>
-            </Column>
-        </Row>
-    ));
-
-const styles = StyleSheet.create({
-    effect: { alignItems: 'flex-start' },
-});
+export const DeletionEffects = () => EFFECTS.map((effect) => <InfoRow key={effect.title} {...effect} />);

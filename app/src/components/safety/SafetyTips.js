@@ -1,8 +1,6 @@
 import { useMe } from '../../contexts/MeContext';
-import { AppText } from '../common/AppText';
 import { Column } from '../common/Column';
-import { IconDisc } from '../common/IconDisc';
-import { Row } from '../common/Row';
+import { InfoRow } from '../settings/InfoRow';
 
 const TIPS = [
     { icon: 'people', title: 'Meet in public', text: 'Choose a busy place, not a home, until you know each other.' },
@@ -29,16 +27,8 @@ export const SafetyTips = () => {
     const tips = useMe().isMinor ? [MINOR_TIP, ...TIPS] : TIPS;
     return (
         <Column gap={16}>
-            {tips.map(({ icon, title, text }) => (
-                <Row key={title} gap={12}>
-                    <IconDisc icon={icon} color="good" />
-                    <Column gap={0} fills>
-                        <AppText isBold>{title}</AppText>
-                        <AppText variant="small" color="quiet">
-                            {text}
-                        </AppText>
-                    </Column>
-                </Row>
+            {tips.map((tip) => (
+                <InfoRow key={tip.title} color="good" {...tip} />
             ))}
         </Column>
     );

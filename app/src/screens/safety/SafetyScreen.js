@@ -1,11 +1,11 @@
 import { Banner } from '../../components/common/Banner';
 import { Column } from '../../components/common/Column';
-import { Icon } from '../../components/common/Icon';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
 import { SettingsRow } from '../../components/common/SettingsRow';
 import { SafetyTips } from '../../components/safety/SafetyTips';
+import { LinkRow } from '../../components/settings/LinkRow';
 import { useOpenLegalPage } from '../../hooks/accounts/useOpenLegalPage';
 
 const LEGAL_LINKS = [
@@ -40,13 +40,7 @@ export const SafetyScreen = ({ navigation }) => {
                             onPress={() => navigation.navigate('BlockList')}
                         />
                         {LEGAL_LINKS.map(({ pageName, ...rowProps }) => (
-                            <SettingsRow
-                                key={pageName}
-                                role="link"
-                                trailing={<Icon name="open-outline" color="quiet" />}
-                                onPress={() => openLegalPage(pageName)}
-                                {...rowProps}
-                            />
+                            <LinkRow key={pageName} onPress={() => openLegalPage(pageName)} {...rowProps} />
                         ))}
                     </Column>
                 </Section>

@@ -4,12 +4,11 @@ import { AppText } from '../../components/common/AppText';
 import { BrandMark } from '../../components/common/BrandMark';
 import { Column } from '../../components/common/Column';
 import { Gradient } from '../../components/common/Gradient';
-import { Icon } from '../../components/common/Icon';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
-import { SettingsRow } from '../../components/common/SettingsRow';
 import { Tag } from '../../components/common/Tag';
+import { LinkRow } from '../../components/settings/LinkRow';
 import { SettingsSection } from '../../components/settings/SettingsSection';
 import { useOpenLegalPage } from '../../hooks/accounts/useOpenLegalPage';
 
@@ -35,8 +34,6 @@ const CREDITS = [
     },
 ];
 
-const LINK_PROPS = { role: 'link', trailing: <Icon name="open-outline" color="quiet" /> };
-
 export const AboutScreen = () => {
     const openLegalPage = useOpenLegalPage();
     return (
@@ -58,12 +55,12 @@ export const AboutScreen = () => {
                 </Section>
                 <SettingsSection>
                     {LEGAL_PAGES.map(({ name, ...rowProps }) => (
-                        <SettingsRow key={name} onPress={() => openLegalPage(name)} {...rowProps} {...LINK_PROPS} />
+                        <LinkRow key={name} onPress={() => openLegalPage(name)} {...rowProps} />
                     ))}
                 </SettingsSection>
                 <SettingsSection title="Credits">
                     {CREDITS.map(({ url, ...rowProps }) => (
-                        <SettingsRow key={url} onPress={() => Linking.openURL(url)} {...rowProps} {...LINK_PROPS} />
+                        <LinkRow key={url} onPress={() => Linking.openURL(url)} {...rowProps} />
                     ))}
                 </SettingsSection>
             </ScrollContent>

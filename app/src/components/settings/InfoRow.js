@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { AppText } from '../common/AppText';
+import { Column } from '../common/Column';
+import { IconDisc } from '../common/IconDisc';
+import { Row } from '../common/Row';
+
+/** A titled explanation beside an icon. It is not tappable. */
+export const InfoRow = ({ icon, color, title, text }) => (
+    <Row gap={12} style={styles.row}>
+        <IconDisc icon={icon} color={color} />
+        <Column gap={0} fills>
+            <AppText isBold>{title}</AppText>
+            <AppText variant="small" color="quiet">
+                {text}
+            </AppText>
+        </Column>
+    </Row>
+);
+
+const styles = StyleSheet.create({
+    row: { alignItems: 'flex-start' },
+});
