@@ -5,7 +5,7 @@ import { isUserAdult } from '../accounts/ageConditions.js';
 import { closeGroup } from './groups.js';
 import { transferLeadership } from './roles.js';
 
-/** Prefers `chosenUserId`, then the longest-serving adult or, in a group for under-18s, the longest-serving minor. */
+/** Prefers `chosenUserId`, then the longest-serving adult. In a group for under-18s, minors precede any adult. */
 function findSuccessor(tx, group, chosenUserId = null) {
     return tx.db
         .selectFrom('memberships')
@@ -13,8 +13,9 @@ function findSuccessor(tx, group, chosenUserId = null) {
         .select('users.id')
         .where((eb) => eb.and({ groupId: group.id, status: 'active', isActive: true }))
         .where('role', '<>', 'leader')
+        .$if(isOnlyForMinors(group), (query) => query.orderBy(isUserAdult(tx)))
         .orderBy(sql`users.id IS NOT DISTINCT FROM ${chosenUserId}`, 'desc')
-        .orderBy(isUserAdult(tx), isOnlyForMinors(group) ? 'asc' : 'desc')
+        .orderBy(isUserAdult(tx), 'desc')
         .orderBy('joinedAt')
         .limit(1)
         .executeTakeFirst();

@@ -4,6 +4,7 @@ import { createSchool } from '@sevenish/test/scenarios/business';
 import {
     acceptInvite,
     addMembers,
+    createGroup,
     createGroupInvite,
     createGroupWithMembers,
     joinGroup,
@@ -50,6 +51,17 @@ test('a chosen successor who is not a member is ignored', async () => {
     const { group, leader, members } = await createGroupWithMembers(server, 1);
     await requestDeletion(leader, { [group.id]: outsider.id });
     assert.equal((await readGroup(outsider, group)).leaderId, members[0].id);
+});
+
+test('in a group for under-18s a minor succeeds before a chosen adult', async () => {
+    const leader = await createMember(server, { age: 17 });
+    const minor = await createMember(server, { age: 15 });
+    const adult = await createMember(server);
+    const group = await createGroup(leader, { minAge: 13 });
+    await addMembers(leader, group, [adult, minor]);
+    await leader.patch(`/groups/${group.id}`, { maxAge: 17 });
+    await requestDeletion(leader, { [group.id]: adult.id });
+    assert.equal((await readGroup(minor, group)).role, 'leader');
 });
 
 test('in a mixed-age group an adult succeeds before a longer-serving minor', async () => {
