@@ -8,3 +8,6 @@ export function getDemoTime(dayOffset, time) {
     const date = addDays(toWallClock(Date.now(), DEMO_CITY.timeZone).date, dayOffset);
     return fromWallClock({ date, time }, DEMO_CITY.timeZone).toISOString();
 }
+
+/** Returns today's weekday in the demo city: 0 for a Sunday and 6 for a Saturday. */
+export const getDemoWeekday = () => new Date(getDemoTime(0, '12:00')).getUTCDay();

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@sevenish/core/common/durations';
 import { sendDueEventNotices } from '@sevenish/server/events/notifications/reminders';
-import { getDemoTime } from '../city.js';
+import { getDemoTime, getDemoWeekday } from '../city.js';
 import { CHESS_AND_COFFEE, DOUBLES, FIVE_A_SIDE, GAMES_NIGHT, GROUP_EVENTS } from '../content/events.js';
 
 const TUESDAY = 2;
@@ -18,8 +18,7 @@ async function answerForAll(members, event, answer = 'going') {
 }
 
 function getLastTuesdayOffset() {
-    const weekday = new Date(getDemoTime(0, '12:00')).getUTCDay();
-    return -(((weekday - TUESDAY + 6) % 7) + 1);
+    return -(((getDemoWeekday() - TUESDAY + 6) % 7) + 1);
 }
 
 async function seedPlayedMatch({ leader, members, id: groupId }) {

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@sevenish/core/common/durations';
-import { getDemoTime } from '../city.js';
+import { getDemoTime, getDemoWeekday } from '../city.js';
 import { JUNIOR_GROUP, JUNIOR_PLAYERS, JUNIOR_SESSIONS } from '../content/juniorTennis.js';
 import { signUpResident } from '../signUpResident.js';
 
@@ -7,10 +7,7 @@ const HISTORY_MS = 60 * DAY_MS;
 const SESSION_CAPACITY = 8;
 
 /** Returns the number of days, from 1 to 7, until the next `weekday`. */
-function countDaysUntil(weekday) {
-    const currentWeekday = new Date(getDemoTime(0, '12:00')).getUTCDay();
-    return ((weekday - currentWeekday + 6) % 7) + 1;
-}
+const countDaysUntil = (weekday) => ((weekday - getDemoWeekday() + 6) % 7) + 1;
 
 async function seedSession(group, [host, ...players], { weekday, ...fields }) {
     const dayOffset = countDaysUntil(weekday);
