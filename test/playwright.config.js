@@ -1,4 +1,3 @@
-import os from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './browser/chromium.js';
 
@@ -7,7 +6,7 @@ export default defineConfig({
     outputDir: '../test-results',
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
-    workers: Math.min(3, os.availableParallelism()),
+    workers: 3,
     timeout: 180_000,
     expect: { timeout: 15_000 },
     reporter: 'list',
