@@ -77,7 +77,11 @@ export const MapContent = ({
     const lonePins = clusters.filter((cluster) => cluster.pins.length === 1).map((cluster) => cluster.pins[0]);
     const layers = buildLayers({ viewport, center, radiusKm, towns, lonePins, hasBasemap, isInteractive }, colors);
     const reservedBounds = [getLegendBounds(size), ...(isInteractive ? [getControlBounds(size)] : [])];
-    const labels = layOutLabels(viewport, { labels: layers.labels, markers, reservedBounds });
+    const labels = layOutLabels(viewport, {
+        labels: layers.labels,
+        markers: [...markers, ...layers.obstacles],
+        reservedBounds,
+    });
 
     return (
         <>

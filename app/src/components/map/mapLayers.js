@@ -104,7 +104,7 @@ function buildCenterTownLabel(center, towns) {
 const buildCaptionLabel = ({ id, point, caption }) =>
     buildLabelMarker({ id, point, text: caption, variant: 'caption', offsetsY: CAPTION_OFFSETS_Y });
 
-/** Returns the map's `circles` from bottom to top, and its `labels` in descending priority. */
+/** Returns the map's `circles` from bottom to top, its `labels` in descending priority, and `obstacles` for them. */
 export function buildLayers({ viewport, center, radiusKm, towns, lonePins, hasBasemap, isInteractive }, colors) {
     const townLayer = hasBasemap ? EMPTY_LAYER : buildTownLayer(towns, viewport, colors);
     const ringLayer = hasBasemap ? EMPTY_LAYER : buildRingLayer(center, viewport, colors);
@@ -115,5 +115,6 @@ export function buildLayers({ viewport, center, radiusKm, towns, lonePins, hasBa
     return {
         circles: [...townLayer.circles, ...ringLayer.circles, ...radiusLayer.circles],
         labels: [...radiusLayer.labels, ...captions, ...townLayer.labels, ...centerLabels, ...ringLayer.labels],
+        obstacles: radiusKm ? [{ point: center, width: 2 * CENTER_DOT_RADIUS, height: 2 * CENTER_DOT_RADIUS }] : [],
     };
 }
