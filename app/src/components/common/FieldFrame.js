@@ -46,6 +46,6 @@ export const FieldFrame = ({ label, valueLabel, error, hint, counter, style, chi
 };
 
 const styles = StyleSheet.create({
-    filling: { flex: 1 },
+    filling: { flex: 1, minWidth: 0 },
     notes: { alignItems: 'flex-start', marginTop: -4 },
 });

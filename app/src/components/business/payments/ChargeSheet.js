@@ -47,5 +47,5 @@ export const ChargeSheet = ({ charge, isOpen, onClose }) => {
 
 const useStyles = createThemedStyles((colors) => ({
     detail: { alignItems: 'flex-start', paddingVertical: 10, borderTopWidth: 1, borderColor: colors.outline },
-    value: { flex: 1, textAlign: 'right' },
+    value: { flex: 1, minWidth: 0, textAlign: 'right' },
 }));

@@ -40,7 +40,7 @@ export const PaymentRequestCard = ({ charge }) => {
                     </AppText>
                 </Column>
             </Row>
-            <Column gap={0}>
+            <Column gap={4}>
                 <ChargeHeadline charge={charge} />
                 <AppText color="quiet">{charge.description}</AppText>
             </Column>
