@@ -55,8 +55,7 @@ export const scenes = [
     {
         name: 'add-credit',
         getMember: getOwner,
-        getPath: ({ school, accounts }) =>
-            `/groups/${school.group.id}/customers/${accounts.member.id}/credit/cash/GBP?customerName=Alex%20Morgan`,
+        getPath: ({ school, accounts }) => `/groups/${school.group.id}/customers/${accounts.member.id}/credit/cash/GBP`,
         expectedText: 'Paid outside the app by',
     },
     createOwnerScene('event-spend', 'event-spends/new', '6 checked in'),

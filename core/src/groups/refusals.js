@@ -6,6 +6,7 @@ export const groupRefusals = {
     full: () => new Refusal(409, 'group_full', 'Group is full'),
     outsideAgeRange: (ageRange) => new Refusal(422, 'age_range', `This group is for ages ${formatAgeRange(ageRange)}.`),
     banned: () => new Refusal(409, 'banned', "You can't join this group unless its leader invites you back."),
+    notTakingRequests: () => new Refusal(409, 'not_taking_requests', "This group isn't taking new members just now."),
     leaderMustHandOver: () =>
         new Refusal(409, 'leader_must_hand_over', 'Hand over leadership to another member before you leave.'),
     notActiveMember: () => new Refusal(409, 'not_active_member', "That person isn't a member of this group."),

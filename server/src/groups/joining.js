@@ -1,11 +1,11 @@
 import { findLimitRefusal } from '@sevenish/core/groups/limits';
-import { getBaseRole } from '@sevenish/core/groups/permissions';
+import { getBaseRole, ROLES_BY_PERMISSION } from '@sevenish/core/groups/permissions';
 import { groupRefusals } from '@sevenish/core/groups/refusals';
 import { assertAcceptableText } from '../platform/wordFilter.js';
 import { lockActiveUser, lockGroup } from './groupAccess.js';
 import { sendGroupNotice, sendRequestNotice, withdrawInviteNotice, withdrawRequestNotice } from './groupNotices.js';
 import { selectInvitesTo } from './invites/openInvites.js';
-import { findMembership, saveMembership } from './memberships.js';
+import { findMembership, saveMembership, selectActiveMembers } from './memberships.js';
 
 function assertWithinLimits(tx, group, birthDate) {
     const refusal = findLimitRefusal(group, birthDate, tx.clock.getNow());
@@ -48,9 +48,17 @@ async function admitMember(tx, group, { userId, birthDate, actorId, action }) {
         .execute();
 }
 
+/** A business group has nobody to answer a request while its owner is suspended, unless it has staff. */
+async function assertHasApprover(tx, groupId) {
+    await selectActiveMembers(tx, groupId, ROLES_BY_PERMISSION.manageMembers)
+        .limit(1)
+        .executeTakeFirstOrThrow(groupRefusals.notTakingRequests);
+}
+
 async function requestMembership(tx, group, user, note) {
     assertWithinLimits(tx, group, user.birthDate);
     assertAcceptableText(note);
+    await assertHasApprover(tx, group.id);
     const changes = { status: 'requested', requestNote: note, requestedAt: tx.clock.getNow() };
     await saveMembership(tx, group, { userId: user.id, actorId: user.id, action: 'member.requested', changes });
     await sendRequestNotice(tx, group, user.id);

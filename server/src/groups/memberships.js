@@ -1,4 +1,5 @@
 import { getBaseRole, ROLES_BY_PERMISSION } from '@sevenish/core/groups/permissions';
+import { PERSON_COLUMNS } from '../accounts/users.js';
 import { invalidateForUsers, invalidateForWatchers } from '../platform/live/liveUpdates.js';
 import { runHooks } from '../platform/registry.js';
 import { lockGroup } from './groupAccess.js';
@@ -25,6 +26,17 @@ export async function listMemberIds(context, groupId, permission = 'participate'
         .execute();
     return rows.map((row) => row.userId);
 }
+
+/** Selects the visible users who are active in the group with one of `roles`. */
+export const selectActiveMembers = (context, groupId, roles) =>
+    context.db
+        .selectFrom('memberships')
+        .innerJoin('users', 'users.id', 'memberships.userId')
+        .select([...PERSON_COLUMNS, 'users.birthDate'])
+        .where('memberships.groupId', '=', groupId)
+        .where('memberships.status', '=', 'active')
+        .where('memberships.role', 'in', roles)
+        .where('users.isActive', '=', true);
 
 export const selectGroupIds = (context, userId, statuses) =>
     context.db.selectFrom('memberships').select('groupId').where('userId', '=', userId).where('status', 'in', statuses);

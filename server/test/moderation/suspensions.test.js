@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { SESSION_ENDED_CLOSE_CODE } from '@sevenish/core/accounts/socketCloseCodes';
 import { signInDirectly } from '@sevenish/dev/client/members';
-import { createCharge, createSchool } from '@sevenish/test/scenarios/business';
+import { addStaff, createCharge, createSchool } from '@sevenish/test/scenarios/business';
 import { buildPhotoUpload } from '@sevenish/test/scenarios/files';
-import { createGroupWithMembers, readGroup } from '@sevenish/test/scenarios/groups';
+import { addMembers, createGroupWithMembers, joinGroup, readGroup } from '@sevenish/test/scenarios/groups';
 import { buildProfile, createMember, createMembers } from '@sevenish/test/scenarios/members';
 import { createModerator, decideReport, sendReport, suspendMember } from '@sevenish/test/scenarios/moderation';
 import { startSuiteServer } from '@sevenish/test/support/suiteServer';
@@ -112,6 +112,21 @@ test("a suspended owner's business group stays open", async () => {
     const { group, owner, customer } = await createSchool(server);
     await suspendMember(moderator, owner);
     assert.equal((await readGroup(customer, group)).role, 'customer');
+});
+
+test("a suspended owner's group without staff takes no requests", async () => {
+    const { group, owner } = await createSchool(server, { customerCount: 0 });
+    await suspendMember(moderator, owner);
+    await assert.rejects(joinGroup(await createMember(server), group), { code: 'not_taking_requests' });
+});
+
+test("staff can admit customers to a suspended owner's group", async () => {
+    const school = await createSchool(server, { customerCount: 0 });
+    const staff = await addStaff(server, school);
+    const applicant = await createMember(server);
+    await suspendMember(moderator, school.owner);
+    await addMembers(staff, school.group, [applicant]);
+    assert.equal((await readGroup(applicant, school.group)).role, 'customer');
 });
 
 test('customers cannot pay a suspended owner', async () => {

@@ -1,19 +1,8 @@
 import { hasPermission } from '@sevenish/core/groups/permissions';
-import { PERSON_COLUMNS } from '../../accounts/users.js';
 import { listMembers } from '../../groups/memberLists.js';
+import { selectActiveMembers } from '../../groups/memberships.js';
 import { isAnyOf } from '../../platform/database/expressions.js';
 import { loadBusinessGroup } from '../access.js';
-
-/** Selects the visible users who are active in the group with one of `roles`. */
-export const selectActiveMembers = (context, groupId, roles) =>
-    context.db
-        .selectFrom('memberships')
-        .innerJoin('users', 'users.id', 'memberships.userId')
-        .select([...PERSON_COLUMNS, 'users.birthDate'])
-        .where('memberships.groupId', '=', groupId)
-        .where('memberships.status', '=', 'active')
-        .where('memberships.role', 'in', roles)
-        .where('users.isActive', '=', true);
 
 export const selectCustomers = (context, groupId) => selectActiveMembers(context, groupId, ['customer']);
 

@@ -1,9 +1,9 @@
 import { ROLES_BY_PERMISSION } from '@sevenish/core/groups/permissions';
 import { sql } from 'kysely';
 import { presentPerson } from '../../accounts/users.js';
+import { selectActiveMembers } from '../../groups/memberships.js';
 import { loadBusinessGroup } from '../access.js';
 import { presentBusiness } from '../businesses.js';
-import { selectActiveMembers } from './customers.js';
 import { countOverdueTasks } from './taskLists.js';
 
 const countMemberships = (context, groupId) =>

@@ -2,11 +2,10 @@ import { businessRefusals } from '@sevenish/core/business/refusals';
 import { commonRefusals } from '@sevenish/core/common/refusals';
 import { hasPermission, ROLES_BY_PERMISSION } from '@sevenish/core/groups/permissions';
 import { writeLogEntry } from '../../groups/logEntries.js';
-import { listMemberIds } from '../../groups/memberships.js';
+import { listMemberIds, selectActiveMembers } from '../../groups/memberships.js';
 import { sendNotice, withdrawNotices } from '../../notices/sendNotice.js';
 import { invalidateForUsers } from '../../platform/live/liveUpdates.js';
 import { loadBusinessGroup, lockBusinessGroup } from '../access.js';
-import { selectActiveMembers } from './customers.js';
 import { presentTasks, selectTasks } from './taskLists.js';
 
 const getCollapseKey = (task) => `task:${task.id}`;
