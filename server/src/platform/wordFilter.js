@@ -1,8 +1,10 @@
 import { commonRefusals } from '@sevenish/core/common/refusals';
+import { cuss } from 'cuss';
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
 import {
     ALLOWED_NAMES,
     ALLOWED_PHRASES,
+    IGNORED_CUSS_TERMS,
     OFFENSIVE_PREFIXES,
     OFFENSIVE_SUFFIXES,
     UNAMBIGUOUS_STEMS,
@@ -22,7 +24,20 @@ const WORD_END_PATTERN = new RegExp(`^(.)\\1*(?:${OFFENSIVE_SUFFIXES.join('|')})
 // Longer than any prefix, so that the character before the prefix is tested too.
 const LOOKBEHIND_LENGTH = 10;
 
-/** The library also matches inside words such as "Penistone", so a match counts only as a whole, inflected word. */
+// The highest of the ratings 0 to 2 in cuss: "likely a profanity".
+const LIKELY_PROFANE_RATING = 2;
+const IGNORED_CUSS_TERM_PATTERN = new RegExp(`^(?:${IGNORED_CUSS_TERMS.join('|')})s?$`);
+// cuss adds the slurs that obscenity lacks. They count only as spelt, since many are one letter from a name.
+const CUSS_TERMS = new Set(
+    Object.keys(cuss).filter((term) => cuss[term] === LIKELY_PROFANE_RATING && !IGNORED_CUSS_TERM_PATTERN.test(term)),
+);
+
+function hasCussTerm(text) {
+    const words = text.toLowerCase().split(/[^\p{L}\p{M}\d]+/u);
+    return words.some((word, index) => CUSS_TERMS.has(word) || CUSS_TERMS.has(`${word} ${words[index + 1]}`));
+}
+
+/** obscenity also matches inside words such as "Penistone", so a match counts only as a whole, inflected word. */
 function isWholeWord(text, { startIndex, endIndex }) {
     const precedingText = text.slice(Math.max(0, startIndex - LOOKBEHIND_LENGTH), startIndex);
     return WORD_START_PATTERN.test(precedingText) && WORD_END_PATTERN.test(text.slice(endIndex));
@@ -35,6 +50,7 @@ export function isOffensive(text) {
     const checkedText = text.replace(ALLOWED_NAME_PATTERN, ' ').replace(ALLOWED_PHRASE_PATTERN, ' ');
     return (
         UNAMBIGUOUS_STEM_PATTERN.test(checkedText) ||
+        hasCussTerm(checkedText) ||
         matcher.getAllMatches(checkedText).some((match) => isWholeWord(checkedText, match))
     );
 }
