@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { markAsPrepared } from '../platform/database/preparedStatements.js';
-import { enqueueMentionNotices, enqueueMessageNotices } from './messageNotices.js';
+import { enqueueMentionProcessing, enqueueMessageProcessing } from './messageProcessing.js';
 import { lockThread } from './threadAccess.js';
 
 const toDraftColumns = (draft) => ({
@@ -40,9 +40,9 @@ export async function appendMessage(tx, { clientId, body = '', ...fields }) {
     const draft = { ...fields, id: randomUUID(), clientId: clientId ?? randomUUID(), body };
     const [{ afterSeq, needsNoticeJob }] = await appendMessages(tx, [draft], { sentAt: tx.clock.getNow() });
     if (draft.mentionedIds?.length > 0) {
-        await enqueueMentionNotices(tx, draft.threadId);
+        await enqueueMentionProcessing(tx, draft.threadId);
     } else if (needsNoticeJob) {
-        await enqueueMessageNotices(tx, draft.threadId);
+        await enqueueMessageProcessing(tx, draft.threadId);
     }
     return { id: draft.id, seq: afterSeq + 1 };
 }

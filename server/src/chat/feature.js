@@ -4,7 +4,7 @@ import { chatHooks } from './hooks.js';
 import { chatBusTopics, createThreadChannels } from './live/channels.js';
 import { MessageWriter } from './live/MessageWriter.js';
 import { chatSocketEvents } from './live/socketEvents.js';
-import { enqueueMissedMessageNotices, sendMessageNotices } from './messageNotices.js';
+import { enqueueMissedMessageProcessing, processNewMessages } from './messageProcessing.js';
 import { registerMessageRoutes } from './messageRoutes.js';
 import { chatNoticeKinds } from './noticeKinds.js';
 import { deleteExpiredRevisions } from './revisions.js';
@@ -19,8 +19,8 @@ export const chatFeature = {
     filePurposes: { attachment: attachmentPurpose },
     noticeKinds: chatNoticeKinds,
     jobs: {
-        sendMessageNotices: { run: sendMessageNotices },
-        enqueueMissedMessageNotices: { run: enqueueMissedMessageNotices, cron: '*/10 * * * *' },
+        processNewMessages: { run: processNewMessages },
+        enqueueMissedMessageProcessing: { run: enqueueMissedMessageProcessing, cron: '*/10 * * * *' },
         deleteExpiredRevisions: { run: deleteExpiredRevisions, cron: '40 * * * *' },
     },
 };

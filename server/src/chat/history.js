@@ -1,7 +1,8 @@
 import { counterSchema, MAX_PINNED_COUNT } from '@sevenish/core/chat/schemas';
-import { sql } from 'kysely';
+import { isAnyOf } from '../platform/database/expressions.js';
 import { createPage, createSinglePage, decodeCursor } from '../platform/database/pagination.js';
 import { presentMessages, selectMessages } from './presentMessages.js';
+import { findMatchingSeqs } from './searchIndex.js';
 
 // Each function takes a `thread` from loadMemberThread. Its counters were read before the messages, so an app
 // that continues from them can get a change twice but never miss one.
@@ -13,9 +14,12 @@ async function presentPage(context, thread, { items, nextCursor }) {
     return { items: await presentMessages(context, items, thread), nextCursor, lastSeq, changeNumber, audienceVersion };
 }
 
-async function listNewestFirst(context, thread, query, { cursor, limit, beforeSeq = thread.lastSeq + 1 }) {
+const getBeforeSeq = (thread, { cursor, beforeSeq }) =>
+    decodeCursor(cursor, counterSchema) ?? beforeSeq ?? thread.lastSeq + 1;
+
+async function listNewestFirst(context, thread, query, { limit, ...position }) {
     const rows = await query
-        .where('messages.seq', '<', decodeCursor(cursor, counterSchema) ?? beforeSeq)
+        .where('messages.seq', '<', getBeforeSeq(thread, position))
         .orderBy('messages.seq', 'desc')
         .limit(limit + 1)
         .execute();
@@ -37,13 +41,10 @@ export async function listChanges(context, thread, { since, cursor, limit }) {
     return presentPage(context, thread, page);
 }
 
-// The pattern is escaped after folding, which can itself produce a % or _ from their full-width forms.
-const containsWord = (word) =>
-    sql`messages.search_text LIKE '%' || regexp_replace(fold_text(${word}), '[!%_]', '!\\&', 'g') || '%' ESCAPE '!'`;
-
-/** Lists the messages that contain every word of `query`, ignoring case and accents. */
-export function searchMessages(context, thread, { query, ...pageQuery }) {
-    const matches = selectThreadMessages(context, thread).where((eb) => eb.and(query.split(' ').map(containsWord)));
+export async function searchMessages(context, thread, { query, ...pageQuery }) {
+    const beforeSeq = getBeforeSeq(thread, pageQuery);
+    const seqs = await findMatchingSeqs(context, thread, { query, beforeSeq, count: pageQuery.limit + 1 });
+    const matches = selectThreadMessages(context, thread).where(isAnyOf('messages.seq', seqs));
     return listNewestFirst(context, thread, matches, pageQuery);
 }
 

@@ -1,31 +1,12 @@
-import { MINUTE_MS, SECOND_MS } from '@sevenish/core/common/durations';
 import { sql } from 'kysely';
 import { sendNotice, withdrawNotices } from '../notices/sendNotice.js';
-import { runInTransaction } from '../platform/database/transactions.js';
-import { enqueueJob } from '../platform/jobs.js';
 import { IS_UNREAD_FOR_VIEWER, MENTIONS_VIEWER } from './conditions.js';
 
-// A thread's `noticed_seq` records which messages still need notices, so a job sends them after the ack.
-
-// Lets a member who has the thread open read the message first, and merges a burst into one notice.
-const NOTICE_DELAY_MS = SECOND_MS;
-// In a larger thread, each member is alerted once until they read it, and only mentions skip the interval.
+// In a larger thread, each member is alerted once until they read it.
 const MAX_SMALL_THREAD_RECIPIENTS = 10;
-const LARGE_THREAD_INTERVAL_MS = MINUTE_MS;
 
 const getMessageKey = (threadId) => `thread:${threadId}`;
 const getMentionKey = (threadId) => `thread-mention:${threadId}`;
-
-function enqueueNoticeJob(context, threadId, { delayMs = NOTICE_DELAY_MS, jobKeyMode = 'preserve_run_at' } = {}) {
-    const options = { runAt: context.clock.getNowPlus(delayMs), jobKey: `message-notices:${threadId}`, jobKeyMode };
-    return enqueueJob(context, 'sendMessageNotices', { threadId }, options);
-}
-
-/** Makes sure that the thread has a notice job. One that is already waiting keeps its time. */
-export const enqueueMessageNotices = (context, threadId) => enqueueNoticeJob(context, threadId);
-
-export const enqueueMentionNotices = (context, threadId) =>
-    enqueueNoticeJob(context, threadId, { jobKeyMode: 'replace' });
 
 /** Finds each member's newest unread message that needs a notice and meets `condition`, grouped by message. */
 async function listRecipients(tx, thread, condition) {
@@ -41,8 +22,8 @@ async function listRecipients(tx, thread, condition) {
     return rows;
 }
 
-/** Returns `{ isLargeThread }`. */
-async function sendThreadNotices(tx, thread) {
+/** Sends the notices for the messages after `thread.noticedSeq`. Returns `{ isLargeThread }`. */
+export async function sendThreadNotices(tx, thread) {
     const sendAbout = ({ messageId, senderId, userIds }, options) =>
         sendNotice(tx, { userIds, actorId: senderId, data: { threadId: thread.id, messageId }, ...options });
 
@@ -62,40 +43,6 @@ async function sendThreadNotices(tx, thread) {
         });
     }
     return { isLargeThread };
-}
-
-export async function sendMessageNotices(context, { threadId }) {
-    const thread = await context.db.selectFrom('threads').selectAll().where('id', '=', threadId).executeTakeFirst();
-    if (!thread) {
-        return;
-    }
-    const { isLargeThread } = thread.closedAt
-        ? {}
-        : await runInTransaction(context, (tx) => sendThreadNotices(tx, thread));
-    // Outside the transaction, so that senders never wait for the notices to be written.
-    const { lastSeq } = await context.db
-        .updateTable('threads')
-        .set({ noticedSeq: sql`greatest(noticed_seq, ${thread.lastSeq})` })
-        .where('id', '=', threadId)
-        .returning('lastSeq')
-        .executeTakeFirstOrThrow();
-    if (isLargeThread) {
-        await enqueueNoticeJob(context, threadId, { delayMs: LARGE_THREAD_INTERVAL_MS });
-    } else if (lastSeq > thread.lastSeq) {
-        await enqueueMessageNotices(context, threadId);
-    }
-}
-
-/** Covers a process that stopped between committing a batch and enqueueing its job. */
-export async function enqueueMissedMessageNotices(context) {
-    const threads = await context.db
-        .selectFrom('threads')
-        .select('id')
-        .whereRef('noticedSeq', '<', 'lastSeq')
-        .execute();
-    for (const thread of threads) {
-        await enqueueMessageNotices(context, thread.id);
-    }
 }
 
 /** Withdraws a thread's notices from `userIds` or, without it, from everyone. */

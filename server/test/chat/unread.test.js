@@ -133,8 +133,8 @@ test('a mention in a large thread does not wait for that minute', async () => {
 test('a message whose notice job was lost still gets its notice', async () => {
     const { ana, ben, threadId } = await createClub();
     await sendMessage(ana.socket, threadId, 'Tonight?');
-    await sql`SELECT graphile_worker.remove_job(${`message-notices:${threadId}`})`.execute(server.context.db);
-    await server.runJob('enqueueMissedMessageNotices');
+    await sql`SELECT graphile_worker.remove_job(${`new-messages:${threadId}`})`.execute(server.context.db);
+    await server.runJob('enqueueMissedMessageProcessing');
     assert.deepEqual(await listNoticeTexts(ben), ['Ana in Redland Tennis: Tonight?']);
 });
 

@@ -158,7 +158,8 @@ test('after erasure', async (suite) => {
     });
 
     await suite.test('the same search still finds the text that stays', async () => {
-        assert.deepEqual(await listTablesContaining(server, 'My own words'), ['messages']);
+        const tableNames = await listTablesContaining(server, 'My own words');
+        assert.deepEqual(tableNames.sort(), ['message_search_texts', 'messages']);
     });
 
     await suite.test('the photos are gone from the files directory', () => {

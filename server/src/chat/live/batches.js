@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listMentionedIds } from '@sevenish/core/chat/mentions';
 import { appendMessages } from '../appendMessages.js';
-import { enqueueMessageNotices } from '../messageNotices.js';
+import { enqueueMessageProcessing } from '../messageProcessing.js';
 import { presentTextMessage } from '../presentMessages.js';
 import { findBatchAudience, getThreadChannel } from './channels.js';
 
@@ -46,8 +46,8 @@ function completeRun(context, { threadId, audience, sends, drafts }, written, se
     getThreadChannel(context, threadId).deliverBatch(audience, messages);
     sends.forEach((send, index) => send.resolve(messages[index]));
     if (written.needsNoticeJob) {
-        enqueueMessageNotices(context, threadId).catch((error) =>
-            context.log.warn({ err: error }, 'Message notices are left to enqueueMissedMessageNotices'),
+        enqueueMessageProcessing(context, threadId).catch((error) =>
+            context.log.warn({ err: error }, 'New messages are left to enqueueMissedMessageProcessing'),
         );
     }
 }

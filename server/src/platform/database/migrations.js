@@ -4,8 +4,8 @@ import { runner } from 'node-pg-migrate';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../../migrations', import.meta.url));
 const MIGRATION_LOCK_ID = 7_000_007;
 
-/** Applies pending migrations. Processes that start together wait for each other. */
-export async function migrateDatabase(pool, log) {
+/** Applies at most `count` pending migrations. Processes that start together wait for each other. */
+export async function migrateDatabase(pool, log, count = Infinity) {
     const client = await pool.connect();
     try {
         // node-pg-migrate's own lock fails immediately when another process holds it.
@@ -14,6 +14,7 @@ export async function migrateDatabase(pool, log) {
             dbClient: client,
             dir: MIGRATIONS_DIRECTORY,
             direction: 'up',
+            count,
             migrationsTable: 'migrations',
             singleTransaction: true,
             noLock: true,
