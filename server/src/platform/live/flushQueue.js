@@ -1,6 +1,6 @@
 // Each flush is a system call, which is most of the cost of a delivery. Flushing in slices lets the event loop start
 // the next database write in between, and what that write delivers joins the output of sockets that are still corked.
-const MAX_FLUSHES_PER_TURN = 100;
+const MAX_FLUSHES_PER_TURN = 300;
 
 const corkedSockets = new Set();
 let isFlushScheduled = false;
