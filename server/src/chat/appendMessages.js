@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
-import { markAsPrepared } from '../platform/database/preparedStatements.js';
+import { executePrepared } from '../platform/database/preparedStatements.js';
 import { enqueueMentionProcessing, enqueueMessageProcessing } from './messageProcessing.js';
 import { lockThread } from './threadAccess.js';
 
@@ -25,13 +24,14 @@ const toDraftColumns = (draft) => ({
  * Calls append_messages (see the chat migration) and returns `{ threadId, afterSeq, afterChangeNumber,
  * needsNoticeJob }` for each thread that it wrote. The process named by `originId` ignores the bus notification.
  */
-export function appendMessages(context, drafts, { sentAt, originId = null }) {
+export async function appendMessages(context, drafts, { sentAt, originId = null }) {
     const json = JSON.stringify(drafts.map(toDraftColumns));
-    return context.db
-        .selectFrom(sql`append_messages(${json}, ${sentAt}, ${originId})`.as('written'))
-        .select(['threadId', 'afterSeq', 'afterChangeNumber', 'needsNoticeJob'])
-        .$call(markAsPrepared)
-        .execute();
+    const { rows } = await executePrepared(
+        context.db,
+        'SELECT thread_id, after_seq, after_change_number, needs_notice_job FROM append_messages($1, $2, $3)',
+        [json, sentAt, originId],
+    );
+    return rows;
 }
 
 /** Appends one message in the caller's transaction, without checking any rights. Returns `{ id, seq }`. */

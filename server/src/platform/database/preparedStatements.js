@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import pg from 'pg';
 
 const PREPARED_MARKER = '/* prepared */';
@@ -13,6 +13,10 @@ const statementNamesByText = new Map();
  * - it has no `*`, because PostgreSQL rejects a prepared statement whose columns a migration has changed.
  */
 export const markAsPrepared = (query) => query.modifyEnd(sql.raw(PREPARED_MARKER));
+
+/** Like markAsPrepared for SQL `text` with numbered `parameters`, where even building the query costs too much. */
+export const executePrepared = (db, text, parameters) =>
+    db.executeQuery(CompiledQuery.raw(`${text} ${PREPARED_MARKER}`, parameters));
 
 function getStatementName(text) {
     if (!statementNamesByText.has(text)) {
