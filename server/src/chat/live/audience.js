@@ -16,6 +16,7 @@ export async function loadAudience(context, threadId, cachedAudience) {
     }
     const rows = await selectActiveThreadMembers(context, threadId)
         .select([...PERSON_COLUMNS, 'threadMembers.isModerator', 'isListed', 'isSilenced'])
+        .orderBy('users.id')
         .execute();
     const hasPartner = rows.length > 1;
     const toMember = (row) => ({
