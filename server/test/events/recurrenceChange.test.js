@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { DAY_MS } from '@sevenish/core/common/durations';
+import { createBond } from '@sevenish/test/scenarios/bonds';
 import {
     addHours,
     answerEvent,
@@ -90,6 +91,27 @@ test('a dropped date does not keep a removed member in the thread', async () => 
     await editSeries(event, { frequency: 'fortnightly' });
     await host.post(`/events/${event.id}/attendees/${ana.id}/remove`, { scope: 'following' });
     await assert.rejects(ana.get(`/threads/${event.threadId}`), { status: 404 });
+});
+
+/** Returns a series that Ana was removed from at its last weekly date, which is then dropped. */
+async function dropDateOfRemoval(changes) {
+    const event = await createSeries();
+    await answerEvent(ana, event.series.occurrences[5]);
+    await host.post(`/events/${event.series.occurrences[5].id}/attendees/${ana.id}/remove`, { scope: 'following' });
+    return editSeries(event, changes);
+}
+
+test('a removal that began on a dropped date holds for the new dates after it', async () => {
+    const { series } = await dropDateOfRemoval({ frequency: 'fortnightly' });
+    await assert.rejects(getEvent(ana, series.occurrences.at(-1)), { status: 404 });
+});
+
+test('an invitation undoes a removal that began on a dropped date', async () => {
+    const event = await dropDateOfRemoval({ untilDate: '2027-05-11' });
+    await createBond(host, ana);
+    await host.post(`/events/${event.id}/invitees`, { userIds: [ana.id] });
+    const { series } = await editSeries(event, { untilDate: null });
+    await assert.doesNotReject(getEvent(ana, series.occurrences.at(-1)));
 });
 
 test('an earlier last date cancels the dates after it', async () => {

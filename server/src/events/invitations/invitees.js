@@ -6,7 +6,7 @@ import { isMemberVisibleTo } from '../../groups/memberVisibility.js';
 import { isAnyOf } from '../../platform/database/expressions.js';
 import { assertEventOpen } from '../access.js';
 import { invalidateEvent, selectUnansweredUsers } from '../audience.js';
-import { excludesUser, hasBondWith, USER_ID_COLUMN } from '../conditions.js';
+import { excludesUser, hasBondWith, USER_ID_COLUMN, IS_DROPPED_OCCURRENCE } from '../conditions.js';
 import { sendEventNotice } from '../notifications/eventNotices.js';
 import { lockHostedOccurrences } from '../series/occurrenceLocks.js';
 import { ensureOwnThread } from '../thread/ownThread.js';
@@ -72,9 +72,14 @@ export async function inviteUsers(tx, host, eventId, requestedIds) {
     }
 
     const eventIds = occurrences.map(({ id }) => id);
+    const droppedIds = tx.db
+        .selectFrom('events')
+        .select('id')
+        .where('seriesId', '=', event.seriesId)
+        .where(IS_DROPPED_OCCURRENCE);
     await tx.db
         .deleteFrom('eventRemovals')
-        .where(isAnyOf('eventId', eventIds))
+        .where((eb) => eb.or([isAnyOf('eventId', eventIds), eb('eventId', 'in', droppedIds)]))
         .where(isAnyOf('userId', userIds))
         .execute();
     await addInvitees(tx, occurrences, userIds);

@@ -24,6 +24,15 @@ export async function createSeries(tx, { frequency, untilDate, goingHostId, star
     return id;
 }
 
+/** A removal that began on a date after `previous` still holds for `event` when that date has been dropped. */
+const copyDroppedRemovals = (tx, previous, event) =>
+    sql`
+        INSERT INTO event_removals (event_id, user_id)
+        SELECT ${event.id}, user_id FROM event_removals JOIN events ON events.id = event_id
+        WHERE series_id = ${event.seriesId} AND ${IS_DROPPED_OCCURRENCE} AND is_recurring
+            AND starts_at > ${previous.startsAt} AND starts_at <= ${event.startsAt}
+        ON CONFLICT DO NOTHING`.execute(tx.db);
+
 /** Inserts an occurrence with the recurring hosts, invitees and removals of `previous`, and returns its row. */
 export async function insertOccurrence(tx, series, previous, { seriesIndex, times }) {
     const now = tx.clock.getNow();
@@ -51,6 +60,7 @@ export async function insertOccurrence(tx, series, previous, { seriesIndex, time
             SELECT ${event.id}, user_id FROM ${sql.table(tableName)}
             WHERE event_id = ${previous.id} AND is_recurring`.execute(tx.db);
     }
+    await copyDroppedRemovals(tx, previous, event);
     await saveTeams(tx, event.id, teams);
     await runHooks(tx, 'event.created', { eventId: event.id, format: event.format });
     if (creatorId && creatorId === series.goingHostId) {
