@@ -6,6 +6,7 @@ import { endSessions } from '../accounts/sessions.js';
 import { findUser } from '../accounts/users.js';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { enqueueJob } from '../platform/jobs.js';
+import { renderMail } from '../platform/mailTemplate.js';
 import { runHooks } from '../platform/registry.js';
 
 /** Lists the groups that a deletion request would pass on or close. */
@@ -66,8 +67,13 @@ export async function sendDeletionReceipt(context, { userId }) {
     await context.mailer.sendMail({
         to: user.email,
         subject: 'Your Sevenish account will be deleted',
-        text:
-            `Your profile is hidden, and we will erase your account on ${erasureDate}.\n\n` +
-            `If you change your mind, sign in before then and keep it: ${context.settings.webAppUrl}`,
+        ...renderMail({
+            heading: 'Your account will be deleted',
+            paragraphs: [
+                `Your profile is hidden, and we will erase your account on ${erasureDate}.`,
+                'If you change your mind, sign in before then and keep it.',
+            ],
+            button: { text: 'Open Sevenish', url: context.settings.webAppUrl },
+        }),
     });
 }

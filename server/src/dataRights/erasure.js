@@ -5,6 +5,7 @@ import { removeMessage } from '../chat/messageChanges.js';
 import { deleteFiles } from '../files/files.js';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { enqueueJob } from '../platform/jobs.js';
+import { renderMail } from '../platform/mailTemplate.js';
 import { runHooks } from '../platform/registry.js';
 
 const CONFIRMATION_LIFETIME_MS = 3 * DAY_MS;
@@ -93,7 +94,10 @@ async function sendErasureConfirmation(context, { confirmationId }) {
     await context.mailer.sendMail({
         to: confirmation.email,
         subject: 'Your Sevenish account has been erased',
-        text: 'As you asked, we have erased your account and its files. This is our last e-mail to you.',
+        ...renderMail({
+            heading: 'Your account has been erased',
+            paragraphs: ['As you asked, we have erased your account and its files. This is our last e-mail to you.'],
+        }),
     });
     await context.db.deleteFrom('erasureConfirmations').where('id', '=', confirmationId).execute();
 }

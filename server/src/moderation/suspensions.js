@@ -8,6 +8,7 @@ import { sendNotice } from '../notices/sendNotice.js';
 import { createTimeOrder, fetchPage } from '../platform/database/pagination.js';
 import { runInTransaction } from '../platform/database/transactions.js';
 import { enqueueJob } from '../platform/jobs.js';
+import { renderMail } from '../platform/mailTemplate.js';
 import { runHooks } from '../platform/registry.js';
 import { invalidateModerationReads } from './moderators.js';
 
@@ -20,9 +21,14 @@ export async function sendSuspensionMail(context, { userId }) {
         await context.mailer.sendMail({
             to: user.email,
             subject: 'Your Sevenish account is suspended',
-            text:
-                `${describeSuspension(user.suspensionReason)} To appeal, write to ${context.settings.contactEmail}.\n\n` +
-                `You can still sign in to export your data or delete your account: ${context.settings.webAppUrl}`,
+            ...renderMail({
+                heading: 'Your account is suspended',
+                paragraphs: [
+                    `${describeSuspension(user.suspensionReason)} To appeal, write to ${context.settings.contactEmail}.`,
+                    'You can still sign in to export your data or delete your account.',
+                ],
+                button: { text: 'Open Sevenish', url: context.settings.webAppUrl },
+            }),
         });
     }
 }
