@@ -7,6 +7,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Column } from '../common/Column';
 import { CountBadge } from '../common/CountBadge';
+import { NameText } from '../common/NameText';
 import { Row } from '../common/Row';
 import { StatusIcon } from './StatusIcon';
 import { ThreadAvatar } from './ThreadAvatar';
@@ -24,9 +25,9 @@ const ThreadCardContent = ({ thread, onPress }) => {
                 </View>
                 <Column gap={4} fills>
                     <Row>
-                        <AppText isBold numberOfLines={1} style={styles.title}>
+                        <NameText numberOfLines={1} style={styles.title}>
                             {thread.title}
-                        </AppText>
+                        </NameText>
                         <AppText variant="caption" color={needsAttention ? 'brandText' : 'quiet'}>
                             {formatActivityTime(thread.lastMessageAt)}
                         </AppText>
@@ -53,6 +54,6 @@ const useStyles = createThemedStyles((colors) => ({
     washed: { backgroundColor: getTint(colors.brand) },
     ring: { padding: 2, borderWidth: 2, borderRadius: 30, borderColor: colors.card },
     unreadRing: { borderColor: colors.brand },
-    title: { flex: 1, textAlign: 'left' },
+    title: { flex: 1 },
     mutedBadge: { backgroundColor: colors.quiet },
 }));

@@ -5,6 +5,7 @@ import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useTypingLabel } from '../../hooks/chat/useTypingLabel';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Column';
+import { NameText } from '../common/NameText';
 import { Touchable } from '../common/Touchable';
 import { ThreadAvatar } from './ThreadAvatar';
 
@@ -17,15 +18,9 @@ export const ThreadTitle = ({ thread, onPress }) => {
                 <ThreadAvatar thread={thread} size={37} />
             </View>
             <Column gap={0} fills>
-                <AppText
-                    variant={subtitle ? 'body' : 'subtitle'}
-                    color="onGradient"
-                    isBold
-                    numberOfLines={subtitle ? 1 : 2}
-                    style={styles.title}
-                >
+                <NameText variant={subtitle ? 'body' : 'subtitle'} color="onGradient" numberOfLines={subtitle ? 1 : 2}>
                     {thread.title}
-                </AppText>
+                </NameText>
                 {subtitle ? (
                     <AppText variant="caption" color="onGradient" numberOfLines={1}>
                         {subtitle}
@@ -38,7 +33,5 @@ export const ThreadTitle = ({ thread, onPress }) => {
 
 const useStyles = createThemedStyles((colors) => ({
     button: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: MIN_TOUCH_SIZE },
-    // Keeps a right-to-left name beside its avatar.
-    title: { textAlign: 'left' },
     ring: { borderWidth: 1.5, borderRadius: 20, borderColor: colors.onGradient },
 }));

@@ -4,6 +4,7 @@ import { getTint } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from '../common/AppText';
 import { HobbyIcon } from '../common/HobbyIcon';
+import { NameText } from '../common/NameText';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 
@@ -25,9 +26,7 @@ export const HobbiesSection = ({ title, hobbies }) => {
                 <View style={[styles.disc, { backgroundColor: getTint(hue) }]}>
                     <HobbyIcon hobbyName={name} size={22} />
                 </View>
-                <AppText isBold style={styles.name}>
-                    {name}
-                </AppText>
+                <NameText style={styles.name}>{name}</NameText>
                 {level ? (
                     <>
                         <AppText variant="small" color="quiet">
@@ -49,8 +48,7 @@ export const HobbiesSection = ({ title, hobbies }) => {
 
 const styles = StyleSheet.create({
     disc: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: 20 },
-    // Keeps a right-to-left name beside its icon.
-    name: { flex: 1, minWidth: 0, textAlign: 'left' },
+    name: { flex: 1, minWidth: 0 },
     meter: { alignItems: 'flex-end' },
     bar: { width: 5, borderRadius: 2 },
 });

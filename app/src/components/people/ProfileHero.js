@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../contexts/ThemeContext';
-import { AppText } from '../common/AppText';
 import { Column } from '../common/Column';
 import { HobbyCover } from '../common/HobbyCover';
+import { NameText } from '../common/NameText';
 import { Quote } from '../common/Quote';
 import { Section } from '../common/Section';
 import { FactsRow } from './FactsRow';
@@ -18,9 +18,9 @@ export const ProfileHero = ({ hobbyName, avatar, displayName, facts, bio, childr
             <Section>
                 <View style={styles.avatarRing}>{avatar}</View>
                 <Column gap={4}>
-                    <AppText role="heading" aria-level={2} variant="display" style={styles.name}>
+                    <NameText role="heading" aria-level={2} variant="display" isBold={false}>
                         {displayName}
-                    </AppText>
+                    </NameText>
                     <FactsRow facts={facts} />
                 </Column>
                 {bio ? <Quote text={bio} /> : null}
@@ -31,8 +31,6 @@ export const ProfileHero = ({ hobbyName, avatar, displayName, facts, bio, childr
 };
 
 const useStyles = createThemedStyles((colors) => ({
-    // Keeps a right-to-left name under its avatar.
-    name: { textAlign: 'left' },
     avatarRing: {
         alignSelf: 'flex-start',
         marginTop: -72,

@@ -7,6 +7,7 @@ import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { Column } from '../../common/Column';
 import { Icon } from '../../common/Icon';
+import { NameText } from '../../common/NameText';
 import { Touchable } from '../../common/Touchable';
 import { EntrantAvatar } from '../EntrantAvatar';
 import { canChangeCheckIn } from '../tournamentRights';
@@ -32,14 +33,9 @@ export const EntrantRow = ({ tournament, entrant, onChangeCheckIn }) => {
                 </AppText>
                 <EntrantAvatar entrant={entrant} />
                 <Column gap={0} fills>
-                    <AppText
-                        color={entrant.id === myEntrant?.id ? 'brandText' : 'text'}
-                        isBold
-                        numberOfLines={2}
-                        style={styles.name}
-                    >
+                    <NameText color={entrant.id === myEntrant?.id ? 'brandText' : 'text'} numberOfLines={2}>
                         {entrant.name}
-                    </AppText>
+                    </NameText>
                     {details.length > 0 ? (
                         <AppText variant="caption" color="quiet" numberOfLines={1}>
                             {details.join(' · ')}
@@ -75,6 +71,5 @@ const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 8 },
     identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: MIN_TOUCH_SIZE },
     seed: { minWidth: 28 },
-    name: { textAlign: 'left' },
     checkbox: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

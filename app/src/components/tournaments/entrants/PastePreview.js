@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../common/AppText';
 import { Banner } from '../../common/Banner';
 import { FieldFrame } from '../../common/FieldFrame';
 import { Icon } from '../../common/Icon';
+import { NameText } from '../../common/NameText';
 import { Row } from '../../common/Row';
 import { Tag } from '../../common/Tag';
 
@@ -38,9 +38,9 @@ export const PastePreview = ({ rows, skippedLines, hasIgnoredColumns }) => {
                         name={status === 'new' ? 'checkmark-circle' : 'remove-circle'}
                         color={status === 'new' ? 'good' : 'caution'}
                     />
-                    <AppText numberOfLines={1} style={styles.name}>
+                    <NameText numberOfLines={1} isBold={false} style={styles.name}>
                         {name}
-                    </AppText>
+                    </NameText>
                     {status === 'new' ? null : <Tag label={STATUS_LABELS[status]} color="caution" />}
                 </Row>
             ))}
@@ -50,5 +50,5 @@ export const PastePreview = ({ rows, skippedLines, hasIgnoredColumns }) => {
 
 const styles = StyleSheet.create({
     row: { minHeight: 28 },
-    name: { flex: 1, textAlign: 'left' },
+    name: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../common/AppText';
+import { NameText } from '../../common/NameText';
 import { Row } from '../../common/Row';
 import { EntrantAvatar } from '../EntrantAvatar';
 import { formatSideScore } from './matchTexts';
@@ -16,7 +17,7 @@ export const MatchSideRow = ({ tournament, match, sideIndex, isCompact = false }
     return (
         <Row gap={isCompact ? 4 : 8}>
             {isCompact ? null : <EntrantAvatar entrant={entrant} size={28} />}
-            <AppText
+            <NameText
                 {...textProps}
                 color={isOwn ? 'brandText' : color}
                 isBold={isWinner || isOwn}
@@ -24,7 +25,7 @@ export const MatchSideRow = ({ tournament, match, sideIndex, isCompact = false }
                 style={styles.name}
             >
                 {label}
-            </AppText>
+            </NameText>
             <AppText {...textProps} color={color} isBold>
                 {formatSideScore(match, sideIndex, tournament.scoring)}
             </AppText>
@@ -33,5 +34,5 @@ export const MatchSideRow = ({ tournament, match, sideIndex, isCompact = false }
 };
 
 const styles = StyleSheet.create({
-    name: { flex: 1, textAlign: 'left' },
+    name: { flex: 1 },
 });

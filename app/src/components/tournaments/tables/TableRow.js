@@ -6,6 +6,7 @@ import { createThemedStyles } from '../../../contexts/ThemeContext';
 import { useOpenTournamentScreen } from '../../../hooks/tournaments/useOpenTournamentScreen';
 import { AppText } from '../../common/AppText';
 import { Column } from '../../common/Column';
+import { NameText } from '../../common/NameText';
 import { Row } from '../../common/Row';
 import { Touchable } from '../../common/Touchable';
 import { TableCells } from './TableCells';
@@ -38,15 +39,14 @@ export const TableRow = ({ tournament, row, columns, isLast }) => {
             </View>
             <Column gap={0} fills>
                 <Row gap={4}>
-                    <AppText
+                    <NameText
                         variant="small"
                         color={isOwn ? 'brandText' : 'text'}
-                        isBold
                         numberOfLines={2}
                         style={styles.name}
                     >
                         {entrant.name}
-                    </AppText>
+                    </NameText>
                     <TableCells columns={columns} getText={(column) => column.formatValue(row)} />
                 </Row>
                 {remark ? (
@@ -76,5 +76,5 @@ const useStyles = createThemedStyles((colors) => ({
     lastRow: { marginBottom: GUTTER, borderBottomLeftRadius: 16, borderBottomRightRadius: 16 },
     rank: { minWidth: 26, minHeight: 26, alignItems: 'center', justifyContent: 'center', borderRadius: 13 },
     qualifyingRank: { borderWidth: 1, borderColor: colors.good, backgroundColor: getTint(colors.good) },
-    name: { flex: 1, minWidth: 0, textAlign: 'left' },
+    name: { flex: 1, minWidth: 0 },
 }));
