@@ -13,7 +13,13 @@ export const WEB_DIRECTORY = resolveFromRoot('app/dist/web');
 
 const HASH_FILE_PATH = path.join(WEB_DIRECTORY, '.source-hash');
 const SOURCE_DIRECTORIES = ['app/src', 'core/src'].map(resolveFromRoot);
-const SOURCE_FILES = ['app/App.js', 'app/index.web.js', 'app/app.config.js', 'package-lock.json'].map(resolveFromRoot);
+const SOURCE_FILES = [
+    'app/App.js',
+    'app/index.web.js',
+    'app/app.config.js',
+    'app/postcss.config.mjs',
+    'package-lock.json',
+].map(resolveFromRoot);
 
 async function listFiles(directory) {
     const entries = await readdir(directory, { recursive: true, withFileTypes: true });
