@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** A tappable option with an Ionicons `icon` or the icon of `hobbyName`. `role` is "checkbox", "radio" or "button". */
-export const Chip = ({ label, icon, hobbyName, isSelected = false, role = 'checkbox', ...props }) => {
+export const Chip = ({ label, icon, hobbyName, isSelected = false, role = 'checkbox', style, ...props }) => {
     const styles = useStyles();
     const color = isSelected ? 'brandText' : 'text';
     return (
@@ -14,7 +14,7 @@ export const Chip = ({ label, icon, hobbyName, isSelected = false, role = 'check
             role={role}
             aria-label={label}
             aria-checked={role === 'button' ? undefined : isSelected}
-            style={[styles.chip, isSelected && styles.selected]}
+            style={[styles.chip, isSelected && styles.selected, style]}
             {...props}
         >
             {icon ? <Icon name={icon} size={16} color={color} /> : null}
