@@ -106,5 +106,8 @@ export const GUTTER = 16;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_APP_WIDTH = 560;
 
+/** The largest font scale for text in a bar, badge or other control that cannot grow with it. */
+export const MAX_CONTROL_FONT_SCALE = 1.2;
+
 /** Returns a six-digit hex `color` at 10% opacity. */
 export const getTint = (color) => `${color}1A`;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
+import { MAX_CONTROL_FONT_SCALE } from '../constants/theme';
 import { createThemedStyles } from '../contexts/ThemeContext';
 
 const TabBarButtonContent = ({ name, icon, Badge, isSelected, onSelect }) => {
@@ -14,7 +15,7 @@ const TabBarButtonContent = ({ name, icon, Badge, isSelected, onSelect }) => {
                 variant="caption"
                 color={isSelected ? 'brandText' : 'quiet'}
                 isBold={isSelected}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             >
                 {name}
             </AppText>

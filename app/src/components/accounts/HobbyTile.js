@@ -1,6 +1,6 @@
 import { describeHobby } from '@sevenish/core/hobbies/catalog';
 import { StyleSheet } from 'react-native';
-import { getTint, SOLID_HUES } from '../../constants/theme';
+import { getTint, MAX_CONTROL_FONT_SCALE, SOLID_HUES } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from '../common/AppText';
 import { HobbyIcon } from '../common/HobbyIcon';
@@ -21,7 +21,15 @@ export const HobbyTile = ({ hobbyName, isSelected, onPress }) => {
             style={[styles.tile, { backgroundColor }]}
         >
             <HobbyIcon hobbyName={hobbyName} size={30} color={color} />
-            <AppText variant="caption" color={color} isBold isCentered numberOfLines={2} style={styles.name}>
+            <AppText
+                variant="caption"
+                color={color}
+                isBold
+                isCentered
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                style={styles.name}
+            >
                 {hobbyName}
             </AppText>
             {isSelected ? <Icon name="checkmark-circle" size={18} color={color} style={styles.checkmark} /> : null}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 
@@ -12,7 +13,12 @@ export const CountBadge = ({ count, isOnHeader = false, style }) => {
     const isOnPink = isOnHeader && !isDark;
     return (
         <View style={[styles.badge, { backgroundColor: isOnPink ? colors.card : colors.brandText }, style]}>
-            <AppText variant="caption" color={isOnPink ? 'brandText' : 'onBrand'} isBold maxFontSizeMultiplier={1.2}>
+            <AppText
+                variant="caption"
+                color={isOnPink ? 'brandText' : 'onBrand'}
+                isBold
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
                 {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
             </AppText>
         </View>

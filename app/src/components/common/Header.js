@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -31,7 +31,14 @@ export const Header = ({ title, titleContent, actions = [], leadingActions }) =>
                 </Row>
                 <View style={styles.title}>
                     {titleContent ?? (
-                        <AppText role="heading" variant="title" color="onGradient" isCentered numberOfLines={1}>
+                        <AppText
+                            role="heading"
+                            variant="title"
+                            color="onGradient"
+                            isCentered
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                        >
                             {title}
                         </AppText>
                     )}

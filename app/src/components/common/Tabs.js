@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -16,7 +17,13 @@ export const Tabs = ({ tabs, value, onChange }) => {
                     onPress={() => onChange(tab.value)}
                     style={[styles.tab, tab.value === value && styles.selected]}
                 >
-                    <AppText variant="small" color={tab.value === value ? 'brandText' : 'quiet'} isBold isCentered>
+                    <AppText
+                        variant="small"
+                        color={tab.value === value ? 'brandText' : 'quiet'}
+                        isBold
+                        isCentered
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                    >
                         {tab.count ? `${tab.label} (${tab.count})` : tab.label}
                     </AppText>
                 </Touchable>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '../../../constants/theme';
 import { createThemedStyles, useTheme } from '../../../contexts/ThemeContext';
 import { AppText } from '../../common/AppText';
 import { Row } from '../../common/Row';
@@ -28,7 +29,7 @@ export const ScorePairField = ({ label, sides, value, onChange }) => {
                 placeholderTextColor={colors.quiet}
                 inputMode="numeric"
                 maxLength={MAX_DIGIT_COUNT}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 selectTextOnFocus
                 cursorColor={colors.brand}
                 keyboardAppearance={isDark ? 'dark' : 'light'}
