@@ -17,6 +17,7 @@ export class MessageWriter {
     #context;
     #queuesByThreadId = new Map();
     #isBatchInFlight = false;
+    #isStartScheduled = false;
     #singleWriteThreadIds = new Set();
 
     constructor(context) {
@@ -27,7 +28,7 @@ export class MessageWriter {
     writeMessage(senderId, input) {
         return new Promise((resolve, reject) => {
             this.#getQueue(input.threadId).push({ senderId, input, isBatchable: isTextOnly(input), resolve, reject });
-            this.#startWrites();
+            this.#scheduleWrites();
         });
     }
 
@@ -36,6 +37,18 @@ export class MessageWriter {
             this.#queuesByThreadId.set(threadId, []);
         }
         return this.#queuesByThreadId.get(threadId);
+    }
+
+    /** Frames that are read in one event loop turn share a batch, instead of waiting behind the first of them. */
+    #scheduleWrites() {
+        if (this.#isStartScheduled) {
+            return;
+        }
+        this.#isStartScheduled = true;
+        setImmediate(() => {
+            this.#isStartScheduled = false;
+            this.#startWrites();
+        });
     }
 
     #startWrites() {
