@@ -51,6 +51,15 @@ test('an update reaches only the listed users', async () => {
     assert.deepEqual(await listChangedPaths(otherClient), []);
 });
 
+for (const characterCount of [1, 100, 20_000]) {
+    test(`an event with ${characterCount} four-byte characters arrives whole`, async () => {
+        const { userId, socket } = await connectMember();
+        const event = { type: 'sample', text: '🎾'.repeat(characterCount) };
+        context.connections.getByUserId(userId).forEach((connection) => connection.sendEvent(event));
+        assert.deepEqual(await socket.waitForEvent('sample'), event);
+    });
+}
+
 test('an update reaches the last of more users than one bus payload holds', async () => {
     const client = await connectMember();
     const otherUserIds = Array.from({ length: 500 }, () => randomUUID());

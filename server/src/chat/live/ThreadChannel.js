@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { canSeeMember } from '@sevenish/core/chat/permissions';
 import { SECOND_MS } from '@sevenish/core/common/durations';
+import { encodeEvents } from '../../platform/live/encodeEvents.js';
 import { createMessagePresenter, selectMessages } from '../presentMessages.js';
 import { loadAudience } from './audience.js';
 
@@ -10,8 +11,6 @@ const MAX_DELIVERED_CHANGE_COUNT = 2000;
 // A change reloads every member and makes every app refetch the thread, so a large thread's changes are merged.
 export const LARGE_AUDIENCE_SIZE = 200;
 const LARGE_AUDIENCE_DELAY_MS = SECOND_MS;
-
-const serializeEvent = (event) => Buffer.from(JSON.stringify(event));
 
 /** Delivers one thread's events to the sockets of this process, in the order of their change numbers. */
 export class ThreadChannel {
@@ -44,7 +43,7 @@ export class ThreadChannel {
             if (missedCount > 0) {
                 await this.#deliverStoredChanges();
             } else if (missedCount === 0) {
-                const frames = messages.map((message) => serializeEvent({ type: 'message.new', message }));
+                const frames = encodeEvents(messages.map((message) => ({ type: 'message.new', message })));
                 this.#sendFrames(audience, () => frames);
                 this.#markDelivered(messages);
             }
@@ -78,13 +77,11 @@ export class ThreadChannel {
             const audience = await this.#refreshAudience();
             const typist = audience.membersById.get(userId);
             if (typist) {
-                const frame = serializeEvent({
-                    type: 'thread.typing',
-                    threadId: this.#threadId,
-                    person: typist.person,
-                });
+                const frames = encodeEvents([
+                    { type: 'thread.typing', threadId: this.#threadId, person: typist.person },
+                ]);
                 this.#sendFrames(audience, (viewer) =>
-                    viewer !== typist && canSeeMember(viewer, typist) ? [frame] : [],
+                    viewer !== typist && canSeeMember(viewer, typist) ? frames : null,
                 );
             }
         });
@@ -114,22 +111,24 @@ export class ThreadChannel {
         let frames = null;
         this.#sendFrames(audience, (viewer) => {
             if (frames === null || dependsOnViewer) {
-                frames = rows.map((row) => serializeEvent({ type: getType(row), message: present(row, viewer) }));
+                frames = encodeEvents(rows.map((row) => ({ type: getType(row), message: present(row, viewer) })));
             }
             return frames;
         });
     }
 
     #sendThreadChange(audience) {
-        const frames = [serializeEvent({ type: 'thread.changed', threadId: this.#threadId })];
+        const frames = encodeEvents([{ type: 'thread.changed', threadId: this.#threadId }]);
         this.#sendFrames(audience, () => frames);
     }
 
+    /** `getFrames(member)` returns null for a member who gets nothing. */
     #sendFrames(audience, getFrames) {
         for (const member of audience.membersById.values()) {
             for (const connection of this.#context.connections.getByUserId(member.userId)) {
-                for (const frame of getFrames(member)) {
-                    connection.sendSerialized(frame);
+                const frames = getFrames(member);
+                if (frames) {
+                    connection.sendFrames(frames);
                 }
             }
         }

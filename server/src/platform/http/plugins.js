@@ -52,7 +52,8 @@ export async function registerHttpPlugins(app, context) {
         timeWindow: MINUTE_MS,
         keyGenerator: (request) => request.user?.id ?? request.ip,
     });
-    await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
+    // Connection.sendFrames relies on compression being off.
+    await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES, perMessageDeflate: false } });
     if (context.settings.publicUrl.startsWith('https:')) {
         app.addHook('onRequest', refusePlainHttp);
     }

@@ -1,8 +1,8 @@
+import { encodeEvents } from './encodeEvents.js';
 import { FloodGuard } from './FloodGuard.js';
 import { corkSocket, flushSocket } from './flushQueue.js';
 
 const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
-const TEXT_FRAME = { binary: false };
 
 /** One authenticated WebSocket. `tcpSocket` is its transport. */
 export class Connection {
@@ -24,18 +24,24 @@ export class Connection {
 
     /** Sends `event` ahead of other sockets' queued output, because the client is waiting for it. */
     sendEvent(event) {
-        this.sendSerialized(JSON.stringify(event));
+        this.sendFrames(encodeEvents([event]));
         flushSocket(this.tcpSocket);
     }
 
-    /** Queues JSON (a string or Buffer). A client that has stopped reading is dropped. */
-    sendSerialized(json) {
+    /**
+     * Queues `frames` from encodeEvents. A client that has stopped reading is dropped. Without compression, `ws`
+     * writes each of its own control frames whole and at once, so the two cannot interleave on the transport.
+     */
+    sendFrames(frames) {
+        if (!this.isOpen) {
+            return;
+        }
         if (!this.tcpSocket.writableCorked && this.webSocket.bufferedAmount > MAX_BUFFERED_BYTES) {
             this.webSocket.terminate();
             return;
         }
         corkSocket(this.tcpSocket);
-        this.webSocket.send(json, TEXT_FRAME);
+        this.tcpSocket.write(frames);
     }
 
     /** Runs `task` after this connection's earlier tasks, and returns its result. */

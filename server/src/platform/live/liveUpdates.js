@@ -1,4 +1,5 @@
 import { publishToBusBatched } from './bus.js';
+import { encodeEvents } from './encodeEvents.js';
 
 // 150 ids take 5,850 of a notification's 8,000 bytes.
 const USER_IDS_PER_NOTIFICATION = 150;
@@ -21,13 +22,13 @@ export const invalidateForWatchers = (context, path) => publishToBusBatched(cont
 
 export const liveBusTopics = {
     'live.users': (context, { userIds, event }) => {
-        const json = JSON.stringify(event);
+        const frames = encodeEvents([event]);
         for (const userId of userIds) {
-            context.connections.getByUserId(userId).forEach((connection) => connection.sendSerialized(json));
+            context.connections.getByUserId(userId).forEach((connection) => connection.sendFrames(frames));
         }
     },
     'live.watchers': (context, { path }) => {
-        const json = JSON.stringify({ type: 'resource.changed', paths: [path] });
-        context.connections.getByWatchedPath(path).forEach((connection) => connection.sendSerialized(json));
+        const frames = encodeEvents([{ type: 'resource.changed', paths: [path] }]);
+        context.connections.getByWatchedPath(path).forEach((connection) => connection.sendFrames(frames));
     },
 };
