@@ -6,4 +6,10 @@ const mockRequireNodeBuild = (packageName, entryPath) =>
 
 jest.mock('axios', () => mockRequireNodeBuild('axios', 'dist/node/axios.cjs'));
 
-global.WebSocket = mockRequireNodeBuild('ws', 'index.js');
+global.WebSocket = class extends mockRequireNodeBuild('ws', 'index.js') {
+    constructor(...parameters) {
+        super(...parameters);
+        // Node throws an error event that has no listener. React Native's WebSocket only closes.
+        this.on('error', () => {});
+    }
+};
