@@ -6,8 +6,6 @@ export default defineConfig({
     outputDir: '../test-results',
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
-    // On an overloaded machine a page can stop producing frames. A journey that needs its retry is reported as flaky.
-    retries: process.env.CI ? 1 : 0,
     workers: 3,
     timeout: 180_000,
     expect: { timeout: 15_000 },
