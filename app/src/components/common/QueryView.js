@@ -1,4 +1,5 @@
 import { EmptyState } from './EmptyState';
+import { NoPermissionState } from './NoPermissionState';
 import { Spinner } from './Spinner';
 
 const ACCESS_LOST_STATUSES = new Set([403, 404]);
@@ -13,7 +14,7 @@ export const QueryView = ({ query, waitsForRefetch = false, children }) => {
     const { data, error } = query;
     // Cached data must not outlive the member's access to it.
     if (ACCESS_LOST_STATUSES.has(error?.status)) {
-        return <EmptyState icon="lock-closed-outline" title="Not available" message={error.message} />;
+        return <NoPermissionState message={error.message} />;
     }
     if (waitsForRefetch && isAwaitingRefetch(query)) {
         return <Spinner />;

@@ -1,5 +1,5 @@
 import { ERASURE_DELAY_DAYS } from '@sevenish/core/dataRights/deletion';
-import { InfoRow } from '../settings/InfoRow';
+import { InfoRow } from '../common/InfoRow';
 
 const EFFECTS = [
     {

@@ -27,9 +27,12 @@ export const DiscoverFilterBar = ({ filters, onChange, onOpenSheet }) => {
                     onPress={onOpenSheet}
                 />
                 {shortcuts.map(({ changes, ...chipProps }) => (
-                    <View key={chipProps.label} style={styles.shortcut}>
-                        <Chip onPress={() => onChange({ ...filters, ...changes })} {...chipProps} />
-                    </View>
+                    <Chip
+                        key={chipProps.label}
+                        style={styles.shortcut}
+                        onPress={() => onChange({ ...filters, ...changes })}
+                        {...chipProps}
+                    />
                 ))}
             </ScrollView>
         </View>

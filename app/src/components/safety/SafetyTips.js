@@ -1,6 +1,6 @@
 import { useMe } from '../../contexts/MeContext';
 import { Column } from '../common/Column';
-import { InfoRow } from '../settings/InfoRow';
+import { InfoRow } from '../common/InfoRow';
 
 const TIPS = [
     { icon: 'people', title: 'Meet in public', text: 'Choose a busy place, not a home, until you know each other.' },

@@ -1,9 +1,9 @@
 import { hasPermission } from '@sevenish/core/groups/permissions';
 import { CLUB_TYPES } from '@sevenish/core/groups/schemas';
+import { NoPermissionState } from '../../components/common/NoPermissionState';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { GroupForm } from '../../components/groups/GroupForm';
-import { NoPermissionState } from '../../components/groups/NoPermissionState';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useGroupMutation } from '../../hooks/groups/useGroupMutation';
 import { updateGroup } from '../../services/groupService';

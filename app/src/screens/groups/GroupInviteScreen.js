@@ -1,9 +1,9 @@
 import { hasPermission } from '@sevenish/core/groups/permissions';
+import { NoPermissionState } from '../../components/common/NoPermissionState';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { BondInvitePanel } from '../../components/groups/BondInvitePanel';
 import { GroupLinkCard } from '../../components/groups/GroupLinkCard';
-import { NoPermissionState } from '../../components/groups/NoPermissionState';
 import { InviteTabs } from '../../components/invites/InviteTabs';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useHasBonds } from '../../hooks/invites/useHasBonds';

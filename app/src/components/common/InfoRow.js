@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../common/AppText';
-import { Column } from '../common/Column';
-import { IconDisc } from '../common/IconDisc';
-import { Row } from '../common/Row';
+import { AppText } from './AppText';
+import { Column } from './Column';
+import { IconDisc } from './IconDisc';
+import { Row } from './Row';
 
 /** A titled explanation beside an icon. It is not tappable. */
 export const InfoRow = ({ icon, color, title, text }) => (
